@@ -1,0 +1,3 @@
+import { ibanDetector } from './iban';
+
+export const COMMERCE_DETECTORS = [ibanDetector] as const;

@@ -1,0 +1,1 @@
+export const ENCODING_DETECTORS = [] as const;

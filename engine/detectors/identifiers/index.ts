@@ -1,0 +1,1 @@
+export const IDENTIFIER_DETECTORS = [] as const;

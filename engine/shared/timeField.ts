@@ -1,0 +1,24 @@
+import type { DetectOptions } from '@/engine/detector';
+import type { Field } from '@/types/field';
+import { formatDateTime, formatIsoTime, formatRelativeTime } from '@/utils/time';
+
+/** Returns the date at `unixMilliseconds`, or null if it is not a number or is outside the range of `Date`. */
+export function createDate(unixMilliseconds: number): Date | null {
+  const date = new Date(unixMilliseconds);
+  return Number.isNaN(date.getTime()) ? null : date;
+}
+
+/** The field for every point in time. Null if `date` is absent. */
+export function createTimeField(
+  label: string,
+  date: Date | null | undefined,
+  { now, timeZone }: DetectOptions,
+): Field | null {
+  if (!date) return null;
+  return {
+    label,
+    value: formatIsoTime(date),
+    displayText: `${formatDateTime(date, timeZone)} · ${formatRelativeTime(date, now)}`,
+    inspectable: true,
+  };
+}

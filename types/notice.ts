@@ -1,0 +1,3 @@
+export type Severity = 'error' | 'warning' | 'success';
+
+export type Notice = { severity: Severity; message: string };

@@ -1,0 +1,3 @@
+export type TimeZone = 'local' | 'utc';
+
+export type Appearance = 'dark' | 'light' | 'system';

@@ -1,0 +1,25 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import type { TimeZone } from '@/types/settings';
+
+/** Formats `date` in `timeZone` with a date-fns `pattern`. */
+export function formatInTimeZone(date: Date, timeZone: TimeZone, pattern: string): string {
+  return format(timeZone === 'utc' ? new UTCDateMini(date.getTime()) : date, pattern);
+}
+
+/** "Tue 12 Jan 2027, 12:00:00 UTC", or "Tue 12 Jan 2027, 13:00:00 GMT+1" in local time. */
+export function formatDateTime(date: Date, timeZone: TimeZone): string {
+  const zonePattern = timeZone === 'utc' ? "'UTC'" : 'O';
+  return formatInTimeZone(date, timeZone, `EEE d MMM y, HH:mm:ss ${zonePattern}`);
+}
+
+/** "3 days ago" or "in 2 hours". */
+export function formatRelativeTime(date: Date, now: Date): string {
+  return formatDistanceStrict(date, now, { addSuffix: true, roundingMethod: 'floor' });
+}
+
+/** ISO 8601 in UTC, without a fraction when the milliseconds are zero. */
+export function formatIsoTime(date: Date): string {
+  return date.toISOString().replace('.000Z', 'Z');
+}
