@@ -1,0 +1,27 @@
+import { latin1fromString, windows1252toString } from '@exodus/bytes/single-byte.js';
+
+/** One well-formed UTF-8 sequence (RFC 3629, section 4) or, failing that, one escape. */
+const ESCAPED_CHARACTER =
+  /%(?:(?:c[2-9a-f]|d[\da-f]|e0%[ab][\da-f]|ed%[89][\da-f]|(?:e[1-9a-cef]|f0%[9ab][\da-f]|f[1-3]%[89ab][\da-f]|f4%8[\da-f])%[89ab][\da-f])%[89ab][\da-f]|u[\da-f]{4}|[\da-f]{2})/gi;
+const MAX_SINGLE_ESCAPE_LENGTH = 3;
+
+function decodeEscapedCharacter(sequence: string): string {
+  if (sequence.length === MAX_SINGLE_ESCAPE_LENGTH) {
+    return windows1252toString(latin1fromString(unescape(sequence)));
+  }
+  return /^%u/i.test(sequence) ? unescape(sequence.toLowerCase()) : decodeURIComponent(sequence);
+}
+
+/**
+ * Decodes the percent escapes in `text`, and leaves `+` and malformed escapes unchanged. Bytes that are not
+ * UTF-8 are read as Windows-1252, and `%uXXXX` as a UTF-16 code unit.
+ */
+export function decodePercentEncoding(text: string): string {
+  if (!text.includes('%')) return text;
+  try {
+    return decodeURIComponent(text);
+  } catch {
+    // `decodeURIComponent` throws if any one escape is malformed.
+    return text.replace(ESCAPED_CHARACTER, decodeEscapedCharacter);
+  }
+}
