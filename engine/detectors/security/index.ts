@@ -1,1 +1,3 @@
-export const SECURITY_DETECTORS = [] as const;
+import { apiKeyDetector } from './apiKey';
+
+export const SECURITY_DETECTORS = [apiKeyDetector] as const;
