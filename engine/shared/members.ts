@@ -1,15 +1,74 @@
 import type { NestedValue } from '@/engine/detector';
+import { MAX_MEMBER_COUNT } from '@/engine/limits';
 
 const SECRET_NAME =
-  /(?:pass(?:word|wd|phrase)|(?:^|[_.-])(?:pwd|pass)|secret|token|(?:api|access|private|secret)[_.-]?key|credentials?)$/i;
-const MAX_NAME_LENGTH = 64;
+  /(?:pass(?:word|wd|phrase)|(?:^|[_.-])(?:pwd|pass)|secret|token|(?:api|access|account|private|secret|signing|encryption|master)[_.-]?key|tls\.key|credentials?)$/i;
+const PAGINATION_NAME = /(?:page|next|continuation|sync)[_.-]?token$/i;
+const MAX_NAME_LENGTH = 24;
+
+/** A flag, a variable reference, a redaction or a directory, which stands where a secret could. */
+const PLACEHOLDER =
+  /^(?:true|false|null|none|undefined|[*•x]*|\$\{.*\}|\$[A-Z_]+|\{\{.*\}\}|<[\w -]*>|\[?(?:redacted|filtered)\]?|\/(?:home|users|root|run|var|tmp|etc)\b.*)$/i;
+
+/** Words and small numbers, which no detector reads as `likely`. */
+const ORDINARY_VALUE = /^(?:[A-Z]?[a-z _-]*|[A-Z _-]*|-?\d{1,7})$/;
+
+/** In descending order of priority: tokens, keys and encoded data; links; addresses. */
+const PRIORITY_PATTERNS = [
+  /^(?:eyJ|-----BEGIN|A[KS]IA|(?=[\w+/-]{0,40}[A-Z])(?=[\w+/-]{0,40}[a-z])[\w+/.-]{24})/,
+  /^[a-z][a-z\d+]{1,15}\[?:\]?\/\//i,
+  /^(?:\d{1,3}\[?\.\]?\d{1,3}\[?\.|[\w.+-]{1,64}@)/,
+];
+
+/** More than the engine reads, so that it reports the cut and masks secrets beyond its budget. */
+const MAX_DISTINCT_COUNT = 1000;
 
 /** Whether a key, parameter or header called `name` conventionally holds a secret. */
 export function isSecretName(name: string): boolean {
-  return SECRET_NAME.test(name.slice(-MAX_NAME_LENGTH));
+  const ending = name.slice(-MAX_NAME_LENGTH);
+  return SECRET_NAME.test(ending) && !PAGINATION_NAME.test(ending);
+}
+
+/** Whether `value` is a real secret, judged by its `name`. */
+export function isSecretEntry(name: string, value: string): boolean {
+  return isSecretName(name) && !PLACEHOLDER.test(value);
 }
 
 /** A named member of a container. It is marked as a secret if `origin` ends in a name such as "password". */
 export function createMember(origin: string, value: string): NestedValue {
-  return { role: 'member', origin, value, isSecret: isSecretName(origin) };
+  return { role: 'member', origin, value, isSecret: isSecretEntry(origin, value) };
+}
+
+function isInformative({ value, isSecret, expectedKind }: NestedValue): boolean {
+  return isSecret || expectedKind !== undefined || typeof value !== 'string' || !ORDINARY_VALUE.test(value);
+}
+
+/** Lower is more telling. */
+function getPriority({ value, isSecret }: NestedValue): number {
+  if (isSecret || typeof value !== 'string') return 0;
+  const index = PRIORITY_PATTERNS.findIndex((pattern) => pattern.test(value));
+  return 1 + (index === -1 ? PRIORITY_PATTERNS.length : index);
+}
+
+/**
+ * Drops the `members` that cannot tell anything. If the rest exceed the engine's budget, puts the most telling
+ * first and bounds their count. Repeats are kept, because the engine counts them.
+ */
+export function selectMembers(members: NestedValue[]): NestedValue[] {
+  const informativeMembers = members.filter(isInformative);
+  if (informativeMembers.length <= MAX_MEMBER_COUNT) return informativeMembers;
+
+  const occurrencesByValue = new Map<NestedValue['value'], NestedValue[]>();
+  const groupsByPriority: NestedValue[][][] = [];
+  for (const member of informativeMembers) {
+    const knownOccurrences = occurrencesByValue.get(member.value);
+    if (knownOccurrences) {
+      knownOccurrences.push(member);
+    } else {
+      const occurrences = [member];
+      occurrencesByValue.set(member.value, occurrences);
+      (groupsByPriority[getPriority(member)] ??= []).push(occurrences);
+    }
+  }
+  return groupsByPriority.flat().slice(0, MAX_DISTINCT_COUNT).flat();
 }

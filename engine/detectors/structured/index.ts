@@ -1,1 +1,3 @@
-export const STRUCTURED_DETECTORS = [] as const;
+import { jsonDetector } from './json';
+
+export const STRUCTURED_DETECTORS = [jsonDetector] as const;

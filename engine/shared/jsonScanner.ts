@@ -1,0 +1,157 @@
+import type { JsonDocument, JsonLeaf, JsonMember, JsonType } from './jsonDocument';
+import { createJsonError, type Expectation, type JsonError } from './jsonError';
+import { decodeStringToken, findScalarEnd, findStringBoundary, skipWhitespace } from './jsonTokens';
+import { joinPath } from './memberPath';
+
+/** An object or array that is still open. `key` and `valueStart` belong to its current entry. */
+type Container = { closer: '}' | ']'; path: string; size: number; key: string | number; valueStart: number };
+
+const MAX_LEAF_COUNT = 50_000;
+
+/** Deeper levels are printed on one line, which keeps the output linear in the input. */
+const MAX_INDENT_DEPTH = 24;
+const LINE_BREAKS = Array.from({ length: MAX_INDENT_DEPTH + 1 }, (_, depth) => `\n${'  '.repeat(depth)}`);
+
+const TYPES_BY_FIRST_CHARACTER: Record<string, JsonType> = {
+  '{': 'object',
+  '[': 'array',
+  '"': 'string',
+  t: 'boolean',
+  f: 'boolean',
+  n: 'null',
+};
+
+function getType(text: string): JsonType {
+  return TYPES_BY_FIRST_CHARACTER[text.charAt(0)] ?? 'number';
+}
+
+/** An iterative RFC 8259 scanner. Its `read` methods set `error` and stop at the first fault. */
+class JsonScanner {
+  private offset = 0;
+  private rootCount = 0;
+  private rootSize = 0;
+  private error: JsonError | null = null;
+  private readonly stack: Container[] = [];
+  private readonly output: string[] = [];
+  private readonly leaves: JsonLeaf[] = [];
+  private readonly members: JsonMember[] = [];
+
+  constructor(
+    private readonly text: string,
+    private readonly isSequence: boolean,
+  ) {}
+
+  scan(): JsonDocument {
+    do this.readRoot();
+    while (this.isSequence && !this.error && /[[{]/.test(this.peek()));
+    if (!this.error && this.peek() !== '') this.fail('end');
+
+    const { rootSize, rootCount, members, leaves, error, output } = this;
+    const type = output[0] === undefined ? null : getType(output[0]);
+    return { type, size: rootSize, rootCount, prettyText: output.join(''), members, leaves, error };
+  }
+
+  /** Skips white space and returns the next character, or an empty string at the end. */
+  private peek(): string {
+    this.offset = skipWhitespace(this.text, this.offset);
+    return this.text.charAt(this.offset);
+  }
+
+  private fail(expectation: Expectation): null {
+    this.error = createJsonError(this.text, this.offset, expectation);
+    return null;
+  }
+
+  private readRoot(): void {
+    if (this.rootCount > 0) this.output.push('\n');
+    this.readValue('', this.isSequence ? this.rootCount : '');
+    this.rootCount += 1;
+    const { stack } = this;
+    for (let container = stack[0]; container && !this.error; container = stack[stack.length - 1]) {
+      if (stack.length === 1) this.finishRootEntry(container);
+      if (this.peek() === container.closer) this.closeContainer(container);
+      else this.readEntry(container);
+    }
+  }
+
+  private finishRootEntry({ key, size, valueStart }: Container): void {
+    this.rootSize = size;
+    if (size === 0 || typeof key !== 'string' || this.isSequence) return;
+    const text = this.text.slice(valueStart, this.offset).trimStart();
+    const type = getType(text);
+    this.members.push({ key, type, text, value: type === 'string' ? decodeStringToken(text) : text });
+  }
+
+  private closeContainer({ closer, size }: Container): void {
+    const isIndented = size > 0 && this.stack.length <= MAX_INDENT_DEPTH;
+    this.stack.pop();
+    this.output.push(isIndented ? (LINE_BREAKS[this.stack.length] ?? '') : '', closer);
+    this.offset += 1;
+  }
+
+  private readEntry(container: Container): void {
+    if (container.size > 0 && !this.readPunctuation(',', 'separator')) return;
+    this.output.push(LINE_BREAKS[this.stack.length] ?? '');
+    const key = container.closer === '}' ? this.readKey() : container.size;
+    if (key === null) return;
+    container.key = key;
+    container.size += 1;
+    container.valueStart = this.offset;
+    this.readValue(container.path, key);
+  }
+
+  private readPunctuation(character: ',' | ':', expectation: Expectation): string | null {
+    return this.peek() === character ? this.readToken(this.offset + 1) : this.fail(expectation);
+  }
+
+  private readKey(): string | null {
+    const key = this.peek() === '"' ? this.readString() : this.fail('key');
+    if (key === null || !this.readPunctuation(':', 'colon')) return null;
+    this.output.push(' ');
+    return key;
+  }
+
+  private readValue(parentPath: string, key: string | number): void {
+    const character = this.peek();
+    if (character === '{' || character === '[') {
+      const closer = character === '{' ? '}' : ']';
+      this.stack.push({ closer, path: joinPath(parentPath, key), size: 0, key: 0, valueStart: 0 });
+      this.readToken(this.offset + 1);
+      return;
+    }
+    const value = character === '"' ? this.readString() : this.readScalar();
+    const isNumber = character === '-' || (character >= '0' && character <= '9');
+    if (value !== null && (isNumber || character === '"') && this.leaves.length < MAX_LEAF_COUNT) {
+      this.leaves.push({ path: joinPath(parentPath, key), value, isNumber });
+    }
+  }
+
+  private readString(): string | null {
+    const boundary = findStringBoundary(this.text, this.offset);
+    if (this.text[boundary] === '"') return decodeStringToken(this.readToken(boundary + 1));
+    this.offset = boundary;
+    return this.fail('stringContent');
+  }
+
+  private readScalar(): string | null {
+    const end = findScalarEnd(this.text, this.offset);
+    return end > this.offset ? this.readToken(end) : this.fail('value');
+  }
+
+  private readToken(end: number): string {
+    const token = this.text.slice(this.offset, end);
+    this.output.push(token);
+    this.offset = end;
+    return token;
+  }
+}
+
+/** Validates and formats `text` as one JSON value. Unlike `JSON.parse`, it locates faults and rounds nothing. */
+export function scanJson(text: string): JsonDocument {
+  return new JsonScanner(text, false).scan();
+}
+
+/** Like `scanJson`, for objects or arrays that follow one another. Paths start with the index of the root. */
+export function scanJsonLines(text: string): JsonDocument {
+  return new JsonScanner(text, true).scan();
+}

@@ -1,0 +1,38 @@
+const STRING_BOUNDARY = /["\\\0-\x1f]/g;
+const ESCAPE_SEQUENCE = /\\(?:["\\/bfnrt]|u[\da-fA-F]{4})/y;
+const NUMBER_OR_LITERAL = /-?(?:0|[1-9]\d*)(?:\.\d+)?(?:[eE][+-]?\d+)?|true|false|null/y;
+
+/** Returns the offset of the first character at or after `start` that is not JSON white space. */
+export function skipWhitespace(text: string, start: number): number {
+  let offset = start;
+  let code = text.charCodeAt(offset);
+  while (code === 0x20 || code === 0x0a || code === 0x09 || code === 0x0d) {
+    offset += 1;
+    code = text.charCodeAt(offset);
+  }
+  return offset;
+}
+
+/** Returns the offset of the closing quote of the string that opens at `start`, or of the first fault in it. */
+export function findStringBoundary(text: string, start: number): number {
+  STRING_BOUNDARY.lastIndex = start + 1;
+  while (STRING_BOUNDARY.test(text)) {
+    const offset = STRING_BOUNDARY.lastIndex - 1;
+    if (text[offset] !== '\\') return offset;
+    ESCAPE_SEQUENCE.lastIndex = offset;
+    if (!ESCAPE_SEQUENCE.test(text)) return offset;
+    STRING_BOUNDARY.lastIndex = ESCAPE_SEQUENCE.lastIndex;
+  }
+  return text.length;
+}
+
+/** Returns the offset after the number, `true`, `false` or `null` at `start`, or `start` if there is none. */
+export function findScalarEnd(text: string, start: number): number {
+  NUMBER_OR_LITERAL.lastIndex = start;
+  return NUMBER_OR_LITERAL.test(text) ? NUMBER_OR_LITERAL.lastIndex : start;
+}
+
+/** Removes the quotes of a valid string `token` and resolves its escapes. */
+export function decodeStringToken(token: string): string {
+  return token.includes('\\') ? (JSON.parse(token) as string) : token.slice(1, -1);
+}
