@@ -1,3 +1,5 @@
 import { apiKeyDetector } from './apiKey';
+import { jweDetector } from './jwe';
+import { jwtDetector } from './jwt';
 
-export const SECURITY_DETECTORS = [apiKeyDetector] as const;
+export const SECURITY_DETECTORS = [jwtDetector, jweDetector, apiKeyDetector] as const;

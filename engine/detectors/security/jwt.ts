@@ -1,0 +1,63 @@
+import { Confidence } from '@/engine/confidence';
+import type { DetectOptions, Detection, Detector, InputValue } from '@/engine/detector';
+import { createField } from '@/engine/shared/fields';
+import { createWarning } from '@/engine/shared/notices';
+import { describeValidity } from '@/engine/shared/validity';
+import type { Notice } from '@/types/notice';
+import { compact } from '@/utils/compact';
+import { readJoseHeader } from './joseHeader';
+import { readJwtPayload } from './jwtPayload';
+
+/** Base64 of `{` starts with `ey` or `ew`. Some issuers pad, and logs cut a token short with an ellipsis. */
+const JWT_PATTERN = /^(e[wy][\w+/=-]{10,65536})\.([\w+/=-]*)(?:\.([\w+/=-]*))?(?:\.{3}|…)?$/;
+
+/** The unpadded Base64 length of the signature, for each algorithm that fixes it (RFC 7518). */
+const SIGNATURE_LENGTHS = new Map([
+  ['HS256', 43],
+  ['HS384', 64],
+  ['HS512', 86],
+  ['ES256', 86],
+  ['ES384', 128],
+  ['ES512', 176],
+]);
+
+function isUnsigned(algorithm: string): boolean {
+  return algorithm.toLowerCase() === 'none';
+}
+
+function checkSignature(algorithm: string, signature: string): Notice | null {
+  if (isUnsigned(algorithm)) return createWarning('Unsigned (alg: none): anyone can forge this token');
+  if (signature === '') return createWarning('The signature is missing');
+  const isTruncated = signature.length < (SIGNATURE_LENGTHS.get(algorithm) ?? 0);
+  return isTruncated ? createWarning(`The signature is too short for ${algorithm}`) : null;
+}
+
+function detectJwt(value: InputValue, options: DetectOptions): Detection | null {
+  const match = typeof value === 'string' ? JWT_PATTERN.exec(value) : null;
+  if (!match) return null;
+  const [, headerSegment = '', payloadSegment = '', signature = ''] = match;
+  const header = readJoseHeader(headerSegment);
+  if (!header || header.encryption !== undefined) return null;
+
+  const { algorithm } = header;
+  const payload = readJwtPayload(payloadSegment, header.isDeflated, options);
+  return {
+    confidence: Confidence.certain,
+    ...describeValidity(payload.period, options.now),
+    headline: isUnsigned(algorithm) ? 'No signature' : algorithm,
+    details: [isUnsigned(algorithm) ? 'unverified' : 'signature unverified'],
+    notices: compact([...payload.notices, checkSignature(algorithm, signature)]),
+    fields: compact([
+      createField('Algorithm (alg)', algorithm),
+      ...payload.fields,
+      ...payload.contentFields,
+      ...header.parameterFields,
+      header.jsonField,
+      createField('Signature', signature),
+      createField('Verification', 'Signature unverified: Legible only reads the token'),
+    ]),
+    nestedValues: [...payload.nestedValues, ...header.nestedValues],
+  };
+}
+
+export const jwtDetector: Detector<'jwt'> = { kind: 'jwt', label: 'JWT', detect: detectJwt };

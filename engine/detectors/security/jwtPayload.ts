@@ -1,0 +1,90 @@
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import type { DetectOptions } from '@/engine/detector';
+import { describeDecodedBytes } from '@/engine/shared/decodedOutput';
+import { decompress } from '@/engine/shared/decompress';
+import { createInspectableField } from '@/engine/shared/fields';
+import type { JsonDocument } from '@/engine/shared/jsonDocument';
+import { createJsonMembers } from '@/engine/shared/jsonMembers';
+import { scanJson } from '@/engine/shared/jsonScanner';
+import { describeNamedValues, type NamedValueParts } from '@/engine/shared/namedValues';
+import { createError, createWarning } from '@/engine/shared/notices';
+import { createDate, createTimeField } from '@/engine/shared/timeField';
+import type { ValidityPeriod } from '@/engine/shared/validity';
+import type { Field } from '@/types/field';
+import type { Notice } from '@/types/notice';
+import { compact } from '@/utils/compact';
+import { decodeBase64Prefix } from './base64Prefix';
+import { CLAIM_NAMES, formatJoseLabel, TIME_CLAIM_NAMES } from './joseNames';
+
+/** `fields` has one field for each claim, and `contentFields` shows the payload as a whole. */
+type JwtPayload = Omit<NamedValueParts, 'secrets'> & { contentFields: Field[]; period: ValidityPeriod };
+
+/** Some issuers quote the number, so it is matched as text. */
+const NUMERIC_DATE = /^-?\d+(?:\.\d+)?(?:e\+?\d+)?$/i;
+const MILLISECONDS = /^\d{13}$/;
+const VALIDITY_CLAIMS = ['exp', 'nbf', 'iat'];
+
+const EMPTY_PAYLOAD: JwtPayload = {
+  fields: [],
+  contentFields: [],
+  nestedValues: [],
+  notices: [],
+  period: {},
+};
+
+function parseNumericDate(text: string | undefined): Date | null {
+  return text !== undefined && NUMERIC_DATE.test(text) ? createDate(Number(text) * 1000) : null;
+}
+
+function checkTimeClaim(key: string, value: string | undefined): Notice | null {
+  if (value === undefined) return null;
+  if (MILLISECONDS.test(value)) return createWarning(`${key} looks like milliseconds, but must be seconds`);
+  return parseNumericDate(value) ? null : createWarning(`${key} is not a Unix time`);
+}
+
+/** Gives the field of a claim the claim's registered name and, for a time, a readable value. */
+function createClaimField(field: Field, options: DetectOptions): Field {
+  const label = formatJoseLabel(field.label, CLAIM_NAMES);
+  const date = TIME_CLAIM_NAMES.has(field.label) ? parseNumericDate(field.value) : null;
+  return createTimeField(label, date, options) ?? { ...field, label };
+}
+
+function describeClaims(document: JsonDocument, options: DetectOptions): JwtPayload {
+  const { members, leaves, prettyText, error } = document;
+  const claims = members.map(({ key, value }) => ({ name: key, value }));
+  const { fields, notices } = describeNamedValues(claims, 'claims');
+  // RFC 7519, section 4: of two claims with one name, the last one counts.
+  const valuesByKey = new Map(members.map(({ key, value }) => [key, value]));
+  return {
+    fields: fields.map((field) => createClaimField(field, options)),
+    contentFields: compact([
+      createInspectableField('Payload', prettyText, { format: 'json', isContent: true }),
+    ]),
+    nestedValues: createJsonMembers({ leaves: leaves.filter(({ path }) => !TIME_CLAIM_NAMES.has(path)) }),
+    notices: compact([
+      error && createError(`Payload is not valid JSON. ${error.cause}`),
+      valuesByKey.size < members.length && createWarning('A claim appears twice. The last one counts.'),
+      ...VALIDITY_CLAIMS.map((key) => checkTimeClaim(key, valuesByKey.get(key))),
+      ...notices,
+    ]),
+    period: {
+      issuedAt: parseNumericDate(valuesByKey.get('iat')),
+      notBefore: parseNumericDate(valuesByKey.get('nbf')),
+      expiresAt: parseNumericDate(valuesByKey.get('exp')),
+    },
+  };
+}
+
+/** Reads the second `segment` of a token: a set of claims or, as JWS allows, any other content. */
+export function readJwtPayload(segment: string, isDeflated: boolean, options: DetectOptions): JwtPayload {
+  if (segment === '') return EMPTY_PAYLOAD;
+  const encodedBytes = decodeBase64Prefix(segment);
+  if (!encodedBytes) return { ...EMPTY_PAYLOAD, notices: [createError('Payload is not valid Base64')] };
+
+  const bytes = isDeflated ? decompress(encodedBytes, 'deflate', options.maxOutputBytes).bytes : encodedBytes;
+  const document = scanJson(utf8toStringLoose(bytes));
+  if (document.type === 'object') return describeClaims(document, options);
+
+  const { fields, nestedValues } = describeDecodedBytes(bytes.length > 0 ? bytes : encodedBytes);
+  return { ...EMPTY_PAYLOAD, contentFields: fields, nestedValues };
+}
