@@ -1,0 +1,50 @@
+import type { HostName } from './hostName';
+
+function createWordSet(words: string): Set<string> {
+  return new Set(words.trim().split(/\s+/));
+}
+
+/** Top-level domains that are more often file extensions. */
+const FILE_EXTENSIONS = createWordSet('py md sh rs so tf zip mov java mk pm ps pub');
+
+/** Top-level domains that are file extensions too, but rarely in a name with three labels. */
+const OCCASIONAL_FILE_EXTENSIONS = createWordSet('pl cc in ac am ml mm sc sv gd cr mo cab');
+
+/** Top-level domains that are common property, method or placeholder names. */
+const PROPERTY_NAMES = createWordSet(`
+  active author bar book box build call case center channel city click company compare contact country data date
+  day delta directory download drive email events fail family final fit foo global group help here host how id int
+  jobs like map menu mobile name new next now open phone photo pid place play plus post prod properties property
+  read report review run safe save search security select services shell show stream style tab target tax team
+  total watch web work world
+`);
+
+/** First labels of member expressions, reverse-DNS package names and configuration files. */
+const IDENTIFIER_ROOTS = createWordSet(`
+  android args array com config console context ctx document e el element env err error event item java javax log
+  logger logging math model module np obj object options org os params pd process props req request res response
+  result row self settings state string sys system this user window
+`);
+
+const HOST_LABELS = createWordSet('api app blog cdn docs example ftp login m mail ns1 shop smtp vpn www');
+const CLASSIC_SUFFIXES = createWordSet('com net org edu gov mil arpa');
+
+/** Whether `text` has a capital where a typed host name would not, as in `System.IO` and `myItem.link`. */
+function hasIdentifierCase(text: string): boolean {
+  return /[a-z]/.test(text) && /[a-z][A-Z]|\.[A-Z]\w*$/.test(text);
+}
+
+/** Whether `text`, which parses as `name`, is more probably a file name or an identifier, such as `main.py`. */
+export function isAmbiguousName(text: string, name: HostName): boolean {
+  const { ascii, suffix } = name;
+  const labels = ascii.split('.');
+  const [firstLabel = ''] = labels;
+  if (name.registrableDomain?.includes('_')) return true;
+  if (CLASSIC_SUFFIXES.has(suffix) || suffix.includes('.') || ascii.includes('xn--')) return false;
+  if (labels.length > 2 && HOST_LABELS.has(firstLabel)) return false;
+  if (FILE_EXTENSIONS.has(suffix)) return true;
+  if (firstLabel === 'example') return false;
+  if (OCCASIONAL_FILE_EXTENSIONS.has(suffix) && labels.length === 2) return true;
+  if (ascii.includes('-')) return false;
+  return IDENTIFIER_ROOTS.has(firstLabel) || PROPERTY_NAMES.has(suffix) || hasIdentifierCase(text);
+}

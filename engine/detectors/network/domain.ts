@@ -1,0 +1,57 @@
+import { Confidence } from '@/engine/confidence';
+import type { Detection, Detector, InputValue } from '@/engine/detector';
+import { createField, createInspectableField } from '@/engine/shared/fields';
+import type { Lookup } from '@/types/action';
+import { compact } from '@/utils/compact';
+import { isAmbiguousName } from './ambiguousNames';
+import { convertToUnicode, createNameLookups, type HostName, parseHostName } from './hostName';
+import { createLookAlikeNotices } from './lookAlike';
+
+/** Letters that a look-alike top-level domain would contain next to ASCII ones, as in `.cоm`. */
+const MIXED_TOP_LEVEL_DOMAIN = /\.(?=[^.]{0,3}[a-z])[^.]{2,4}$/;
+
+function describePosition({ ascii, suffix, registrableDomain, reservedUse }: HostName): string[] {
+  if (reservedUse !== null) return [reservedUse];
+  if (registrableDomain === null) return ['Public suffix'];
+  if (registrableDomain === ascii) return ['Registrable domain', `.${convertToUnicode(suffix)}`];
+  return [`Subdomain of ${convertToUnicode(registrableDomain)}`];
+}
+
+function createLookups(name: HostName): Lookup[] {
+  const nameLookups = createNameLookups(name);
+  // Service records (`_dmarc`) and reverse zones name no web server.
+  const isWebHost = nameLookups.length > 0 && !/^_|\.arpa$/.test(name.ascii);
+  return isWebHost
+    ? [...nameLookups, { action: 'httpFetch', target: `https://${name.ascii}/` }]
+    : nameLookups;
+}
+
+function detectDomain(value: InputValue): Detection | null {
+  if (typeof value !== 'string' || (value !== 'localhost' && !value.includes('.'))) return null;
+  // A cookie domain or a `no_proxy` entry has a leading dot.
+  const name = parseHostName(value.startsWith('.') ? value.slice(1) : value);
+  if (!name) return null;
+
+  const { ascii, unicode, suffix, registrableDomain } = name;
+  const notices = createLookAlikeNotices(name);
+  const hasLookAlikeSuffix =
+    notices.length > 0 && suffix.startsWith('xn--') && MIXED_TOP_LEVEL_DOMAIN.test(unicode);
+  if (!name.hasKnownSuffix && !hasLookAlikeSuffix) return null;
+
+  const isAmbiguous = notices.length === 0 && isAmbiguousName(value, name);
+  return {
+    confidence: isAmbiguous ? Confidence.unlikely : Confidence.certain,
+    headline: unicode,
+    details: describePosition(name),
+    fields: compact([
+      createField('Host name', unicode),
+      unicode !== ascii && createField('Punycode', ascii),
+      registrableDomain !== ascii && createInspectableField('Registrable domain', registrableDomain),
+      registrableDomain !== null && createField('Suffix', suffix),
+    ]),
+    notices,
+    lookups: createLookups(name),
+  };
+}
+
+export const domainDetector: Detector<'domain'> = { kind: 'domain', label: 'Domain', detect: detectDomain };
