@@ -1,6 +1,7 @@
 import { BINARY_DETECTORS } from './detectors/binary';
 import { COMMERCE_DETECTORS } from './detectors/commerce';
 import { ENCODING_DETECTORS } from './detectors/encodings';
+import { GENERAL_DETECTORS } from './detectors/general';
 import { IDENTIFIER_DETECTORS } from './detectors/identifiers';
 import { NETWORK_DETECTORS } from './detectors/network';
 import { SECURITY_DETECTORS } from './detectors/security';
@@ -16,6 +17,7 @@ export const VALUE_DETECTORS = [
   ...NETWORK_DETECTORS,
   ...TIME_DETECTORS,
   ...COMMERCE_DETECTORS,
+  ...GENERAL_DETECTORS,
   ...IDENTIFIER_DETECTORS,
   ...STRUCTURED_DETECTORS,
   ...BINARY_DETECTORS,

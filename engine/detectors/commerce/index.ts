@@ -1,3 +1,4 @@
+import { gtinDetector } from './gtin';
 import { ibanDetector } from './iban';
 
-export const COMMERCE_DETECTORS = [ibanDetector] as const;
+export const COMMERCE_DETECTORS = [ibanDetector, gtinDetector] as const;

@@ -1,0 +1,52 @@
+/** Quartz and EventBridge number the weekdays from 1 for Sunday; the others from 0. */
+export type CronDialect = 'Unix' | 'Unix with seconds' | 'Quartz' | 'Amazon EventBridge';
+
+export type CronExpression = {
+  dialect: CronDialect;
+  /** Five fields from the minute, or six or seven from the second. */
+  fields: string[];
+  /** What follows the schedule in a crontab line. */
+  command: string;
+};
+
+const UNIX_FIELD_COUNT = 5;
+const MAX_FIELD_COUNT = 7;
+const FIELD_PATTERN =
+  /^(?:[\d*?,/#LW-]|JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC|SUN|MON|TUE|WED|THU|FRI|SAT){1,200}$/i;
+const EVENTBRIDGE_WRAPPER = /^cron\((.+)\)$/;
+
+const EXPANSIONS_BY_MACRO: Record<string, string> = {
+  '@yearly': '0 0 1 1 *',
+  '@annually': '0 0 1 1 *',
+  '@monthly': '0 0 1 * *',
+  '@weekly': '0 0 * * 0',
+  '@daily': '0 0 * * *',
+  '@midnight': '0 0 * * *',
+  '@hourly': '0 * * * *',
+};
+
+/** Quartz and EventBridge require `?` in one of the two day fields, whose indexes differ between them. */
+function identifyDialect(fields: string[]): CronDialect {
+  if (fields.length === UNIX_FIELD_COUNT) return 'Unix';
+  if (fields.length === 6 && (fields[2] === '?' || fields[4] === '?')) return 'Amazon EventBridge';
+  const hasWeekdayZero = /\b0/.test(fields[5] ?? '');
+  return fields.includes('?') && !hasWeekdayZero ? 'Quartz' : 'Unix with seconds';
+}
+
+/** Splits one line into its schedule and command. Null unless it starts with five fields in cron syntax. */
+export function parseCronLine(line: string): CronExpression | null {
+  const text = line
+    .replace(EVENTBRIDGE_WRAPPER, '$1')
+    .replace(/^@[a-z]+/, (macro) => EXPANSIONS_BY_MACRO[macro] ?? macro);
+  const words = text.split(/[ \t]+/, MAX_FIELD_COUNT + 1);
+  if (words.length < UNIX_FIELD_COUNT) return null;
+  const commandIndex = words.findIndex((word) => !FIELD_PATTERN.test(word));
+
+  if (commandIndex === UNIX_FIELD_COUNT) {
+    const command = text.replace(/^(?:\S+[ \t]+){5}/, '');
+    return { dialect: 'Unix', fields: words.slice(0, UNIX_FIELD_COUNT), command };
+  }
+  if (commandIndex !== -1 || words.length > MAX_FIELD_COUNT) return null;
+  const dialect = identifyDialect(words);
+  return { dialect, fields: dialect === 'Amazon EventBridge' ? ['0', ...words] : words, command: '' };
+}
