@@ -2,8 +2,15 @@ import type { JsonError } from './jsonError';
 
 export type JsonType = 'object' | 'array' | 'string' | 'number' | 'boolean' | 'null';
 
-/** A string, with its escapes resolved, or the exact digits of a number. `path` reads `items[0].id`. */
-export type JsonLeaf = { path: string; value: string; isNumber: boolean };
+export type JsonLeaf = {
+  /** Such as `items[0].id`. */
+  path: string;
+  /** A string with its escapes resolved, or the exact digits of a number. */
+  value: string;
+  /** `value` as the source spells it, without quotes. */
+  rawValue: string;
+  isNumber: boolean;
+};
 
 /** A member of the root object. `text` is its exact source. `value` is the same, but unquoted for a string. */
 export type JsonMember = { key: string; type: JsonType; text: string; value: string };

@@ -2,7 +2,13 @@
 export type Expectation = 'value' | 'key' | 'colon' | 'separator' | 'stringContent' | 'end';
 
 /** `line` and `column` start at 1. `cause` is text for the user and quotes nothing from the input. */
-export type JsonError = { offset: number; line: number; column: number; cause: string };
+export type JsonError = {
+  offset: number;
+  line: number;
+  column: number;
+  expectation: Expectation;
+  cause: string;
+};
 
 const DEFAULT_CAUSES: Record<Expectation, string> = {
   value: 'Expected a value',
@@ -48,5 +54,5 @@ function findCause(text: string, offset: number, expectation: Expectation): stri
 export function createJsonError(text: string, offset: number, expectation: Expectation): JsonError {
   const lines = text.slice(0, offset).split('\n');
   const column = (lines.at(-1)?.length ?? 0) + 1;
-  return { offset, line: lines.length, column, cause: findCause(text, offset, expectation) };
+  return { offset, line: lines.length, column, expectation, cause: findCause(text, offset, expectation) };
 }

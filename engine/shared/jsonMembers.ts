@@ -1,6 +1,6 @@
-import type { NestedValue } from '@/engine/detector';
+import type { Detection, NestedValue } from '@/engine/detector';
 import type { JsonDocument, JsonLeaf } from './jsonDocument';
-import { createMember, selectMembers } from './members';
+import { createMember, isSecretName, selectMembers } from './members';
 
 /** Unix time from 2001 to 2096, in seconds, milliseconds, microseconds or nanoseconds. */
 const UNIX_TIME = /^[1-3]\d{9}(?:\d{3}){0,3}(?:\.\d+)?$/;
@@ -9,6 +9,9 @@ const RECENT_UNIX_TIME = /^1[4-8]/;
 const TIME_NAME = /time|date|stamp|expir|creat|modif|since|until|(?:^|[_.-])(?:at|ts|exp|nbf|iat)$/i;
 const QUANTITY_NAME = /(?:id|size|bytes|count|total|length|amount|number|offset|phone)$/i;
 
+const MIN_NUMERIC_SECRET_LENGTH = 4;
+
+const NAME_KEY = /^(?:name|key)$/i;
 const KIND_PATH = /(?:^|\.)kind$/;
 const DATA_PATH = /(?:^|\.)data\./;
 
@@ -29,18 +32,37 @@ function isSecretData(path: string, secretPaths: Set<string>): boolean {
   return index !== -1 && secretPaths.has(path.slice(0, index));
 }
 
-/** Turns the `leaves` of a JSON or YAML document into members, each with its path as the origin. */
+/** Names the value in `{"name": "DB_PASSWORD", "value": "…"}` by its sibling, and any other leaf by its path. */
+function getOrigin({ path }: JsonLeaf, previousLeaf: JsonLeaf | undefined): string {
+  if (!path.endsWith('alue') || !previousLeaf) return path;
+  const parentPath = path.slice(0, -'value'.length);
+  const isNamed =
+    previousLeaf.path.startsWith(parentPath) && NAME_KEY.test(previousLeaf.path.slice(parentPath.length));
+  return isNamed ? previousLeaf.value : path;
+}
+
+/** Turns the `leaves` of a JSON, YAML or XML document into members, each with its path as the origin. */
 export function createJsonMembers({ leaves }: Pick<JsonDocument, 'leaves'>): NestedValue[] {
   const secretPaths = findSecretPaths(leaves);
   const members: NestedValue[] = [];
-  for (const leaf of leaves) {
+  leaves.forEach((leaf, index) => {
     const { path, value, isNumber } = leaf;
-    if (isNumber && mayBeTimestamp(leaf)) {
-      members.push({ role: 'member', origin: path, value, expectedKind: 'unix-timestamp' });
-    } else if (!isNumber) {
-      const member = createMember(path, value);
+    if (!isNumber) {
+      const member = createMember(getOrigin(leaf, leaves[index - 1]), value);
       members.push(isSecretData(path, secretPaths) ? { ...member, expectedKind: 'base64' } : member);
+    } else if (mayBeTimestamp(leaf)) {
+      members.push({ role: 'member', origin: path, value, expectedKind: 'unix-timestamp' });
+    } else if (value.length >= MIN_NUMERIC_SECRET_LENGTH && isSecretName(path)) {
+      members.push(createMember(path, value));
     }
-  }
+  });
   return selectMembers(members);
+}
+
+/** The members of a document, and the source spelling of each secret that has escapes or line breaks. */
+export function describeLeaves(leaves: JsonLeaf[]): Required<Pick<Detection, 'nestedValues' | 'secrets'>> {
+  const nestedValues = createJsonMembers({ leaves });
+  const secretValues = new Set(nestedValues.filter(({ isSecret }) => isSecret).map(({ value }) => value));
+  const escapedLeaves = leaves.filter(({ value, rawValue }) => rawValue !== value && secretValues.has(value));
+  return { nestedValues, secrets: escapedLeaves.map(({ rawValue }) => rawValue) };
 }

@@ -105,10 +105,10 @@ class JsonScanner {
   }
 
   private readKey(): string | null {
-    const key = this.peek() === '"' ? this.readString() : this.fail('key');
-    if (key === null || !this.readPunctuation(':', 'colon')) return null;
+    const token = this.peek() === '"' ? this.readString() : this.fail('key');
+    if (token === null || !this.readPunctuation(':', 'colon')) return null;
     this.output.push(' ');
-    return key;
+    return decodeStringToken(token);
   }
 
   private readValue(parentPath: string, key: string | number): void {
@@ -119,16 +119,21 @@ class JsonScanner {
       this.readToken(this.offset + 1);
       return;
     }
-    const value = character === '"' ? this.readString() : this.readScalar();
-    const isNumber = character === '-' || (character >= '0' && character <= '9');
-    if (value !== null && (isNumber || character === '"') && this.leaves.length < MAX_LEAF_COUNT) {
-      this.leaves.push({ path: joinPath(parentPath, key), value, isNumber });
+    const token = character === '"' ? this.readString() : this.readScalar();
+    if (token === null || this.leaves.length === MAX_LEAF_COUNT) return;
+    const type = getType(token);
+    if (type === 'string') {
+      const value = decodeStringToken(token);
+      const rawValue = value.length === token.length - 2 ? value : token.slice(1, -1);
+      this.leaves.push({ path: joinPath(parentPath, key), value, rawValue, isNumber: false });
+    } else if (type === 'number') {
+      this.leaves.push({ path: joinPath(parentPath, key), value: token, rawValue: token, isNumber: true });
     }
   }
 
   private readString(): string | null {
     const boundary = findStringBoundary(this.text, this.offset);
-    if (this.text[boundary] === '"') return decodeStringToken(this.readToken(boundary + 1));
+    if (this.text[boundary] === '"') return this.readToken(boundary + 1);
     this.offset = boundary;
     return this.fail('stringContent');
   }

@@ -2,7 +2,7 @@ import type { NestedValue } from '@/engine/detector';
 import { MAX_MEMBER_COUNT } from '@/engine/limits';
 
 const SECRET_NAME =
-  /(?:pass(?:word|wd|phrase)|(?:^|[_.-])(?:pwd|pass)|secret|token|(?:api|access|account|private|secret|signing|encryption|master)[_.-]?key|tls\.key|credentials?)$/i;
+  /(?:pass(?:word|wd|phrase)|(?:\b|_)(?:pwd|pass)|secret|token|(?:api|access|account|private|secret|signing|encryption|master)[ _.-]?key|\bauthorization|tls\.key|credentials?)$/i;
 const PAGINATION_NAME = /(?:page|next|continuation|sync)[_.-]?token$/i;
 const MAX_NAME_LENGTH = 24;
 

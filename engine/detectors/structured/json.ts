@@ -3,19 +3,21 @@ import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
 import type { JsonDocument } from '@/engine/shared/jsonDocument';
 import type { JsonError } from '@/engine/shared/jsonError';
-import { createJsonMembers } from '@/engine/shared/jsonMembers';
+import { describeLeaves } from '@/engine/shared/jsonMembers';
 import { scanJson, scanJsonLines } from '@/engine/shared/jsonScanner';
-import { createError, createSuccess } from '@/engine/shared/notices';
+import { createSuccess } from '@/engine/shared/notices';
+import { findTextMembers } from '@/engine/shared/textMembers';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
+import { INLINE_ENCODING_KINDS } from './supersededKinds';
+import { describeFault } from './unparsedDocument';
 
-/** The start of an object with a quoted key, or of an array of objects or strings. */
-const QUOTED_START =
-  /^[[\s]*(?:\{\s*(?:["'“„‘][^"'“”‘’\n]{0,200}["'“”‘’]\s*:|"[\w-]+["\s]|\/[/*])|\[\s*["'“][^"'”\n]*["'”]\s*,)/;
-/** The start of a JavaScript object literal, or of a list of three numbers. */
-const LITERAL_START = /^[[\s]*(?:\{\s*[a-z_$][\w$]*\s*:\s*["'\d[{tfn]|\[(?:\s*-?[\d.]+\s*,){2})/i;
+/** An object that starts with a quoted key or a comment, inside any number of arrays. */
+const OBJECT_START = /^[[\s]*\{\s*(?:["'“„‘][^"'“”‘’\n]*["'“”‘’]\s*:|"[\w-]+(?:"|$)|\/[/*])/;
+const STRING_ARRAY_START = /^[[\s]+["'“][^"'”\n]*["'”]\s*[,"]/;
+/** The start of a JavaScript object literal, or of a list of numbers. */
+const LITERAL_START = /^(?:[[\s]*\{\s*[a-z_$][\w$]*\s*:\s*["'\d[{tfn]|\[[[\s]*(?:-?\d+(?:\.\d+)?,\s*){2})/i;
 const MAX_START_LENGTH = 400;
-const CONTEXT_LENGTH = 24;
 
 function describeRoot({ type, size, rootCount }: JsonDocument): string {
   if (rootCount > 1) return `JSON Lines with ${formatCount(rootCount, 'record')}`;
@@ -23,51 +25,58 @@ function describeRoot({ type, size, rootCount }: JsonDocument): string {
   return `${type} with ${formatCount(size, type === 'object' ? 'key' : 'item')}`;
 }
 
-function describeValidDocument(document: JsonDocument): Detection {
-  const { type, leaves, prettyText } = document;
-  // `[1]` and `[]` also occur in prose, and a list of numbers may be character codes.
-  const hasStructure = type === 'object' || leaves.some((leaf) => !leaf.isNumber) || prettyText.includes('{');
-  const isTrivial = document.size <= (hasStructure ? 0 : 1);
+/** `[]` and `[1]` tell nothing inside another value, and a list of numbers may be character codes. */
+function rateValidDocument(text: string, { size, rootCount }: JsonDocument): ConfidenceLevel {
+  if (text.includes('"')) return Confidence.certain;
+  return size > 1 || rootCount > 1 ? Confidence.likely : Confidence.possible;
+}
+
+function describeValidDocument(text: string, document: JsonDocument): Detection {
   return {
-    confidence: isTrivial ? Confidence.possible : hasStructure ? Confidence.certain : Confidence.likely,
+    confidence: rateValidDocument(text, document),
     verdict: createSuccess('Valid'),
     headline: describeRoot(document),
-    fields: compact([createField('Formatted', prettyText, { format: 'json', isContent: true })]),
-    nestedValues: createJsonMembers(document),
+    fields: compact([createField('Formatted', document.prettyText, { format: 'json', isContent: true })]),
+    ...describeLeaves(document.leaves),
   };
 }
 
 /** Only text that clearly starts as JSON is reported as invalid JSON. */
-function rateInvalidText(text: string, error: JsonError): ConfidenceLevel | null {
+function rateInvalidText(text: string, { offset }: JsonError): ConfidenceLevel | null {
   const start = text.slice(0, MAX_START_LENGTH);
-  if (QUOTED_START.test(start)) return Confidence.likely;
-  const isComplete = /[\]}]/.test(text.slice(-1)) || error.offset === text.length;
-  return isComplete && LITERAL_START.test(start) ? Confidence.possible : null;
+  if (OBJECT_START.test(start) || STRING_ARRAY_START.test(start)) {
+    // Below `certain`, the engine retries without final punctuation and invisible characters. It would also
+    // remove the brackets of `[{"a":1},]` and call the rest valid.
+    const isPastingNoise = /^(?:[,;.]$|[\u00a0\u200b-\u200f\u2060\ufeff])/.test(
+      text.slice(offset, offset + 2),
+    );
+    return isPastingNoise ? Confidence.likely : Confidence.certain;
+  }
+  const hasNoOtherText = /[\]}]/.test(text.slice(-1)) || offset === text.length;
+  return hasNoOtherText && LITERAL_START.test(start) ? Confidence.possible : null;
 }
 
 function describeInvalidDocument(text: string, document: JsonDocument, error: JsonError): Detection | null {
   const confidence = rateInvalidText(text, error);
   if (confidence === null) return null;
-  const position = `line ${error.line}, column ${error.column}`;
+  const { nestedValues, secrets } = describeLeaves(document.leaves);
   return {
     confidence,
-    verdict: createError(`Invalid at ${position}`),
-    headline: error.cause,
+    ...describeFault(error),
     fields: compact([
-      createField('Before the fault', document.prettyText.trimEnd(), { format: 'json', isContent: true }),
-      createField('From the fault', text.slice(error.offset)),
+      createField('Up to the fault', document.prettyText.trimEnd(), { format: 'json', isContent: true }),
+      createField('Whole text', text),
     ]),
-    nestedValues: createJsonMembers(document),
+    nestedValues: nestedValues.concat(findTextMembers(text, error.offset)),
+    secrets,
   };
 }
 
-/** Scans `text` as JSON Lines if another object or array follows the first on a new line. */
+/** Scans `text` as JSON Lines if the first object or array is directly followed by another. */
 function scanDocument(text: string): JsonDocument {
   const document = scanJson(text);
-  const offset = document.error?.offset ?? 0;
-  const isSequence =
-    /[\]}]\s*$/.test(text.slice(Math.max(0, offset - CONTEXT_LENGTH), offset)) && text[offset] === text[0];
-  return isSequence ? scanJsonLines(text) : document;
+  const { error } = document;
+  return error?.expectation === 'end' && text[error.offset] === text[0] ? scanJsonLines(text) : document;
 }
 
 function detectJson(value: InputValue): Detection | null {
@@ -75,7 +84,12 @@ function detectJson(value: InputValue): Detection | null {
   const document = scanDocument(value);
   return document.error
     ? describeInvalidDocument(value, document, document.error)
-    : describeValidDocument(document);
+    : describeValidDocument(value, document);
 }
 
-export const jsonDetector: Detector<'json'> = { kind: 'json', label: 'JSON', detect: detectJson };
+export const jsonDetector: Detector<'json'> = {
+  kind: 'json',
+  label: 'JSON',
+  supersedes: INLINE_ENCODING_KINDS,
+  detect: detectJson,
+};

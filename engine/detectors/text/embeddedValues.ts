@@ -1,7 +1,31 @@
-import type { Detector } from '@/engine/detector';
+import { Confidence } from '@/engine/confidence';
+import type { Detection, Detector, InputValue } from '@/engine/detector';
+import { createField } from '@/engine/shared/fields';
+import { findTextMembers } from '@/engine/shared/textMembers';
+import { compact } from '@/utils/compact';
+import { formatCount } from '@/utils/format';
+
+/** Text without any of these is one word, which the other detectors have already read. */
+const DELIMITER = /[\s"'<>()[\]{},;|=:/@]|\w-[\da-f]{8}-/;
+
+function detectEmbeddedValues(value: InputValue): Detection | null {
+  if (typeof value !== 'string' || !DELIMITER.test(value)) return null;
+  const nestedValues = findTextMembers(value);
+  if (nestedValues.length === 0) return null;
+  const lineCount = value.split('\n').length;
+  const place = lineCount > 1 ? formatCount(lineCount, 'line') : 'the text';
+  return {
+    confidence: Confidence.likely,
+    headline: `Values in ${place}`,
+    // One value can have several cards, so this counts the readings that are listed.
+    describeChildren: (children) => `${formatCount(children.length, 'value')} found in ${place}`,
+    fields: compact([createField('Text', value, { isContent: true })]),
+    nestedValues,
+  };
+}
 
 export const embeddedValuesDetector: Detector<'embedded-values'> = {
   kind: 'embedded-values',
   label: 'Embedded values',
-  detect: () => null,
+  detect: detectEmbeddedValues,
 };

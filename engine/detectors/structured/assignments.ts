@@ -1,0 +1,87 @@
+import type { NamedValue } from '@/engine/shared/namedValues';
+
+const BLANK_OR_COMMENT = /\s+|(?:#|;|\/\/)[^\n]*/y;
+const SECTION = /\[([\w .:"/-]{1,100})\][ \t]*(?=\n)/y;
+const VARIABLE_NAME = /(?:export +|set +|\$env:|ENV +)?([A-Za-z_][\w.-]{0,200})[ \t]*=(?!=)[ \t]*/y;
+const LINE_REST = /[^\n]*/y;
+const AFTER_QUOTED_VALUE = /[ \t;]*(?:#[^\n]*)?(?:\n|$)/y;
+const LOGFMT_NAME = /([A-Za-z_@][\w./-]{0,200})=(?!=)/y;
+const LOGFMT_VALUE = /\S*/y;
+const WHITESPACE = /\s+/y;
+const ESCAPED_CHARACTERS: Record<string, string> = { n: '\n', r: '\r', t: '\t' };
+
+type Cursor = { text: string; offset: number };
+type Value = Required<Pick<NamedValue, 'value' | 'rawValue'>>;
+
+/** Matches the sticky `pattern` at the cursor, and moves the cursor past a match. */
+function consume(cursor: Cursor, pattern: RegExp): RegExpExecArray | null {
+  pattern.lastIndex = cursor.offset;
+  const match = pattern.exec(cursor.text);
+  if (match) cursor.offset = pattern.lastIndex;
+  return match;
+}
+
+/** Reads a value in single quotes, which is literal, or in double quotes, which has backslash escapes. */
+function consumeQuotedValue(cursor: Cursor): Value | null {
+  const { text, offset } = cursor;
+  const quote = text[offset];
+  if (quote !== '"' && quote !== "'") return null;
+  const boundary = quote === '"' ? /\\.|"/g : /'/g;
+  boundary.lastIndex = offset + 1;
+  let match = boundary.exec(text);
+  while (match && match[0] !== quote) match = boundary.exec(text);
+  if (!match) return null;
+
+  cursor.offset = match.index + 1;
+  const rawValue = text.slice(offset + 1, match.index);
+  if (quote === "'") return { value: rawValue, rawValue };
+  const value = rawValue.replace(
+    /\\([nrt"\\$])/g,
+    (_, letter: string) => ESCAPED_CHARACTERS[letter] ?? letter,
+  );
+  return { value, rawValue };
+}
+
+function consumeLineValue(cursor: Cursor): Value | null {
+  const quotedValue = consumeQuotedValue(cursor);
+  if (quotedValue) return consume(cursor, AFTER_QUOTED_VALUE) && quotedValue;
+  const [line = ''] = consume(cursor, LINE_REST) ?? [];
+  const [rawValue = ''] = line.split(/\s#\s/, 1);
+  return { value: rawValue.trimEnd(), rawValue: rawValue.trimEnd() };
+}
+
+/** Parses a `.env`, INI or properties file. Returns null if any line is something else. */
+export function parseVariables(text: string): NamedValue[] | null {
+  const cursor = { text, offset: 0 };
+  const variables: NamedValue[] = [];
+  let sectionPrefix = '';
+  while (cursor.offset < text.length) {
+    const name = consume(cursor, VARIABLE_NAME)?.[1];
+    if (name !== undefined) {
+      const value = consumeLineValue(cursor);
+      if (!value) return null;
+      variables.push({ name: sectionPrefix + name, value: value.value, rawValue: value.rawValue });
+    } else if (!consume(cursor, BLANK_OR_COMMENT)) {
+      const section = consume(cursor, SECTION)?.[1];
+      if (section === undefined) return null;
+      sectionPrefix = `${section}.`;
+    }
+  }
+  return variables;
+}
+
+/** Parses lines of `name=value` pairs with spaces between them. Returns null if there is other text. */
+export function parseLogfmt(text: string): NamedValue[] | null {
+  const cursor = { text, offset: 0 };
+  const pairs: NamedValue[] = [];
+  do {
+    const name = consume(cursor, LOGFMT_NAME)?.[1];
+    if (name === undefined) return null;
+    const quotedValue = consumeQuotedValue(cursor);
+    const value = quotedValue?.value ?? consume(cursor, LOGFMT_VALUE)?.[0] ?? '';
+    // A final comma or semicolon separates the pairs of another format, such as a cookie.
+    if (!quotedValue && (value.endsWith(',') || value.endsWith(';'))) return null;
+    pairs.push({ name, value, rawValue: quotedValue?.rawValue });
+  } while (consume(cursor, WHITESPACE));
+  return cursor.offset === text.length ? pairs : null;
+}

@@ -1,0 +1,54 @@
+import type { NamedValue } from './namedValues';
+import { parseQueryParameters } from './queryParameters';
+
+/** A value from free text. `name` is set if the value carries its own, as a query parameter does. */
+export type Candidate = Pick<NamedValue, 'value'> & Partial<NamedValue>;
+
+const TRAILING_PUNCTUATION = ".,;:!?*'";
+const OPENING_BRACKETS: Record<string, string> = { ')': '(', ']': '[', '}': '{' };
+const MAX_TRIM_COUNT = 8;
+const MIN_PATH_SEGMENT_LENGTH = 7;
+
+/** A value after a prefix, as in `req-<UUID>`, `ip:10.0.0.1` and `root@10.0.0.1`. */
+const PREFIXED_VALUE =
+  /^(?!arn:|urn:)[A-Za-z][\w./-]{0,100}?(?:[:/_-]([\dA-Fa-f]{8}(?:-[\dA-Fa-f]{4}){3}-[\dA-Fa-f]{12})|[:@](\d{1,3}(?:\.\d{1,3}){3}(?::\d+)?$|eyJ.+))/;
+
+/** Times of day, decimals, and words joined by hyphens, underscores or slashes. */
+const UNINFORMATIVE_WORD = /^(?:[\d:]{1,8}(?:\.\d+)?[a-z]{0,3}|[a-z_/-]+|[A-Z_/-]+|HTTP\/[\d.]+)$/;
+
+function isUnopenedBracket(text: string, character: string): boolean {
+  const openingBracket = OPENING_BRACKETS[character];
+  return openingBracket !== undefined && text.split(character).length > text.split(openingBracket).length;
+}
+
+/** Removes the punctuation of the surrounding sentence from the end of `text`. */
+export function trimPunctuation(text: string): string {
+  let trimmedText = text;
+  for (let count = 0; count < MAX_TRIM_COUNT && !trimmedText.endsWith('::'); count += 1) {
+    const lastCharacter = trimmedText.slice(-1);
+    if (!TRAILING_PUNCTUATION.includes(lastCharacter) && !isUnopenedBracket(trimmedText, lastCharacter))
+      break;
+    trimmedText = trimmedText.slice(0, -1);
+  }
+  return trimmedText;
+}
+
+/** The last segment of a path is a file name more often than a domain, so only segments with digits count. */
+function splitPath(target: string): Candidate[] {
+  const [path = ''] = target.split('?', 1);
+  const segments = path
+    .split('/')
+    .filter((segment) => segment.length >= MIN_PATH_SEGMENT_LENGTH && /\d/.test(segment));
+  const candidates: Candidate[] = segments.map((value) => ({ value }));
+  return path === target ? candidates : candidates.concat(parseQueryParameters(target.slice(path.length)));
+}
+
+/** Returns the values in `rawWord`: the segments and parameters of a path, or else the word itself. */
+export function splitWord(rawWord: string): Candidate[] {
+  const word = trimPunctuation(rawWord.startsWith('**') ? rawWord.slice(2) : rawWord);
+  if (UNINFORMATIVE_WORD.test(word)) return [];
+  // `/9j/` starts a JPEG in Base64.
+  if (/^[.~]{0,2}\/(?!9j\/)/.test(word)) return splitPath(word);
+  const match = PREFIXED_VALUE.exec(word);
+  return [{ value: match?.[1] ?? match?.[2] ?? word }];
+}

@@ -1,0 +1,66 @@
+/** Each pattern matches a label and the separator after it, and captures the name in its only group. */
+const LABEL_PATTERNS = [
+  // A command-line option: `--token x`, `-EncodedCommand x`, `/enc x`.
+  /((?:--?|[–/](?=[eE]))[A-Za-z][\w-]{0,40})(?:[ =] {0,8}|:)["']?(?![\s-])/,
+  // `name=x`. The lookahead tells the separator from Base64 padding.
+  /([A-Za-z_][\w.-]{0,40}) ?= ?["']?(?=[^\s"'=,;&<)\]}])/,
+  /([A-Za-z_][\w.-]{0,40})(?:\\?["'] ?: ?|:[ \t]{1,20})(?:\\?["'])?(?:[Bb]earer )?/,
+  /^([A-Z][A-Za-z]{0,15}(?: [A-Za-z]{1,15}){1,2}): {1,20}/,
+  /(Bearer|GET|POST|PUT|PATCH|DELETE|HEAD) /,
+  // The text of a Markdown link.
+  /\[([A-Za-z][\w ,'-]{0,60})\]\(/,
+];
+
+/** Short words, which are most of any text. */
+const ORDINARY_WORD = /[A-Za-z][a-z]{0,18}[.:!?]?(?:[\s,;"')\]]|$)/;
+
+/** Values that contain spaces or delimiters. None has a capturing group or an unbounded repeated group. */
+const PHRASE_PATTERNS = [
+  /-----BEGIN [A-Z\d ]{3,40}-----[^-]+(?:-[^-]+){0,8}-----END [A-Z\d ]{3,40}-----/,
+  /(?:ssh-|ecdsa-sha2-)[a-z\d]{3,10} AAAA[\w+/=]+/,
+  /Mozilla\/\d\.0 \([^"'\n\t|\\]{1,400}/,
+  /Basic [A-Za-z\d+/]{8,}={0,2}/,
+  /v=(?:spf1|DMARC1;)[^"\n]{1,2000}/,
+  /\$[a-z\d-]{1,16}\$[\w$=,+/.]{16,300}/,
+  /data:[a-z]+\/[\w.+;=-]{1,80},[^\s"'<>)]+/,
+  /(?:rgb|hsl)a?\([\d\s.,%/]{5,40}\)/,
+  // Dates: ISO 8601 with a space, access log, and RFC 2822.
+  /\d{4}-\d\d-\d\d[ T]\d\d:\d\d(?::\d\d(?:[.,]\d{1,9})?)?(?:Z| UTC| ?[+-]\d\d(?::?\d\d)?\b)?/,
+  /\d\d\/[A-Z][a-z]{2}\/\d{4}:\d\d:\d\d:\d\d [+-]\d{4}/,
+  /(?:[A-Z][a-z]{2}, {1,2})?\d\d? [A-Z][a-z]{2} \d{4} \d\d:\d\d(?::\d\d)? (?:[+-]\d{4}|[A-Z]{2,3}\b)/,
+  // Grouped IBAN, card number and phone number.
+  /[A-Z]{2}\d\d(?: [A-Z\d]{4}){2,7}(?: [A-Z]{0,2}\d[A-Z\d]{0,2})?\b/,
+  /[2-6]\d{3} (?:\d{4} \d{4} \d{4}|\d{6} \d{4,5})\b/,
+  /\+[1-9]\d{0,2}(?:[ -]\(?\d{1,8}\)?){2,6}/,
+  // Coordinates, in decimal degrees and in degrees, minutes and seconds.
+  /-?\d\d?\.\d{3,15}, ?-?\d{1,3}\.\d{3,15}/,
+  /\d\d?(?:\.\d{1,9})?°[\d\s.'"′″]{0,20}[NS],? {0,2}\d{1,3}(?:\.\d{1,9})?°[\d\s.'"′″]{0,20}[EW]/,
+  // A cron schedule.
+  /(?=[\d/, -]{0,20}\*)(?:[\d*/,-]{1,20} ){4}[\d*/,-]{1,20}(?![^\s"'`])/,
+];
+
+/** A URL, also when defanged as `hxxps[://]`. */
+const URL_PATTERN = /[A-Za-z][A-Za-z\d+:]{1,20}(?::\/\/|\[:\]\/\/|\[:\/\/\])[^\s"<>`\\“”‘’]+/;
+const REQUEST_PATH = /\/[^\s"'<>?]{0,2000}\?[^\s"'<>]+/;
+/** A run without delimiters, except those of defanging (`a[.]b`) and padding. */
+const WORD =
+  /(?=[^\s"'<>(){}[\],;|=]{6}|::|\w{1,5}[[(=])[\w#*+/:%@.~$\u00c0-\u1fff-]+(?:[[(](?:[.@:]|dot|at)[\])][\w/:@.-]+){0,12}={0,6}/;
+
+function joinPatterns(patterns: RegExp[]): string {
+  return patterns.map(({ source }) => source).join('|');
+}
+
+/** The match of `createTextScanner` has one group for each label pattern, and then these four. */
+export const LABEL_GROUP_COUNT = LABEL_PATTERNS.length;
+
+/**
+ * Creates the expression that finds the next label or candidate. It starts only at the beginning of a word,
+ * which keeps one pass linear. The groups after the labels are: JSON start, phrase, URL, word.
+ */
+export function createTextScanner(): RegExp {
+  const values = `(\\[?\\{\\s{0,40}(?="))|(${joinPatterns(PHRASE_PATTERNS)})|(${URL_PATTERN.source})|(${joinPatterns([REQUEST_PATH, WORD])})`;
+  return new RegExp(
+    `(?<![\\w\\u00c0-\\u1fff])(?=\\S)(?:${joinPatterns(LABEL_PATTERNS)}|(?!${ORDINARY_WORD.source})(?:${values}))`,
+    'gm',
+  );
+}
