@@ -1,4 +1,7 @@
 import { fromBase64any } from '@exodus/bytes/base64.js';
+import { removePartialCharacter } from './readableText';
+
+const GROUP_LENGTH = 4;
 
 /**
  * Decodes standard or URL-safe Base64, padded or not, ignoring white space. Returns null if `text` is
@@ -13,4 +16,14 @@ export function decodeBase64(text: string): Uint8Array | null {
     // The strict decoder throws on a character outside the alphabet and on an impossible length.
     return null;
   }
+}
+
+/** Decodes the whole groups of Base64 whose end is cut off or wrongly padded. Returns null for other faults. */
+export function decodeTruncatedBase64(text: string): Uint8Array | null {
+  const compactText = text.replace(/\s+/g, '');
+  const dataLength = compactText.includes('=') ? compactText.indexOf('=') : compactText.length;
+  if (!/^={0,4}$/.test(compactText.slice(dataLength))) return null;
+  const data = compactText.slice(0, dataLength);
+  const bytes = decodeBase64(data) ?? decodeBase64(data.slice(0, dataLength - (dataLength % GROUP_LENGTH)));
+  return bytes && removePartialCharacter(bytes);
 }

@@ -1,3 +1,5 @@
+import { latin1toString } from '@exodus/bytes/single-byte.js';
+import type { Card } from '@/engine/card';
 import type { Detection, InputValue } from '@/engine/detector';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
@@ -13,6 +15,19 @@ export type DecodedOutput = Required<
 
 /** Longer text is shown as the card's content instead of its headline. */
 const MAX_QUOTED_LENGTH = 80;
+const STRING_SEARCH_SIZE = 4096;
+
+/** The printable runs near the start of `bytes`, one on each line, as `strings` prints them. */
+function extractStrings(bytes: Uint8Array): string | undefined {
+  return latin1toString(bytes.subarray(0, STRING_SEARCH_SIZE))
+    .match(/[ -~]{8,}/g)
+    ?.join('\n');
+}
+
+/** A quotation would repeat the content of a child, or could expose its secret in encoded form. */
+function preventsQuotation(child: Card): boolean {
+  return child.secrets.length > 0 || child.fields.some((field) => field.isContent);
+}
 
 function describeOutput(output: InputValue, size: string, encoding?: string): DecodedOutput {
   const isText = typeof output === 'string';
@@ -26,12 +41,12 @@ function describeOutput(output: InputValue, size: string, encoding?: string): De
       isText
         ? createInspectableField('Decoded text', output, { isContent: !isQuoted })
         : createBytesField('Decoded bytes', output, { isContent: true }),
+      !isText && createInspectableField('Readable strings', extractStrings(output)),
       createField('Text encoding', encoding),
       createField('Decoded size', size),
     ]),
     nestedValues: [{ role: 'decoded', value: output }],
-    // The child card shows the content, and quoting it here could expose a secret in encoded form.
-    describeChildren: () => description,
+    describeChildren: (children) => (isQuoted && !children.some(preventsQuotation) ? output : description),
   };
 }
 

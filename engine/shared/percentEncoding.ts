@@ -1,4 +1,5 @@
-import { latin1fromString, windows1252toString } from '@exodus/bytes/single-byte.js';
+import { latin1fromString, latin1toString, windows1252toString } from '@exodus/bytes/single-byte.js';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
 /** One well-formed UTF-8 sequence (RFC 3629, section 4) or, failing that, one escape. */
 const ESCAPED_CHARACTER =
@@ -24,4 +25,11 @@ export function decodePercentEncoding(text: string): string {
     // `decodeURIComponent` throws if any one escape is malformed.
     return text.replace(ESCAPED_CHARACTER, decodeEscapedCharacter);
   }
+}
+
+/** Returns the bytes that the percent escapes and the other characters of `text` stand for. */
+export function decodePercentBytes(text: string): Uint8Array {
+  const byteString = latin1toString(utf8fromStringLoose(text));
+  // `unescape` would read `%uXXXX` as one code unit, which is not a byte.
+  return latin1fromString(unescape(byteString.replaceAll('%u', '%25u')));
 }

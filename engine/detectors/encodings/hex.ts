@@ -1,0 +1,74 @@
+import { fromHex } from '@exodus/bytes/hex.js';
+import { Confidence, type ConfidenceLevel } from '@/engine/confidence';
+import type { Detection, Detector, InputValue } from '@/engine/detector';
+import { describeDecodedBytes } from '@/engine/shared/decodedOutput';
+import { createWarning } from '@/engine/shared/notices';
+import { isWordLike, raiseConfidence, rateOutput } from './outputEvidence';
+
+/** A Node.js Buffer, an SQL blob literal or a PostgreSQL bytea. The engine removes the Buffer's brackets. */
+const WRAPPER = /^(?:Buffer |x'(?=[\da-f]+'$)|\\x(?=[\da-f]{4}))/i;
+const HEX_START = /^(?:0x[\da-f]|[\da-f]{2})/i;
+const FOREIGN_CHARACTER = /[^\da-fx\s:,;-]/i;
+const SEPARATORS = /[\s:,;-]+/;
+const MIN_BYTE_COUNT = 2;
+const MIN_SEPARATED_RANDOM_SIZE = 3;
+/** Shorter runs of hex digits are usually identifiers, such as commit hashes. */
+const MIN_CONTIGUOUS_RANDOM_SIZE = 8;
+/** Phone, card and product numbers have up to 19 decimal digits, and many of them are readable as hex. */
+const MAX_DECIMAL_NUMBER_SIZE = 9;
+const MIN_DECIMAL_WORD_SIZE = 4;
+const MIN_DECIMAL_TEXT_SIZE = 16;
+const MIN_TRUNCATED_LENGTH = 25;
+
+/** Joins the groups of `text`. Returns null unless each group is a whole number of bytes. */
+function joinGroups(text: string): string | null {
+  const groups = text.split(SEPARATORS).filter((group) => group !== '');
+  // Hyphens between longer groups belong to UUIDs, dates and serial numbers.
+  if (text.includes('-') && groups.some((group) => group.length !== 2)) return null;
+  const digitGroups = /x/i.test(text)
+    ? groups.map((group) => (/^0x/i.test(group) ? group.slice(2).padStart(2, '0') : group))
+    : groups;
+  if (digitGroups.length > 1 && digitGroups.some((group) => group.length % 2 !== 0)) return null;
+  const digits = digitGroups.join('');
+  return /x/i.test(digits) ? null : digits;
+}
+
+function rateDecimalDigits(output: InputValue, isSeparated: boolean): ConfidenceLevel {
+  if (typeof output !== 'string' || output.length < MIN_DECIMAL_WORD_SIZE) return Confidence.none;
+  if (isWordLike(output))
+    return output.length > MAX_DECIMAL_NUMBER_SIZE ? Confidence.certain : Confidence.possible;
+  return !isSeparated && output.length >= MIN_DECIMAL_TEXT_SIZE ? Confidence.certain : Confidence.none;
+}
+
+function rateHex(value: string, output: InputValue, size: number): ConfidenceLevel {
+  const isSeparated = SEPARATORS.test(value);
+  if (!/[a-fx]/i.test(value)) return rateDecimalDigits(output, isSeparated);
+  const isByteList = /^(?:0x)?[\da-f]{2}[\s:,;-]/i.test(value) && size >= MIN_SEPARATED_RANDOM_SIZE;
+  const isRandomRun = size >= MIN_CONTIGUOUS_RANDOM_SIZE && /\d/.test(value);
+  return raiseConfidence(
+    rateOutput(output),
+    isByteList || isRandomRun ? Confidence.possible : Confidence.none,
+  );
+}
+
+function detectHex(value: InputValue): Detection | null {
+  if (typeof value !== 'string') return null;
+  const text = WRAPPER.test(value) ? value.replace(WRAPPER, '').replace(/'$/, '') : value;
+  if (!HEX_START.test(text) || FOREIGN_CHARACTER.test(text)) return null;
+  const digits = joinGroups(text);
+  if (digits === null || digits.length < 2 * MIN_BYTE_COUNT) return null;
+
+  const isTruncated = digits.length % 2 !== 0;
+  if (isTruncated && digits.length < MIN_TRUNCATED_LENGTH) return null;
+  const bytes = fromHex(isTruncated ? digits.slice(0, -1) : digits);
+  const { output, ...description } = describeDecodedBytes(bytes);
+  const confidence = rateHex(value, output, bytes.length);
+  if (!isTruncated) return { ...description, confidence };
+  return {
+    ...description,
+    confidence: confidence === Confidence.certain ? Confidence.likely : Confidence.none,
+    notices: [createWarning('Odd number of digits: the last one is left out')],
+  };
+}
+
+export const hexDetector: Detector<'hex'> = { kind: 'hex', label: 'Hex', detect: detectHex };

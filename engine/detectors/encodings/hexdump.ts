@@ -1,0 +1,36 @@
+import { Confidence } from '@/engine/confidence';
+import type { Detection, DetectOptions, Detector, InputValue } from '@/engine/detector';
+import { describeDecodedBytes } from '@/engine/shared/decodedOutput';
+import { createWarning } from '@/engine/shared/notices';
+import { formatCount } from '@/utils/format';
+import { type Hexdump, parseHexdump } from './parseHexdump';
+
+/** An offset and a first group, within the few lines that a command prompt or a column header takes. */
+const FIRST_ROW = /^[ \t]{0,16}(?:0x)?[\da-f]{3,15}0(?::| -)?[ \t]{1,4}[\da-f]{2}/im;
+const HEADER_SEARCH_LENGTH = 400;
+
+function describeFault({ fault, rowCount }: Hexdump): string {
+  const rows = formatCount(rowCount, 'row');
+  return fault === 'limitReached'
+    ? `Too large to expand: stopped after ${rows}`
+    : `Stopped after ${rows}: the next line is damaged or out of sequence`;
+}
+
+function detectHexdump(value: InputValue, { maxOutputBytes }: DetectOptions): Detection | null {
+  if (typeof value !== 'string') return null;
+  const startIndex = value.slice(0, HEADER_SEARCH_LENGTH).search(FIRST_ROW);
+  const hexdump = startIndex === -1 ? null : parseHexdump(value.slice(startIndex), maxOutputBytes);
+  if (!hexdump) return null;
+  return {
+    ...describeDecodedBytes(hexdump.bytes),
+    confidence: hexdump.fault ? Confidence.likely : Confidence.certain,
+    notices: hexdump.fault ? [createWarning(describeFault(hexdump))] : [],
+  };
+}
+
+export const hexdumpDetector: Detector<'hexdump'> = {
+  kind: 'hexdump',
+  label: 'Hex dump',
+  supersedes: ['hex', 'char-codes'],
+  detect: detectHexdump,
+};

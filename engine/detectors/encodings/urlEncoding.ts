@@ -1,0 +1,68 @@
+import { Confidence } from '@/engine/confidence';
+import type { Detection, Detector, InputValue } from '@/engine/detector';
+import { decodeBase64 } from '@/engine/shared/base64';
+import { describeDecodedBytes, describeDecodedText } from '@/engine/shared/decodedOutput';
+import { createInspectableField } from '@/engine/shared/fields';
+import { decodePercentBytes, decodePercentEncoding } from '@/engine/shared/percentEncoding';
+import { hasControlCharacter } from '@/engine/shared/readableText';
+import { compact } from '@/utils/compact';
+
+const ESCAPE = /%(?:[\da-f]{2}|u[\da-f]{4})/i;
+const STRAY_PERCENT_SIGN = /%(?![\da-f]{2}|u[\da-f]{4})/i;
+/** Escapes that are improbable in a percentage, a format string or a Windows variable. */
+const DISTINCTIVE_ESCAPE = /%20(?![sdf]\b)|%[23][A-F]|%[C-F][\dA-F]%[89AB]/;
+const FORMAT_SPECIFIER = /^%\d{1,2}[a-z]$/;
+/** Syntax that an encoder would have escaped, so the escapes belong to a part of a URL, log line or document. */
+const UNESCAPED_SYNTAX = /\s|^[a-z][a-z\d+.-]{0,31}:\/\/|^[^%]{0,256}=[^=]|&/i;
+const MIN_BINARY_ESCAPE_COUNT = 3;
+
+function hasEscapeCount(text: string, minCount: number): boolean {
+  return text.split('%', minCount + 1).length > minCount;
+}
+
+/** HTML forms write a space as `+`. A `%20` shows that the encoder did not, and Base64 needs its `+`. */
+function isFormEncoded(text: string, decodedText: string): boolean {
+  return (
+    !text.includes('%20') &&
+    !/\s/.test(text) &&
+    !(decodedText.length % 4 === 0 && /[=/]/.test(decodedText) && decodeBase64(decodedText))
+  );
+}
+
+function detectEscapedBytes(text: string): Detection | null {
+  if (!hasEscapeCount(text, MIN_BINARY_ESCAPE_COUNT)) return null;
+  return { ...describeDecodedBytes(decodePercentBytes(text)), confidence: Confidence.possible };
+}
+
+function describePlusSigns(text: string, decodedText: string): Omit<Detection, 'confidence'> {
+  if (!text.includes('+')) return describeDecodedText(decodedText);
+  const formText = decodePercentEncoding(text.replaceAll('+', ' '));
+  const isForm = isFormEncoded(text, decodedText);
+  const description = describeDecodedText(isForm ? formText : decodedText);
+  const alternative = isForm
+    ? createInspectableField('With + kept', decodedText)
+    : createInspectableField('With + as a space', formText);
+  return { ...description, fields: compact([...description.fields, alternative]) };
+}
+
+function detectUrlEncoding(value: InputValue): Detection | null {
+  if (typeof value !== 'string' || !value.includes('%') || !ESCAPE.test(value)) return null;
+  const isWellFormed = !STRAY_PERCENT_SIGN.test(value);
+  const isPartOfText = UNESCAPED_SYNTAX.test(value);
+  if (FORMAT_SPECIFIER.test(value) || ((!isWellFormed || isPartOfText) && !DISTINCTIVE_ESCAPE.test(value)))
+    return null;
+
+  const decodedText = decodePercentEncoding(value);
+  if (hasControlCharacter(decodedText))
+    return isWellFormed && !isPartOfText ? detectEscapedBytes(value) : null;
+  const description = describePlusSigns(value, decodedText);
+  // Decoding a container as a whole changes its structure, so its own detector reads its members.
+  if (isPartOfText) return { ...description, confidence: Confidence.possible, nestedValues: [] };
+  return { ...description, confidence: Confidence.likely };
+}
+
+export const urlEncodingDetector: Detector<'url-encoding'> = {
+  kind: 'url-encoding',
+  label: 'URL encoding',
+  detect: detectUrlEncoding,
+};
