@@ -1,0 +1,11 @@
+import { Confidence, type ConfidenceLevel } from '@/engine/confidence';
+
+const PASTE_NOISE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]|&amp;/;
+
+/**
+ * Rates a value whose syntax accepts almost any character. With final punctuation, an invisible character or an
+ * HTML escape, it stays below `certain`, so that the reading of a cleaned or decoded variant wins.
+ */
+export function rateOpenEndedValue(text: string): ConfidenceLevel {
+  return ',;.'.includes(text.slice(-1)) || PASTE_NOISE.test(text) ? Confidence.likely : Confidence.certain;
+}

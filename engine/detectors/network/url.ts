@@ -1,0 +1,69 @@
+import { Confidence } from '@/engine/confidence';
+import type { Detection, Detector, InputValue } from '@/engine/detector';
+import { createField, createInspectableField } from '@/engine/shared/fields';
+import { createError } from '@/engine/shared/notices';
+import { decodePercentEncoding } from '@/engine/shared/percentEncoding';
+import { describeQueryParameters } from '@/engine/shared/queryParameters';
+import { compact } from '@/utils/compact';
+import { formatCount } from '@/utils/format';
+import { createLinkLookups, type Link, parseLink, readRawPassword, splitAtFirst } from './link';
+import { describeScriptUrl } from './scriptUrl';
+import { removeTrackingParameters } from './trackingParameters';
+import { readUrlForm, type UrlForm } from './urlForms';
+import { createPartFields, listParameters, listPartValues } from './urlParts';
+import { createUrlWarnings } from './urlWarnings';
+
+function describeMalformedUrl({ absoluteUrl, hasScheme }: UrlForm): Detection | null {
+  if (!hasScheme) return null;
+  const [scheme] = splitAtFirst(absoluteUrl, ':');
+  return {
+    confidence: Confidence.possible,
+    verdict: createError('Invalid host, port or length'),
+    headline: scheme,
+    fields: compact([createField('Scheme', scheme)]),
+  };
+}
+
+function describeLink(text: string, link: Link, { confidence, hasScheme }: UrlForm): Detection {
+  const { url, scheme } = link;
+  const parameters = listParameters(link);
+  const parameterParts = describeQueryParameters(parameters);
+  // The host stays in punycode, so that a look-alike name cannot pass for the real one.
+  const target = url.host || decodePercentEncoding(url.pathname);
+  return {
+    confidence,
+    headline: target || scheme,
+    details: compact([
+      hasScheme && target !== '' && scheme,
+      parameters.length > 0 && formatCount(parameters.length, 'parameter'),
+    ]),
+    fields: compact([
+      createField('URL', text),
+      hasScheme && createField('Scheme', scheme),
+      ...createPartFields(link),
+      ...parameterParts.fields,
+      createInspectableField('Without tracking', removeTrackingParameters(link)),
+    ]),
+    notices: [...createUrlWarnings(link), ...parameterParts.notices],
+    lookups: createLinkLookups(link),
+    nestedValues: [...listPartValues(link), ...parameterParts.nestedValues],
+    secrets: [readRawPassword(link), ...parameterParts.secrets],
+  };
+}
+
+function detectUrl(value: InputValue): Detection | null {
+  if (typeof value !== 'string') return null;
+  const scriptUrl = describeScriptUrl(value);
+  if (scriptUrl) return scriptUrl;
+  const form = readUrlForm(value);
+  if (!form) return null;
+  const link = parseLink(form.absoluteUrl);
+  return link ? describeLink(value, link, form) : describeMalformedUrl(form);
+}
+
+export const urlDetector: Detector<'url'> = {
+  kind: 'url',
+  label: 'URL',
+  supersedes: ['url-encoding', 'query-string', 'key-value'],
+  detect: detectUrl,
+};
