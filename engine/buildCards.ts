@@ -67,7 +67,9 @@ function readMatch(match: Match, scope: Scope): Reading {
       if (role === 'decoded') nested.decodedConfidence = getHighestConfidence(cards);
       if (role === 'companion' && depth === 1) companions.push(...cards);
       else if (role !== 'companion' || cards.some(hasProblem)) {
-        nested.children.push(...cards.map((card) => ({ ...card, origin, occurrenceCount })));
+        nested.children.push(
+          ...cards.map((card) => ({ ...card, origin, occurrenceCount, isDecodedLayer: role === 'decoded' })),
+        );
       }
     }
   }

@@ -30,6 +30,8 @@ export type Card = {
   secrets: string[];
   /** Where the parent holds this value, such as a JSON path. Null at the top and for a decoded layer. */
   origin: string | null;
+  /** Whether this card reads the parent's whole decoded output, not one value inside it. */
+  isDecodedLayer: boolean;
   /** How often the parent holds this value. */
   occurrenceCount: number;
   /** Cards for the decoded output, or for values inside this one. */

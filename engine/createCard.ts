@@ -61,6 +61,7 @@ export function createCard({ detector, detection }: Match, nested: NestedResult)
     lookups,
     secrets,
     origin: null,
+    isDecodedLayer: false,
     occurrenceCount: 1,
     children,
   };

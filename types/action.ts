@@ -6,3 +6,13 @@ export type ActionType = 'dns' | 'reverseDns' | 'rdap' | 'httpFetch' | 'wildcard
  * absolute http or https URL for `httpFetch`.
  */
 export type Lookup = { action: ActionType; target: string };
+
+export type ActionResult = Lookup & {
+  id: string;
+  inspectionId: string;
+  status: 'pending' | 'ok' | 'error';
+  payload: object | null;
+  errorMessage: string | null;
+  /** ISO 8601. */
+  completedAt: string | null;
+};

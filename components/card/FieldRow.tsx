@@ -1,0 +1,68 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { CopyButton } from '@/components/base/CopyButton';
+import { LinkButton } from '@/components/base/LinkButton';
+import { ErrorLine } from '@/components/base/NoticeLine';
+import { Section } from '@/components/base/Section';
+import { useCreateInspection } from '@/hooks/useCreateInspection';
+import type { Field } from '@/types/field';
+import { escapeInvisibleCharacters } from '@/utils/escape';
+import { truncateText } from '@/utils/format';
+import { FieldValue } from './FieldValue';
+
+type FieldRowProps = {
+  field: Field;
+  /** The parent of an inspection that "Inspect this" starts. */
+  inspectionId: string;
+  secrets?: readonly string[];
+  /** Opens the full-value view. */
+  onOpen?: () => void;
+};
+
+const MAX_LABEL_LENGTH = 80;
+
+/** A label and its value, with copy and "Inspect this". */
+export function FieldRow({ field, inspectionId, secrets = [], onOpen }: FieldRowProps): ReactElement {
+  const createInspection = useCreateInspection();
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const label = escapeInvisibleCharacters(truncateText(field.label, MAX_LABEL_LENGTH));
+
+  async function inspectField(): Promise<void> {
+    setErrorMessage(await createInspection({ input: field.value, source: 'child', parentId: inspectionId }));
+  }
+
+  return (
+    <Section style={styles.row}>
+      <View style={styles.header}>
+        <AppText size="label" color="secondary" style={styles.label}>
+          {label}
+        </AppText>
+        {field.inspectable && (
+          <LinkButton
+            label="Inspect this"
+            accessibilityLabel={`Inspect this: ${label}`}
+            onPress={inspectField}
+          />
+        )}
+        <CopyButton label={`Copy ${label}`} getText={() => field.value} size="small" color="secondary" />
+      </View>
+      <FieldValue field={field} label={label} secrets={secrets} onOpen={onOpen} />
+      {errorMessage !== null && <ErrorLine message={errorMessage} />}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: 14 },
+  // The 48-point buttons extend past the margins, so that the icon lines up with the edge and the label sits close to its value.
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    marginRight: -14,
+    marginTop: -2,
+    marginBottom: -10,
+  },
+  label: { flex: 1, paddingVertical: 12 },
+});

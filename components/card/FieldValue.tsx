@@ -1,0 +1,70 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { CodeText } from '@/components/base/CodeText';
+import { LinkButton } from '@/components/base/LinkButton';
+import type { Field } from '@/types/field';
+import { escapeInvisibleCharacters } from '@/utils/escape';
+import { createExcerpt } from '@/utils/excerpt';
+import { formatCount } from '@/utils/format';
+import { SPACING } from '@/utils/theme';
+
+type FieldValueProps = { field: Field; label: string; secrets: readonly string[]; onOpen?: () => void };
+
+const EXCERPT_SIZE = { lineCount: 24, length: 1000 };
+
+/** Shorter values are read and copied in place, so they need no link to the full-value view. */
+const MIN_OPENABLE_LENGTH = 60;
+
+function describeSize({ value, format }: Field): string {
+  return format === 'bytes' ? formatCount(value.length / 2, 'byte') : formatCount(value.length, 'character');
+}
+
+/** The start of a field's value. Secrets in it stay masked until the user reveals them. */
+export function FieldValue({ field, label, secrets, onOpen }: FieldValueProps): ReactElement {
+  const { value, displayText, format = 'text' } = field;
+  const [isRevealed, setIsRevealed] = useState(false);
+  const maskedExcerpt = createExcerpt(value, secrets, EXCERPT_SIZE, format);
+  const { text, isComplete, hasMask } = isRevealed
+    ? createExcerpt(value, [], EXCERPT_SIZE, format)
+    : maskedExcerpt;
+  const canOpen = onOpen !== undefined && !hasMask && (!isComplete || value.length >= MIN_OPENABLE_LENGTH);
+  const revealLabel = isRevealed ? 'Hide' : 'Reveal';
+  const openLabel = isComplete ? 'Open' : `Show all ${describeSize(field)}`;
+
+  return (
+    <>
+      {displayText !== undefined && !hasMask && <AppText>{escapeInvisibleCharacters(displayText)}</AppText>}
+      <CodeText
+        text={text}
+        format={format}
+        size={format === 'text' && displayText === undefined ? 'value' : 'label'}
+        color={displayText === undefined ? 'text' : 'secondary'}
+      />
+      {(maskedExcerpt.hasMask || canOpen) && (
+        <View style={styles.links}>
+          {maskedExcerpt.hasMask && (
+            <LinkButton
+              label={revealLabel}
+              accessibilityLabel={`${revealLabel} ${label}`}
+              onPress={() => setIsRevealed(!isRevealed)}
+            />
+          )}
+          {canOpen && (
+            <LinkButton label={openLabel} accessibilityLabel={`${openLabel}: ${label}`} onPress={onOpen} />
+          )}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.medium,
+    marginTop: -SPACING.tiny,
+    marginBottom: -14,
+  },
+});

@@ -1,0 +1,3 @@
+export function IncomingValueListener(): null {
+  return null;
+}

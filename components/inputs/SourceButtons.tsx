@@ -1,0 +1,3 @@
+export function SourceButtons(): null {
+  return null;
+}

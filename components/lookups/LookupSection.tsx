@@ -1,0 +1,5 @@
+import type { Lookup } from '@/types/action';
+
+export function LookupSection(_props: { inspectionId: string; lookups: Lookup[] }): null {
+  return null;
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/base/AppText';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { Preview } from '@/engine';
+import { FIXED_COLORS, SPACING } from '@/utils/theme';
+
+export function ColorSwatch({
+  hex,
+  contrastWithBlack,
+  contrastWithWhite,
+}: Extract<Preview, { type: 'color' }>): ReactElement {
+  const { colors } = useTheme();
+  const blackRatio = `${contrastWithBlack.toFixed(1)}:1`;
+  const whiteRatio = `${contrastWithWhite.toFixed(1)}:1`;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Swatch of ${hex}. Contrast ${blackRatio} with black and ${whiteRatio} with white.`}
+      style={[styles.swatch, { backgroundColor: hex, borderColor: colors.divider }]}
+    >
+      <AppText size="title" style={{ color: FIXED_COLORS.black }}>
+        Aa {blackRatio}
+      </AppText>
+      <AppText size="title" style={{ color: FIXED_COLORS.white }}>
+        Aa {whiteRatio}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatch: {
+    height: 180,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-end',
+    justifyContent: 'space-between',
+    padding: SPACING.medium,
+    marginBottom: SPACING.medium,
+    borderWidth: 1,
+  },
+});

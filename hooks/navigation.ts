@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+
+export function goHome(): void {
+  router.dismissTo('/');
+}
+
+/** Goes back, or to Home if the current screen was opened by a link and has nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else goHome();
+}
+
+export function openInspection(id: string, navigation: 'push' | 'replace' = 'push'): void {
+  router[navigation]({ pathname: '/inspect/[id]', params: { id } });
+}

@@ -1,0 +1,55 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useHistory } from '@/contexts/HistoryContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useSettings } from '@/contexts/SettingsContext';
+import { flattenCards } from '@/engine';
+import type { Inspection, InspectionSource } from '@/types/inspection';
+import { INPUT_TOO_LARGE_MESSAGE, isInputTooLarge } from '@/utils/inputSize';
+import { openInspection } from './navigation';
+import { createInspectionQuery, decodeInput, isLargeInput } from './useInspection';
+
+type InspectionRequest = {
+  input: string;
+  source: InspectionSource;
+  parentId?: string;
+  /** `replace` closes the current screen, such as Scan, so that Back skips it. */
+  navigation?: 'push' | 'replace';
+};
+
+/** Resolves to null once Inspect is open, or to the message for the user if the input is refused. */
+type CreateInspection = (request: InspectionRequest) => Promise<string | null>;
+
+/** The one way in for every input: checks the size, decodes, records in history and opens Inspect. */
+export function useCreateInspection(): CreateInspection {
+  const queryClient = useQueryClient();
+  const history = useHistory();
+  const { createId } = useServices();
+  const { tz } = useSettings().settings;
+
+  return async function createInspection({ input, source, parentId = null, navigation }) {
+    if (isInputTooLarge(input)) return INPUT_TOO_LARGE_MESSAGE;
+    if (input.trim() === '') return 'There is nothing to inspect: the value is empty.';
+
+    const id = createId();
+    const pendingCards = queryClient.prefetchQuery(
+      createInspectionQuery(id, tz, async () => {
+        const cards = await decodeInput(input, tz);
+        const detectedKinds = [...new Set(flattenCards(cards).map((card) => card.kind))];
+        const inspection: Inspection = {
+          id,
+          input,
+          source,
+          parentId,
+          createdAt: new Date().toISOString(),
+          detectedKinds,
+        };
+        history.addInspection(inspection, cards);
+        return { inspection, cards };
+      }),
+    );
+    // Inspect opens with its cards for a small input, and with a progress message for a large one.
+    if (!isLargeInput(input)) await pendingCards;
+    openInspection(id, navigation);
+    return null;
+  };
+}

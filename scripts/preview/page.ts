@@ -1,0 +1,41 @@
+import type { Browser, Page } from 'playwright-core';
+
+export type PageOptions = { scenarios?: string[]; path?: string; width?: number; height?: number };
+
+/** Opens the preview at `baseUrl` in a phone-sized page with empty storage. */
+export async function openPreview(
+  browser: Browser,
+  baseUrl: string,
+  options: PageOptions = {},
+): Promise<Page> {
+  const { scenarios = [], path = '/', width = 390, height = 844 } = options;
+  const page = await browser.newPage({
+    viewport: { width, height },
+    deviceScaleFactor: 2,
+    timezoneId: 'UTC',
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await page.goto(baseUrl + path + (scenarios.length > 0 ? `?scenario=${scenarios.join(',')}` : ''), {
+    timeout: 180_000,
+  });
+  await page.getByRole('heading').filter({ visible: true }).first().waitFor();
+  return page;
+}
+
+/** Presses the first visible control with the accessible `name`. */
+export async function press(
+  page: Page,
+  name: string | RegExp,
+  role: 'button' | 'tab' | 'switch' | 'radio' = 'button',
+): Promise<void> {
+  await page.getByRole(role, { name, exact: true }).filter({ visible: true }).first().click();
+}
+
+export async function pasteValue(page: Page, value: string): Promise<void> {
+  await page.evaluate((text) => navigator.clipboard.writeText(text), value);
+  await press(page, 'Paste');
+}
+
+export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+}

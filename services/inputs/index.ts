@@ -1,0 +1,3 @@
+export type InputServices = object;
+
+export const deviceInputServices: InputServices = {};

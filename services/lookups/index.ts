@@ -1,0 +1,3 @@
+export type LookupServices = object;
+
+export const deviceLookupServices: LookupServices = {};
