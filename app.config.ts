@@ -28,6 +28,7 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/images/initial.png', imageWidth: 200, backgroundColor: BLACK }],
   ],
   experiments: { typedRoutes: true },
+  extra: { proListPrice: '$9.99', proProductId: 'legible_pro' },
 };
 
 export default config;
