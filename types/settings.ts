@@ -1,6 +1,14 @@
-export type TimeZone = 'local' | 'utc';
+export const TIME_ZONES = ['local', 'utc'] as const;
 
-export type Appearance = 'dark' | 'light' | 'system';
+export type TimeZone = (typeof TIME_ZONES)[number];
+
+export const APPEARANCES = ['dark', 'light', 'system'] as const;
+
+export type Appearance = (typeof APPEARANCES)[number];
+
+export const MIN_HISTORY_LIMIT = 50;
+
+export const MAX_HISTORY_LIMIT = 1000;
 
 export type Settings = {
   historyEnabled: boolean;
@@ -11,4 +19,14 @@ export type Settings = {
   dohUrl: string | null;
   tz: TimeZone;
   appearance: Appearance;
+};
+
+export const DEFAULT_SETTINGS: Settings = {
+  historyEnabled: true,
+  historyLimit: 200,
+  autoReadClipboard: false,
+  resolver: 'system',
+  dohUrl: null,
+  tz: 'local',
+  appearance: 'dark',
 };
