@@ -3,7 +3,7 @@ import type { InputValue } from '@/engine/detector';
 import { countUtf8Bytes } from '@/utils/inputSize';
 
 const SAMPLE_LENGTH = 256;
-const WORD = /[A-Z][a-z]{2,}|[a-z]{3,}|[A-Z]{3,}(?![a-z])|\d{3,}|[^\0-\x7f]{2,}/g;
+const WORD = /[A-Z][a-z]{2,}|[a-z]{3,}|[A-Z]{3,32}(?![a-z])|\d{3,}|[^\0-\x7f]{2,}/g;
 const CONSONANTS_ONLY = /^[b-df-hj-np-tv-xz]+$/i;
 const WORD_SEPARATOR = /[\s/_-]/g;
 const MIN_WORD_COVERAGE = 0.6;

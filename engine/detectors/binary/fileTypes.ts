@@ -1,0 +1,87 @@
+/** `signature` matches the first bytes of a file, read as Latin-1. */
+type FileType = [signature: RegExp, name: string, mediaType?: string];
+
+/** Most specific first. Each signature fixes at least three bytes, so random data rarely matches. */
+export const FILE_TYPES: FileType[] = [
+  [/^\x89PNG\r\n\x1a\n/, 'PNG image', 'image/png'],
+  [/^\xff\xd8\xff/, 'JPEG image', 'image/jpeg'],
+  [/^GIF8[79]a/, 'GIF image', 'image/gif'],
+  [/^RIFF[^]{4}WEBP/, 'WebP image', 'image/webp'],
+  [/^BM[^]{4}\0{4}/, 'BMP image', 'image/bmp'],
+  [/^(?:II\*\0|MM\0\*)/, 'TIFF image', 'image/tiff'],
+  [/^\0\0\x01\0[\x01-\x20]\0/, 'Windows icon', 'image/vnd.microsoft.icon'],
+  [/^[^]{4}ftypavi[fs]/, 'AVIF image', 'image/avif'],
+  [/^[^]{4}ftyp(?:hei[cx]|mif1)/, 'HEIF image', 'image/heif'],
+  [/^8BPS\0/, 'Photoshop document', 'image/vnd.adobe.photoshop'],
+
+  [/^%PDF-\d/, 'PDF document', 'application/pdf'],
+  [/^%!PS/, 'PostScript document', 'application/postscript'],
+  [/^\{\\rtf1/, 'RTF document', 'application/rtf'],
+  [
+    /^\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1/,
+    'Legacy Office document or Windows installer',
+    'application/x-ole-storage',
+  ],
+  [
+    /^PK\x03\x04[^]{26}(?:\[Content_Types\]|_rels\/|docProps\/|word\/|xl\/|ppt\/)/,
+    'Office document (ZIP)',
+    'application/zip',
+  ],
+  [/^PK\x03\x04[^]{26}META-INF\//, 'Java archive (ZIP)', 'application/java-archive'],
+
+  [/^PK(?:\x03\x04|\x05\x06|\x07\x08)/, 'ZIP archive', 'application/zip'],
+  [/^7z\xbc\xaf\x27\x1c/, '7-Zip archive', 'application/x-7z-compressed'],
+  [/^Rar!\x1a\x07/, 'RAR archive', 'application/vnd.rar'],
+  [/^[^]{257}ustar[\0 ]/, 'Tar archive', 'application/x-tar'],
+  [/^MSCF\0{4}/, 'Windows cabinet archive', 'application/vnd.ms-cab-compressed'],
+  [/^BZh[1-9]/, 'Bzip2 data', 'application/x-bzip2'],
+  [/^\xfd7zXZ\0/, 'XZ data', 'application/x-xz'],
+  [/^\x28\xb5\x2f\xfd/, 'Zstandard data', 'application/zstd'],
+  [/^\x04\x22\x4d\x18/, 'LZ4 data', 'application/x-lz4'],
+
+  [/^\x7fELF/, 'ELF executable', 'application/x-executable'],
+  [/^MZ(?:[^][\0\x01]|AR|RE)/, 'Windows executable (PE)', 'application/vnd.microsoft.portable-executable'],
+  [
+    /^(?:[\xce\xcf]\xfa\xed\xfe|\xfe\xed\xfa[\xce\xcf]|\xca\xfe\xba\xbe\0{3}[\x01-\x1f])/,
+    'Mach-O executable',
+    'application/x-mach-binary',
+  ],
+  [/^\xca\xfe\xba\xbe[^]{2}\0/, 'Java class', 'application/java-vm'],
+  [/^dex\n0\d\d\0/, 'Android bytecode (DEX)'],
+  [/^\0asm/, 'WebAssembly module', 'application/wasm'],
+  [/^L\0{3}\x01\x14\x02\0/, 'Windows shortcut', 'application/x-ms-shortcut'],
+
+  [/^\xac\xed\0\x05/, 'Java serialised object', 'application/x-java-serialized-object'],
+  [/^\0\x01\0{3}\xff{4}/, '.NET serialised object'],
+  [/^\x80[\x04\x05]\x95[^]{4}\0{4}/, 'Python pickle'],
+  [/^bplist0/, 'Binary property list', 'application/x-bplist'],
+  [/^SQLite format 3\0/, 'SQLite database', 'application/vnd.sqlite3'],
+  [/^PAR1\x15/, 'Parquet data', 'application/vnd.apache.parquet'],
+  [/^Obj\x01/, 'Avro data'],
+  [
+    /^(?:\xd4\xc3\xb2\xa1|\xa1\xb2\xc3\xd4|\x4d\x3c\xb2\xa1)/,
+    'Packet capture (pcap)',
+    'application/vnd.tcpdump.pcap',
+  ],
+  [/^\n\r\r\n[^]{4}(?:\x4d\x3c\x2b\x1a|\x1a\x2b\x3c\x4d)/, 'Packet capture (pcapng)'],
+  [/^Salted__/, 'OpenSSL encrypted data'],
+  [/^NTLMSSP\0/, 'NTLM authentication message'],
+  [/^\xfe\xed\xfe\xed\0{3}/, 'Java key store'],
+
+  [/^RIFF[^]{4}WAVE/, 'WAV audio', 'audio/wav'],
+  [/^RIFF[^]{4}AVI /, 'AVI video', 'video/x-msvideo'],
+  [/^ID3[\x02-\x04]/, 'MP3 audio', 'audio/mpeg'],
+  [/^fLaC/, 'FLAC audio', 'audio/flac'],
+  [/^OggS\0/, 'Ogg media', 'application/ogg'],
+  [/^MThd\0/, 'MIDI music', 'audio/midi'],
+  [/^[^]{4}ftypqt/, 'QuickTime video', 'video/quicktime'],
+  [/^[^]{4}ftypM4A/, 'M4A audio', 'audio/mp4'],
+  [/^\0\0[^]{2}ftyp/, 'MP4 video', 'video/mp4'],
+  [/^\x1a\x45\xdf\xa3[^]{4,40}webm/, 'WebM video', 'video/webm'],
+  [/^\x1a\x45\xdf\xa3/, 'Matroska video', 'video/matroska'],
+
+  [/^wOFF/, 'WOFF font', 'font/woff'],
+  [/^wOF2/, 'WOFF2 font', 'font/woff2'],
+  [/^OTTO\0/, 'OpenType font', 'font/otf'],
+  [/^\0\x01\0{3}[\x04-\x40][^]{6}[A-Za-z][\w/ ]{3}/, 'TrueType font', 'font/ttf'],
+];
