@@ -1,0 +1,48 @@
+import { Confidence } from '@/engine/confidence';
+import type { Detection, Detector, InputValue } from '@/engine/detector';
+import { decodeBase64 } from '@/engine/shared/base64';
+import { createField, createInspectableField, createSecretField } from '@/engine/shared/fields';
+import { decodeReadableText } from '@/engine/shared/readableText';
+import { compact } from '@/utils/compact';
+
+const BASIC_AUTH_PATTERN = /^(?:(?:proxy-)?authorization: ?)?basic {1,4}([\w+/-]{3,8192}={0,2})$/i;
+
+/** APIs that take a key as the user name ask for no password, or for one of these. */
+const DUMMY_PASSWORD = /^(?:x|x-oauth-basic|api_token)?$/i;
+
+function detectBasicAuth(value: InputValue): Detection | null {
+  const token = typeof value === 'string' ? BASIC_AUTH_PATTERN.exec(value)?.[1] : undefined;
+  const bytes = token === undefined ? null : decodeBase64(token);
+  const credentials = bytes && decodeReadableText(bytes)?.text;
+  if (token === undefined || !credentials?.includes(':')) return null;
+
+  // RFC 7617: the first colon separates the two, so only the password can contain one.
+  const user = credentials.slice(0, credentials.indexOf(':'));
+  const password = credentials.slice(user.length + 1);
+  const isUserSecret = DUMMY_PASSWORD.test(password);
+  return {
+    confidence: Confidence.certain,
+    headline: user || 'No user name',
+    details: [isUserSecret ? 'key as user name' : 'with password'],
+    fields: compact([
+      createInspectableField('User', user, { isSecret: isUserSecret }),
+      isUserSecret ? createField('Password', password) : createSecretField('Password', password),
+    ]),
+    nestedValues: [
+      {
+        role: 'member',
+        origin: isUserSecret ? 'user' : 'password',
+        value: isUserSecret ? user : password,
+        isSecret: true,
+      },
+    ],
+    secrets: [token],
+  };
+}
+
+export const basicAuthDetector: Detector<'basic-auth'> = {
+  kind: 'basic-auth',
+  label: 'Basic authentication',
+  supersedes: ['http-message', 'key-value', 'yaml'],
+  detect: detectBasicAuth,
+};
