@@ -5,23 +5,36 @@ import { describeDecompression } from './describeDecompression';
 
 const MIN_STREAM_SIZE = 8;
 const BLOCK_TYPE_MASK = 0b110;
-/** A stream that ends early leaves input unread, which shows as an output much smaller than the input. */
+/** Random bytes can start with a short valid stream, but not with one of this size. */
+const MIN_LONG_STREAM_SIZE = 32;
 const MIN_OUTPUT_RATIO = 0.7;
-const MIN_CERTAIN_TEXT_LENGTH = 24;
+/** Random bytes that inflate to text repeat a few characters through back-references. */
+const MIN_DISTINCT_COUNTS = { complete: 5, partial: 14 };
+const SAMPLE_LENGTH = 1024;
+
+function hasReservedBlockType(bytes: Uint8Array): boolean {
+  return ((bytes[0] ?? 0) & BLOCK_TYPE_MASK) === BLOCK_TYPE_MASK;
+}
+
+function endsWithInput(bytes: Uint8Array, maxOutputBytes: number): boolean {
+  // The end-of-block code can be all zero bits, so a stream without its last byte can still seem complete.
+  return decompress(bytes.subarray(0, -2), 'deflate', maxOutputBytes).status !== 'complete';
+}
 
 /** Raw DEFLATE (RFC 1951) has no signature or checksum, so its only evidence is the output. */
 function detectDeflate(value: InputValue, { maxOutputBytes }: DetectOptions): Detection | null {
-  if (typeof value === 'string' || value.length < MIN_STREAM_SIZE) return null;
-  const hasReservedBlockType = ((value[0] ?? 0) & BLOCK_TYPE_MASK) === BLOCK_TYPE_MASK;
-  if (hasReservedBlockType) return null;
+  if (typeof value === 'string' || value.length < MIN_STREAM_SIZE || hasReservedBlockType(value)) return null;
   const result = decompress(value, 'deflate', maxOutputBytes);
   if (result.status === 'corrupt' || result.bytes.length < MIN_OUTPUT_RATIO * value.length) return null;
 
   const { output, ...description } = describeDecompression(value, result);
   const isComplete = result.status === 'complete';
   if (typeof output !== 'string') return isComplete ? { ...description, confidence: Confidence.none } : null;
-  const isLong = output.length >= MIN_CERTAIN_TEXT_LENGTH;
-  if (!isComplete && !isLong) return null;
+  const distinctCount = new Set(output.slice(0, SAMPLE_LENGTH)).size;
+  if (distinctCount < MIN_DISTINCT_COUNTS[isComplete ? 'complete' : 'partial']) return null;
+
+  const isLong = value.length >= MIN_LONG_STREAM_SIZE;
+  if (isComplete && !isLong && !endsWithInput(value, maxOutputBytes)) return null;
   return { ...description, confidence: isComplete && isLong ? Confidence.certain : Confidence.likely };
 }
 

@@ -4,11 +4,12 @@ import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { describeDecodedBytes } from '@/engine/shared/decodedOutput';
 import { createField } from '@/engine/shared/fields';
 import { compact } from '@/utils/compact';
-import { raiseConfidence, rateOutput } from './outputEvidence';
+import { isMixedCase, raiseConfidence, rateOutput } from './outputEvidence';
 
 /** Eight characters of one case, which may be padded or in groups of four. */
 const BASE32_START = /^(?:[A-Z\d]{4}[ -]?[A-Z\d=]{4}|[a-z\d]{4}[ -]?[a-z\d=]{4}|[A-Za-z\d]{2}={6})/;
 const FOREIGN_CHARACTER = /[^a-z\d=\s-]/i;
+const SHORT_IDENTIFIER = /^[a-z\d-]{8,15}$/;
 const MIN_PADDED_RANDOM_LENGTH = 16;
 
 const ALPHABETS = [
@@ -41,10 +42,10 @@ function decodeWithAlphabet(text: string, alphabet: (typeof ALPHABETS)[number]):
 
 function detectBase32(value: InputValue): Detection | null {
   if (typeof value !== 'string' || !BASE32_START.test(value) || FOREIGN_CHARACTER.test(value)) return null;
-  const isMixedCase = /[a-z]/.test(value) && /[A-Z]/.test(value);
+
   const isHex = !/[g-z=]/i.test(value);
   // Nearly all Base32 has a digit or padding, and few words do.
-  if (isMixedCase || isHex || !/[\d=]/.test(value)) return null;
+  if (isHex || !/[\d=]/.test(value) || isMixedCase(value) || SHORT_IDENTIFIER.test(value)) return null;
 
   const text = value.replace(/[\s-]+/g, '').toUpperCase();
   const detections = compact(ALPHABETS.map((alphabet) => decodeWithAlphabet(text, alphabet)));

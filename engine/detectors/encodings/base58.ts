@@ -1,19 +1,13 @@
 import { Confidence } from '@/engine/confidence';
 import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { describeDecodedBytes } from '@/engine/shared/decodedOutput';
-import { isWordLike, rateOutput } from './outputEvidence';
+import { isMixedCase, isWordLike, rateOutput } from './outputEvidence';
 
 /** The Bitcoin alphabet. The length is bounded because decoding takes quadratic time. */
 const BASE58_PATTERN = /^[1-9A-HJ-NP-Za-km-z]{7,2048}$/;
 
 function detectBase58(value: InputValue): Detection | null {
-  if (
-    typeof value !== 'string' ||
-    !BASE58_PATTERN.test(value) ||
-    !/[a-z]/.test(value) ||
-    !/[A-Z]/.test(value)
-  )
-    return null;
+  if (typeof value !== 'string' || !BASE58_PATTERN.test(value) || !isMixedCase(value)) return null;
   const { fromBase58 } = require('@exodus/bytes/base58.js') as typeof import('@exodus/bytes/base58.js');
   const { output, ...description } = describeDecodedBytes(fromBase58(value));
   const confidence = rateOutput(output);

@@ -5,7 +5,8 @@ import { describeDecodedBytes } from '@/engine/shared/decodedOutput';
 import { createField } from '@/engine/shared/fields';
 import { createWarning } from '@/engine/shared/notices';
 import { compact } from '@/utils/compact';
-import { isAscii, isWordLike, raiseConfidence, rateOutput } from './outputEvidence';
+import { scoreEnglish } from './englishScore';
+import { isAscii, isMixedCase, isWordLike, raiseConfidence, rateOutput } from './outputEvidence';
 
 /** One token, or the start of wrapped lines or of groups of four. Prose fails within its first words. */
 const BASE64_START = /^(?:[\w+/-]{16}|[\w+/-]{2,15}={0,3}$|(?:[\w+/-]{4}\s){3})/;
@@ -17,11 +18,12 @@ const MIN_PADDED_RANDOM_LENGTH = 12;
 /** The length of 16 bytes. Shorter random tokens are usually identifiers. */
 const MIN_UNPADDED_RANDOM_LENGTH = 22;
 const MIN_PADDED_WORD_LENGTH = 4;
+const MIN_ENGLISH_SCORE = 0.4;
 
 /** Whether `text` looks like the Base64 of random bytes, rather than a word, path or identifier. */
 function isRandomBase64(text: string, isPadded: boolean): boolean {
   if (text.length < (isPadded ? MIN_PADDED_RANDOM_LENGTH : MIN_UNPADDED_RANDOM_LENGTH)) return false;
-  return /[a-z]/.test(text) && /[A-Z]/.test(text) && (isPadded || !isWordLike(text));
+  return isMixedCase(text) && (isPadded || !isWordLike(text));
 }
 
 function rateBase64(text: string, output: InputValue): ConfidenceLevel {
@@ -33,10 +35,12 @@ function rateBase64(text: string, output: InputValue): ConfidenceLevel {
     return raiseConfidence(confidence, isPlausible ? Confidence.likely : Confidence.possible);
   }
   if (isRandomBase64(text, isPadded)) return raiseConfidence(confidence, Confidence.possible);
-  const isOrdinaryWord =
-    /^[A-Z]?[a-z]+$|^[A-Z]+$|^\d+$/.test(text) ||
-    (isWordLike(text) && typeof output === 'string' && !isWordLike(output));
-  return isOrdinaryWord ? Confidence.none : confidence;
+  if (confidence === Confidence.none || !isMixedCase(text) || /^[A-Z][a-z]+$/.test(text))
+    return Confidence.none;
+  // A short identifier can decode to letters by chance, but rarely to English.
+  return isWordLike(text) && scoreEnglish(String(output)).mean < MIN_ENGLISH_SCORE
+    ? Confidence.none
+    : confidence;
 }
 
 function detectTruncatedBase64(text: string): Detection | null {

@@ -39,7 +39,13 @@ function detectDelimitedAscii85(value: string, maxOutputBytes: number): Detectio
 }
 
 function startsWithText(text: string, alphabet: Base85Alphabet): boolean {
-  const bytes = decodeBase85(text.slice(0, PROBE_LENGTH), alphabet);
+  const bytes = decodeBase85(
+    text
+      .slice(0, 2 * PROBE_LENGTH)
+      .replaceAll('\n', '')
+      .slice(0, PROBE_LENGTH),
+    alphabet,
+  );
   if (!bytes || bytes.some((byte) => byte < 0x09 || byte > 0xf4)) return false;
   const output = decodeReadableText(text.length > PROBE_LENGTH ? removePartialCharacter(bytes) : bytes)?.text;
   if (output === undefined || new Set(output).size < MIN_DISTINCT_CHARACTER_COUNT) return false;

@@ -5,11 +5,17 @@ import { describeDecodedBytes } from '@/engine/shared/decodedOutput';
 import { createWarning } from '@/engine/shared/notices';
 import { isWordLike, raiseConfidence, rateOutput } from './outputEvidence';
 
-/** A Node.js Buffer, an SQL blob literal or a PostgreSQL bytea. The engine removes the Buffer's brackets. */
-const WRAPPER = /^(?:Buffer |x'(?=[\da-f]+'$)|\\x(?=[\da-f]{4}))/i;
+/** A Node.js Buffer, an SQL blob, a PostgreSQL bytea, and an array declaration as `xxd -i` prints it. */
+const WRAPPERS = [
+  /^<?Buffer ([\da-f ]+)>?$/,
+  /^x'([\da-f]+)'$/i,
+  /^\\x([\da-f]{4,})$/i,
+  /^[a-z][\w [\]=]{1,80}\{\s*(0x[^}]+)\};?(?:\n.{1,80})?$/,
+];
 const HEX_START = /^(?:0x[\da-f]|[\da-f]{2})/i;
 const FOREIGN_CHARACTER = /[^\da-fx\s:,;-]/i;
 const SEPARATORS = /[\s:,;-]+/;
+const ONE_DIGIT_PREFIX = /\b0x(?=[\da-f]\b)/gi;
 const MIN_BYTE_COUNT = 2;
 const MIN_SEPARATED_RANDOM_SIZE = 3;
 /** Shorter runs of hex digits are usually identifiers, such as commit hashes. */
@@ -20,16 +26,17 @@ const MIN_DECIMAL_WORD_SIZE = 4;
 const MIN_DECIMAL_TEXT_SIZE = 16;
 const MIN_TRUNCATED_LENGTH = 25;
 
+function removeWrapper(text: string): string {
+  return WRAPPERS.find((wrapper) => wrapper.test(text))?.exec(text)?.[1] ?? text;
+}
+
 /** Joins the groups of `text`. Returns null unless each group is a whole number of bytes. */
 function joinGroups(text: string): string | null {
-  const groups = text.split(SEPARATORS).filter((group) => group !== '');
   // Hyphens between longer groups belong to UUIDs, dates and serial numbers.
-  if (text.includes('-') && groups.some((group) => group.length !== 2)) return null;
-  const digitGroups = /x/i.test(text)
-    ? groups.map((group) => (/^0x/i.test(group) ? group.slice(2).padStart(2, '0') : group))
-    : groups;
-  if (digitGroups.length > 1 && digitGroups.some((group) => group.length % 2 !== 0)) return null;
-  const digits = digitGroups.join('');
+  if (text.includes('-') && /\w{3}/.test(text)) return null;
+  const groups = text.replace(ONE_DIGIT_PREFIX, '0').replace(/0x/gi, ' ').trim().split(SEPARATORS);
+  if (groups.length > 1 && groups.some((group) => group.length % 2 !== 0)) return null;
+  const digits = groups.join('');
   return /x/i.test(digits) ? null : digits;
 }
 
@@ -53,7 +60,7 @@ function rateHex(value: string, output: InputValue, size: number): ConfidenceLev
 
 function detectHex(value: InputValue): Detection | null {
   if (typeof value !== 'string') return null;
-  const text = WRAPPER.test(value) ? value.replace(WRAPPER, '').replace(/'$/, '') : value;
+  const text = removeWrapper(value);
   if (!HEX_START.test(text) || FOREIGN_CHARACTER.test(text)) return null;
   const digits = joinGroups(text);
   if (digits === null || digits.length < 2 * MIN_BYTE_COUNT) return null;
@@ -62,7 +69,10 @@ function detectHex(value: InputValue): Detection | null {
   if (isTruncated && digits.length < MIN_TRUNCATED_LENGTH) return null;
   const bytes = fromHex(isTruncated ? digits.slice(0, -1) : digits);
   const { output, ...description } = describeDecodedBytes(bytes);
-  const confidence = rateHex(value, output, bytes.length);
+  const confidence = raiseConfidence(
+    rateHex(text, output, bytes.length),
+    text === value ? Confidence.none : Confidence.possible,
+  );
   if (!isTruncated) return { ...description, confidence };
   return {
     ...description,

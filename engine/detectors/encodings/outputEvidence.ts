@@ -17,6 +17,10 @@ export function isAscii(text: string): boolean {
   return !/[^\0-\x7f]/.test(text);
 }
 
+export function isMixedCase(text: string): boolean {
+  return /[a-z]/.test(text) && /[A-Z]/.test(text);
+}
+
 /** Whether `text` consists mostly of words and numbers, as prose, paths and identifiers do. */
 export function isWordLike(text: string): boolean {
   const sample = text.slice(0, SAMPLE_LENGTH);

@@ -15,12 +15,21 @@ const ROW_START = /^\s*(?:0x)?([\da-f]{4,16})(:| -|(?=\s|$))\s*/i;
 /** Single bytes, with the wider gap of `hexdump -C` or the hyphen of OpenSSL after the eighth. */
 const BYTE_GROUPS =
   /^(?:[\da-f]{2}(?: [\da-f]{2}){7} {2}[\da-f]{2}(?: [\da-f]{2}){0,7}|[\da-f]{2}(?:[ -][\da-f]{2}){0,63})(?!\S)/i;
-const WORD_GROUPS = /^(?:[\da-f]{4}){1,2}(?: (?:[\da-f]{2}){1,4}){0,31}(?!\S)/i;
+const WORD_GROUPS = /^(?:[\da-f]{2}){2,32}(?: (?:[\da-f]{2}){1,8}){0,31}(?!\S)/i;
 /** `xxd -e` aligns an incomplete last group to the right. */
 const RIGHT_ALIGNED_GROUP = /^(?: {3}[\da-f]{6}| {5}[\da-f]{4}| {7}[\da-f]{2})(?= {2})/i;
+const BIT_ROW = /^[\da-f]+:(?: [01]{8}){5}/;
+const WIDE_ROW = /^[\da-f]+(?: {4}[\da-f]{4}){2}/;
 const REPEAT_MARKER = '*';
 const OFFSET_RADIXES = [16, 8, 10];
 const OD_OFFSET_LENGTH = 7;
+
+/** Rewrites the bits of `xxd -b` and the wide columns of `hexdump -x` as ordinary groups. */
+function normalizeGroups(text: string): string {
+  if (BIT_ROW.test(text))
+    return text.replace(/ [01]{8}(?= |$)/gm, (bits) => ` ${parseInt(bits, 2).toString(16).padStart(2, '0')}`);
+  return WIDE_ROW.test(text) ? text.replaceAll('    ', ' ') : text;
+}
 
 function parseRow(line: string): Row | null {
   const [start, offset, delimiter] = ROW_START.exec(line) ?? [];
@@ -109,7 +118,8 @@ function joinRows(lines: string[], firstRow: Row, radix: number, maxSize: number
  * Reads the output of `xxd`, `hexdump`, `od`, tcpdump, Wireshark or OpenSSL. Returns null unless consecutive
  * offsets, the text column or a zero offset with a colon confirm that `text` is a dump.
  */
-export function parseHexdump(text: string, maxSize: number): Hexdump | null {
+export function parseHexdump(source: string, maxSize: number): Hexdump | null {
+  const text = normalizeGroups(source);
   const firstRow = parseRow(text.split('\n', 1)[0] ?? '');
   if (!firstRow?.groups) return null;
   const lines = text.split('\n').filter((line) => line.trim() !== '');
@@ -118,6 +128,6 @@ export function parseHexdump(text: string, maxSize: number): Hexdump | null {
   const isConfirmed =
     hexdump.rowCount > 1 ||
     matchesTextColumn(firstRow, hasLittleEndianWords(firstRow)) ||
-    (firstRow.hasColon && /^0+$/.test(firstRow.offset));
+    (firstRow.hasColon && firstRow.textColumn === '' && /^0+$/.test(firstRow.offset));
   return isConfirmed ? hexdump : null;
 }

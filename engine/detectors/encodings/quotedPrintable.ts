@@ -11,7 +11,7 @@ const SOFT_LINE_BREAK = /=[ \t]{0,8}(?:\n|$)/g;
 const STRONG_EVIDENCE = /=[C-F][\dA-F]=[89AB][\dA-F]|=0D=0A|^[^\n]{70,75}=\n/im;
 /** An escaped equals sign, trailing space, or Latin-1 letter inside a word. */
 const WEAK_EVIDENCE =
-  /=3D\S|=20\n[^=]{1,76}(?:\n|$)|[a-z]=[EF][\dA-F][a-z]{2}|=20[a-z]{1,16}=20| [a-z]{1,16}=\n[a-z]/;
+  /=3D\S|=20\n[^=]{1,76}(?:\n|$)|[a-z]=[EF][\dA-F][a-z]{2}|[a-z]=20[A-Za-z]{1,16}=[2-3]| [a-z]{1,16}=\n[a-z]/;
 
 function detectQuotedPrintable(value: InputValue): Detection | null {
   if (typeof value !== 'string' || !value.includes('=') || STRAY_EQUALS_SIGN.test(value)) return null;

@@ -4,13 +4,15 @@ import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { describeDecodedText } from '@/engine/shared/decodedOutput';
 import { scoreEnglish } from './englishScore';
 
+const ROTATED_URL = /^uggcf?:\/\//;
+const RANDOM_TOKEN_PART = /[A-Z]{2}[a-z]|[a-z][A-Z]{2}|(?:\d[A-Za-z]{1,8}){4}/;
 const MIN_LENGTH = 5;
 const SAMPLE_LENGTH = 160;
 const MAX_INPUT_SCORE = 0.15;
 const MIN_OUTPUT_SCORE = 0.35;
 const MIN_MEAN_GAIN = 0.7;
 /** The gain in score over all letter pairs. It grows with the length, as the evidence does. */
-const MIN_TOTAL_GAINS = { likely: 14, possible: 9 };
+const MIN_TOTAL_GAINS = { likely: 14, possible: 11 };
 
 const ROTATED_CODE_UNITS = Array.from({ length: 0x80 }, (_, codeUnit) => {
   const character = String.fromCharCode(codeUnit);
@@ -29,11 +31,13 @@ function rotateLetters(text: string): string {
 
 /** Hex digits rotate to the common letters n to s, and random tokens have no words to compare. */
 function consistsOfWords(sample: string): boolean {
-  return /[g-z]/i.test(sample) && !/(?:\d[a-z]{1,8}){4}/i.test(sample);
+  return /[g-z]/i.test(sample) && (sample.includes(' ') || !RANDOM_TOKEN_PART.test(sample));
 }
 
 function detectRot13(value: InputValue): Detection | null {
   if (typeof value !== 'string' || value.length < MIN_LENGTH) return null;
+  if (ROTATED_URL.test(value))
+    return { ...describeDecodedText(rotateLetters(value)), confidence: Confidence.certain };
   const sample = value.slice(0, SAMPLE_LENGTH);
   if (!consistsOfWords(sample)) return null;
   const inputScore = scoreEnglish(sample);
@@ -50,4 +54,9 @@ function detectRot13(value: InputValue): Detection | null {
   };
 }
 
-export const rot13Detector: Detector<'rot13'> = { kind: 'rot13', label: 'ROT13', detect: detectRot13 };
+export const rot13Detector: Detector<'rot13'> = {
+  kind: 'rot13',
+  label: 'ROT13',
+  supersedes: ['url'],
+  detect: detectRot13,
+};

@@ -13,7 +13,7 @@ const STRAY_PERCENT_SIGN = /%(?![\da-f]{2}|u[\da-f]{4})/i;
 const DISTINCTIVE_ESCAPE = /%20(?![sdf]\b)|%[23][A-F]|%[C-F][\dA-F]%[89AB]/;
 const FORMAT_SPECIFIER = /^%\d{1,2}[a-z]$/;
 /** Syntax that an encoder would have escaped, so the escapes belong to a part of a URL, log line or document. */
-const UNESCAPED_SYNTAX = /\s|^[a-z][a-z\d+.-]{0,31}:\/\/|^[^%]{0,256}=[^=]|&/i;
+const UNESCAPED_SYNTAX = /\s|^[a-z][a-z\d+.-]{0,31}:\/\/|^[^%]{0,256}=[^=]|&|\]\(/i;
 const MIN_BINARY_ESCAPE_COUNT = 3;
 
 function hasEscapeCount(text: string, minCount: number): boolean {
