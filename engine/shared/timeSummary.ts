@@ -1,9 +1,9 @@
 import type { DetectOptions } from '@/engine/detector';
 import { formatInTimeZone, formatRelativeTime } from '@/utils/time';
 
-export type TimeSummary = { headline: string; details: string[] };
+type TimeSummary = { headline: string; details: string[] };
 
-export const SHORT_DATE_PATTERN = 'd MMM y';
+export const SHORT_DATE_PATTERN = 'd MMM yyyy';
 
 /** "12 Jan 2027, 12:00 UTC", or "12 Jan 2027, 13:00 GMT+1" in local time. */
 export function formatShortDateTime(date: Date, { timeZone }: DetectOptions): string {
@@ -14,9 +14,4 @@ export function formatShortDateTime(date: Date, { timeZone }: DetectOptions): st
 /** The headline and details of a card whose main content is a point in time. */
 export function summarizeTime(date: Date, options: DetectOptions): TimeSummary {
   return { headline: formatShortDateTime(date, options), details: [formatRelativeTime(date, options.now)] };
-}
-
-/** Whether `date` lies between the start of `firstYear` and the end of `lastYear`, in UTC. */
-export function isWithinYears(date: Date, firstYear: number, lastYear: number): boolean {
-  return date.getUTCFullYear() >= firstYear && date.getUTCFullYear() <= lastYear;
 }

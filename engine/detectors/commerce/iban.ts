@@ -6,7 +6,7 @@ import { createChecksumVerdict, createError } from '@/engine/shared/notices';
 import { compact } from '@/utils/compact';
 
 /** ISO 13616: a country code, two check digits and up to 30 letters or digits, optionally in groups. */
-const IBAN_PATTERN = /^(?:IBAN:? ?)?([A-Z]{2} ?\d{2}(?:[ -]?[A-Z\d]){10,31})$/i;
+const IBAN_PATTERN = /^(?:IBAN:? ?)?([A-Z]{2} ?\d{2}(?:[\s.-]{0,2}[A-Z\d]){10,31})$/i;
 
 function detectIban(value: InputValue): Detection | null {
   const groupedIban = typeof value === 'string' ? IBAN_PATTERN.exec(value)?.[1] : undefined;
@@ -14,7 +14,7 @@ function detectIban(value: InputValue): Detection | null {
 
   const { countrySpecs, extractIBAN, friendlyFormatIBAN, validateIBAN, ValidationErrorsIBAN } =
     require('ibantools') as typeof import('ibantools');
-  const iban = groupedIban.replace(/[ -]/g, '').toUpperCase();
+  const iban = groupedIban.replace(/[\s.-]/g, '').toUpperCase();
   const countryCode = iban.slice(0, 2);
   const country = findCountry(countryCode);
   const { chars: expectedLength, bban_regexp: accountPattern } = countrySpecs[countryCode] ?? {};
@@ -30,9 +30,12 @@ function detectIban(value: InputValue): Detection | null {
       fields: compact([createField('IBAN', iban), countryField]),
     };
   }
-  if (!new RegExp(accountPattern).test(iban.slice(4))) return null;
+  // A letter typed for a digit, such as O for 0, leaves a long run of digits and fails the checksum below.
+  const hasAccountFormat = new RegExp(accountPattern).test(iban.slice(4));
+  if (!hasAccountFormat && !/\d{7}/.test(iban)) return null;
 
-  const isValid = !validateIBAN(iban).errorCodes.includes(ValidationErrorsIBAN.WrongIBANChecksum);
+  const isValid =
+    hasAccountFormat && !validateIBAN(iban).errorCodes.includes(ValidationErrorsIBAN.WrongIBANChecksum);
   const { bankIdentifier, branchIdentifier, accountNumber } = extractIBAN(iban);
   return {
     confidence: isValid ? Confidence.certain : Confidence.likely,

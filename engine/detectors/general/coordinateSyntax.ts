@@ -1,4 +1,5 @@
 import { Confidence, type ConfidenceLevel } from '@/engine/confidence';
+import { parseQueryParameters } from '@/engine/shared/queryParameters';
 
 /** Degrees as written, which may be out of range, with the confidence that the notation gives. */
 export type Position = {
@@ -10,10 +11,13 @@ export type Position = {
   query?: string;
 };
 
+/** A number, or the capture group that holds one. */
+type Degrees = number | string | undefined;
+
 const NUMBER = String.raw`([+-]?\d{1,5}(?:\.\d{1,20})?)`;
 const DECIMAL = String.raw`([+-]?\d{1,3}\.\d{1,20})`;
-const GEO_URI_PATTERN = new RegExp(`^geo:${NUMBER}, ?${NUMBER}(?:,${NUMBER})?([;?].*)?$`, 'i');
-/** Android puts the position of a labelled place in the query: `geo:0,0?q=48.85,2.29(Name)`. */
+const GEO_URI_PATTERN = new RegExp(`^geo:${NUMBER}, ?${NUMBER}(?:,${NUMBER})?(;[^?]*)?([?].*)?$`, 'i');
+/** Android puts the position of a labeled place in the query: `geo:0,0?q=48.85,2.29(Name)`. */
 const GEO_QUERY_PREFIX = /^geo:0,0\?q=([\d.+-]+,[\d.+-]+)(?:\((.*)\))?$/i;
 /** ISO 6709, as in the metadata of a video: `+48.8577+002.2950+035.000/`. */
 const ISO_6709_PATTERN = /^([+-]\d\d(?:\.\d+)?)([+-]\d{3}(?:\.\d+)?)([+-]\d+(?:\.\d+)?)?\/$/;
@@ -46,19 +50,19 @@ function parseAngle(text: string, isNegative: boolean): number {
   return (degrees + minutes / 60 + seconds / 3600) * (isNegative ? -1 : 1);
 }
 
-function createPosition(latitude: unknown, longitude: unknown, confidence: ConfidenceLevel): Position {
+function createPosition(latitude: Degrees, longitude: Degrees, confidence: ConfidenceLevel): Position {
   return { latitude: Number(latitude), longitude: Number(longitude), confidence };
 }
 
 function parseGeoUri(text: string): Position | null {
   const match = GEO_URI_PATTERN.exec(text.replace(GEO_QUERY_PREFIX, 'geo:$1?q=$2'));
   if (match === null) return null;
-  const [, latitude, longitude, altitude, parameters = ''] = match;
+  const [, latitude, longitude, altitude, parameters = '', queryText = ''] = match;
   return {
     ...createPosition(latitude, longitude, Confidence.certain),
     altitude,
     uncertainty: /;u=([\d.]+)/i.exec(parameters)?.[1],
-    query: /[?&]q=([^&]*)/.exec(parameters)?.[1],
+    query: parseQueryParameters(queryText).find(({ name }) => name === 'q')?.value,
   };
 }
 

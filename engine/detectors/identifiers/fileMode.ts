@@ -8,9 +8,9 @@ type ParsedMode = { mode: number; typeSymbol?: string; confidence: ConfidenceLev
 
 /** `ls -l` appends `+`, `@` or `.` for an ACL, extended attributes or a security context. */
 const SYMBOLIC_PATTERN = /^([dlbcps-])?((?:[r-][w-][xsS-]){2}[r-][w-][xtT-])[+@.]?$/;
-/** The last group is the mode. Before it may come the file type, as `stat` and Git print it. */
-const OCTAL_PATTERN = /^(chmod (?:-R )?|0o)?(0?4|0?10|0?12|0)??([0-7]{3,4})$/;
-const COMMON_BARE_MODE = /^(?:[124]?7[157][0157]|700|6[046][046]|44[04]|555)$/;
+/** The last group is the mode. Before it may come an octal prefix or the file type, as `stat` and Git print it. */
+const OCTAL_PATTERN = /^(chmod (?:-R )?)?(0?(?:4|1[02])(?=[0-7]{4})|0o?)?([0-7]{3,4})$/;
+const COMMON_MODE = /^(?:[124]?7[157][0157]|700|6[046][046]|44[04]|555)$/;
 
 const TYPE_NAMES: Record<string, string> = {
   '-': 'Regular file',
@@ -38,20 +38,18 @@ function parseSymbolicMode(text: string): ParsedMode | null {
   return { mode, typeSymbol, confidence: Confidence.certain };
 }
 
-/** Without `chmod` or `0o`, a number counts only if it is a mode in common use. */
+/** Without `chmod`, a number must be a mode in common use, or be marked as octal and let the owner read. */
 function parseOctalMode(text: string): ParsedMode | null {
-  const [, prefix, typeDigits, digits] = OCTAL_PATTERN.exec(text) ?? [];
+  const [, command, prefix, digits] = OCTAL_PATTERN.exec(text) ?? [];
   if (digits === undefined) return null;
   const mode = parseInt(digits, 8);
-  const typeSymbol = TYPE_SYMBOLS_BY_OCTAL[Number(typeDigits)];
-  if (prefix === undefined && !COMMON_BARE_MODE.test(mode.toString(8)) && !/^0[4-7][0-7]{2}$/.test(text))
-    return null;
-  if (typeSymbol !== undefined && digits.length < 4) return null;
-  return {
-    mode,
-    typeSymbol,
-    confidence: prefix?.startsWith('chmod') ? Confidence.likely : Confidence.possible,
-  };
+  const typeSymbol = TYPE_SYMBOLS_BY_OCTAL[Number(prefix)];
+  const isCommon = COMMON_MODE.test(mode.toString(8));
+  if (command !== undefined || (isCommon && prefix !== undefined)) {
+    return { mode, typeSymbol, confidence: Confidence.likely };
+  }
+  const isPlausible = isCommon || /^0o?[4-7][0-7]{2}$/.test(text);
+  return isPlausible ? { mode, confidence: Confidence.possible } : null;
 }
 
 function formatSymbolicMode(mode: number): string {

@@ -102,4 +102,9 @@ function detectUuid(value: InputValue, options: DetectOptions): Detection | null
   };
 }
 
-export const uuidDetector: Detector<'uuid'> = { kind: 'uuid', label: 'UUID', detect: detectUuid };
+export const uuidDetector: Detector<'uuid'> = {
+  kind: 'uuid',
+  label: 'UUID',
+  supersedes: ['url'],
+  detect: detectUuid,
+};

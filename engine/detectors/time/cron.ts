@@ -12,6 +12,8 @@ import { type CronExpression, parseCronLine } from './cronSyntax';
 const MAX_LENGTH = 1000;
 const RUN_LABELS = ['Next run', '2nd run', '3rd run', '4th run', '5th run'];
 const START_PATTERN = /^(?:[\d*@]|cron\()/;
+/** `2 * 3 * 4` is a valid schedule, but more often arithmetic. */
+const PRODUCT_PATTERN = /^\d+ \* \d+ \* \d+(?: |$)/;
 const REBOOT_PATTERN = /^@reboot(?:[ \t]+(\S.*))?$/;
 
 function hasOneBasedWeekdays({ dialect }: CronExpression): boolean {
@@ -84,9 +86,10 @@ function detectCron(value: InputValue, options: DetectOptions): Detection | null
   }
 
   const expression = parseCronLine(value);
-  // A list of plain numbers, or arithmetic such as `2 * 3 * 4 = 24`, is no evidence for a schedule.
+  // A list of plain numbers is no evidence for a schedule.
   if (expression === null || !/[*?]|\w[/-]\w/.test(expression.fields.join(' '))) return null;
-  if (expression.command.startsWith('=')) return null;
+  const isProduct = PRODUCT_PATTERN.test(value);
+  if (isProduct && expression.command !== '') return null;
 
   const schedule = describeSchedule(expression);
   const formatField = createField('Format', expression.dialect);
@@ -103,7 +106,7 @@ function detectCron(value: InputValue, options: DetectOptions): Detection | null
   const runs = findNextRuns(expression, options);
   const { fields, nestedValues } = describeCommand(expression.command);
   return {
-    confidence: runs === null ? Confidence.possible : Confidence.certain,
+    confidence: runs === null || isProduct ? Confidence.possible : Confidence.certain,
     verdict: createRunsVerdict(runs),
     headline: schedule.description,
     details: runs?.[0] ? [`next ${formatRelativeTime(runs[0], options.now)}`] : [],

@@ -1,5 +1,5 @@
 /** Quartz and EventBridge number the weekdays from 1 for Sunday; the others from 0. */
-export type CronDialect = 'Unix' | 'Unix with seconds' | 'Quartz' | 'Amazon EventBridge';
+type CronDialect = 'Unix' | 'Unix with seconds' | 'Quartz' | 'Amazon EventBridge';
 
 export type CronExpression = {
   dialect: CronDialect;

@@ -1,7 +1,6 @@
 import type { DetectOptions } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
 import { createTimeField } from '@/engine/shared/timeField';
-import { isWithinYears } from '@/engine/shared/timeSummary';
 import type { Field } from '@/types/field';
 import { compact } from '@/utils/compact';
 import { formatInTimeZone } from '@/utils/time';
@@ -19,7 +18,8 @@ export function createInstant(unixSeconds: number, fraction: string): Instant {
 
 /** Whether `date` is close enough to `now` to be evidence that a bare number is a time. */
 export function isPlausibleTime(date: Date, now: Date): boolean {
-  return isWithinYears(date, FIRST_PLAUSIBLE_YEAR, now.getUTCFullYear() + PLAUSIBLE_YEARS_AHEAD);
+  const year = date.getUTCFullYear();
+  return year >= FIRST_PLAUSIBLE_YEAR && year <= now.getUTCFullYear() + PLAUSIBLE_YEARS_AHEAD;
 }
 
 /** The conversions that every time card shows. */

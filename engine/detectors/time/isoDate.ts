@@ -17,7 +17,8 @@ const MAX_LENGTH = 100;
 const DATE_PATTERN = /^(\d{4}(?:-\d\d-\d\d|\/\d\d\/\d\d|-W\d\d(?:-\d)?|\d{4}|-\d{3}))(?:[T _]?(\d.*))?$/i;
 const CALENDAR_DATE_PATTERN = /^(\d{4})[/-]?(\d\d)[/-]?(\d\d)$/;
 /** A time without colons, such as 154744Z, or with the hyphens that file names use. */
-const BASIC_CLOCK_PATTERN = /^(\d\d)-?(\d\d)-?(\d\d)|^(\d\d)(\d\d)(?=$|[Z+])/i;
+const BASIC_CLOCK_PATTERN = /^(?:\d\d-\d\d-\d\d|\d{6}|\d{4})/;
+const HOUR_ONLY_PATTERN = /T\d\d(?=$|[Z+])/i;
 const COMMON_YEAR_PATTERN = /^(?:19[7-9]|20[0-4])/;
 
 /** `parseISO` turns week 53 of a year with 52 weeks into the next year, so the result is formatted back. */
@@ -55,7 +56,7 @@ function rateDate(text: string, time: CalendarTime): ConfidenceLevel | null {
 
 function detectIsoDate(value: InputValue, options: DetectOptions): Detection | null {
   if (typeof value !== 'string' || value.length > MAX_LENGTH) return null;
-  const [, dateText, clockText] = DATE_PATTERN.exec(value) ?? [];
+  const [, dateText, clockText] = DATE_PATTERN.exec(value.replace(HOUR_ONLY_PATTERN, '$&:00')) ?? [];
   if (dateText === undefined) return null;
   const clock = clockText === undefined ? null : parseClockTime(insertColons(clockText));
   if (clockText !== undefined && clock === null) return null;

@@ -34,3 +34,16 @@ test('reports a missing digit as a wrong length', () => {
 test.each(['US12370400440532013000', 'DE12 is my favourite room'])('does not read %s as an IBAN', (input) => {
   expect(getTopLevelKinds(input)).not.toContain('iban');
 });
+
+test.each(['DE89.3704.0044.0532.0130.00', 'DE89  3704 0044\n0532 0130 00'])(
+  'reads the separators in %j',
+  (input) => {
+    expect(inspect(input)).toEqual(inspect('DE89370400440532013000'));
+  },
+);
+
+test('marks a letter typed for a digit as invalid', () => {
+  const card = findCard('DE89370400440532O13000', 'iban');
+
+  expect(card.verdict?.message).toEqual('Invalid checksum');
+});

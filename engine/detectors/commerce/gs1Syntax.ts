@@ -1,0 +1,66 @@
+import { hasValidGs1CheckDigit } from './checkDigits';
+import { type ApplicationIdentifier, readApplicationIdentifier } from './gs1Identifiers';
+
+export type Gs1Element = { identifier: ApplicationIdentifier; data: string };
+
+/** `unparsedText` is what follows the last element. `isMarked` means that the notation is unique to GS1. */
+type Gs1Message = { elements: Gs1Element[]; unparsedText: string; isMarked: boolean };
+
+const GROUP_SEPARATOR = '\x1d';
+/** How scanner software and editors display the group separator. */
+const VISIBLE_SEPARATORS = /<GS>|\{GS\}|\[GS\]|␝/g;
+/** A symbology identifier (GS1-128, DataMatrix, QR Code or DataBar) or a leading FNC1. */
+const MARKER_PATTERN = /^(?:\](?:C1|d2|Q3|e0)\x1d?|\x1d)/;
+/** Without a marker, the message must start with a GTIN and go on, or with an SSCC. */
+const LEADING_KEY_PATTERN = /^(?:0[12](\d{14})\x1d?\d\d[!-z]|00(\d{18}))/;
+const PARENTHESIZED_ELEMENT_START = /(?=\(\d{2,4}\))/;
+
+function parseParenthesized(text: string): Gs1Message | null {
+  const elements: Gs1Element[] = [];
+  for (const part of text.split(PARENTHESIZED_ELEMENT_START)) {
+    const [, code = '', data = ''] = /^\((\d{2,4})\)(.*)$/.exec(part.replace(/[\s\x1d]/g, '')) ?? [];
+    const identifier = readApplicationIdentifier(code);
+    if (identifier?.code !== code) return null;
+    elements.push({ identifier, data });
+  }
+  // Numbered lists and area codes are also parenthesized, so a key or a date must vouch for the rest.
+  const hasEvidence = elements.some(
+    ({ identifier, data }) =>
+      identifier.type !== undefined && data.length === identifier.length && /^\d+$/.test(data),
+  );
+  return hasEvidence || /^\(0[0-2]\)\d{12}/.test(text)
+    ? { elements, unparsedText: '', isMarked: true }
+    : null;
+}
+
+function parseConcatenated(text: string): Omit<Gs1Message, 'isMarked'> {
+  const elements: Gs1Element[] = [];
+  let unparsedText = text;
+  for (
+    let identifier = readApplicationIdentifier(text);
+    identifier;
+    identifier = readApplicationIdentifier(unparsedText)
+  ) {
+    const [segment = ''] = unparsedText.slice(identifier.code.length).split(GROUP_SEPARATOR, 1);
+    const data = segment.slice(0, identifier.length);
+    elements.push({ identifier, data });
+    unparsedText = unparsedText.slice(identifier.code.length + data.length).replace(/^\x1d/, '');
+  }
+  return { elements, unparsedText };
+}
+
+/** Parses a GS1 element string in its printed or scanned form. The caller bounds the length of `text`. */
+export function parseGs1Message(text: string): Gs1Message | null {
+  const unmarkedText = text.replace(VISIBLE_SEPARATORS, GROUP_SEPARATOR).replace(MARKER_PATTERN, '');
+  if (unmarkedText.startsWith('(')) return parseParenthesized(unmarkedText);
+
+  const isMarked = MARKER_PATTERN.test(text);
+  if (!isMarked) {
+    const [, gtin, sscc] = LEADING_KEY_PATTERN.exec(unmarkedText) ?? [];
+    const key = gtin ?? sscc;
+    if (key === undefined || /^0+$/.test(key) || !hasValidGs1CheckDigit(key)) return null;
+  }
+  const { elements, unparsedText } = parseConcatenated(unmarkedText);
+  if (elements.length === 0 || (!isMarked && unparsedText !== '')) return null;
+  return { elements, unparsedText, isMarked };
+}

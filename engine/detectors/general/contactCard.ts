@@ -1,0 +1,81 @@
+import { Confidence } from '@/engine/confidence';
+import type { Detection, Detector, InputValue } from '@/engine/detector';
+import { describeNamedValues, type NamedValue } from '@/engine/shared/namedValues';
+import { createWarning } from '@/engine/shared/notices';
+import { compact } from '@/utils/compact';
+import { formatCount } from '@/utils/format';
+import { type ContactProperty, parseMecard, parseVcard } from './contactSyntax';
+
+const VCARD_START_PATTERN = /^BEGIN:VCARD\s/i;
+const MECARD_START_PATTERN = /^MECARD:[A-Z-]{1,8}:/i;
+const VCARD_END = 'END:VCARD';
+/** The capacity of a QR code in bytes. */
+const MAX_MECARD_LENGTH = 2953;
+/** Bounds the time spent on an exported address book. */
+const MAX_PARSED_LENGTH = 256 * 1024;
+
+const LABELS_BY_PROPERTY: Record<string, string> = {
+  FN: 'Name',
+  N: 'Name',
+  NICKNAME: 'Nickname',
+  ORG: 'Organisation',
+  TITLE: 'Job title',
+  ROLE: 'Role',
+  TEL: 'Phone',
+  EMAIL: 'Email',
+  URL: 'Website',
+  ADR: 'Address',
+  BDAY: 'Birthday',
+  GEO: 'Location',
+  IMPP: 'Messaging',
+  'X-SOCIALPROFILE': 'Social profile',
+  NOTE: 'Note',
+  UID: 'ID',
+};
+
+function toNamedValue({ name, types, value }: ContactProperty): NamedValue | null {
+  const label = LABELS_BY_PROPERTY[name];
+  if (label === undefined || value === '') return null;
+  return { name: types.length > 0 ? `${label} (${types.join(', ')})` : label, value };
+}
+
+function findValue(properties: ContactProperty[], name: string): string | undefined {
+  return properties.find((property) => property.name === name && property.value !== '')?.value;
+}
+
+function detectContactCard(value: InputValue): Detection | null {
+  if (typeof value !== 'string') return null;
+  const isVcard = VCARD_START_PATTERN.test(value);
+  if (!isVcard && !(value.length <= MAX_MECARD_LENGTH && MECARD_START_PATTERN.test(value))) return null;
+
+  const properties = isVcard ? parseVcard(value.slice(0, MAX_PARSED_LENGTH)) : parseMecard(value);
+  const formattedName = findValue(properties, 'FN');
+  const organization = findValue(properties, 'ORG');
+  const name = formattedName ?? findValue(properties, 'N');
+  const shownProperties = properties.filter(
+    (property) => property.name !== 'N' || formattedName === undefined,
+  );
+  const { notices, ...parts } = describeNamedValues(compact(shownProperties.map(toNamedValue)), 'entries');
+  const contactCount = value.match(/^BEGIN:VCARD/gim)?.length ?? 1;
+  const isTruncated = isVcard && value.slice(-VCARD_END.length).toUpperCase() !== VCARD_END;
+  return {
+    ...parts,
+    confidence: Confidence.certain,
+    headline: name ?? organization ?? 'No name',
+    details: compact([
+      contactCount > 1 ? `and ${formatCount(contactCount - 1, 'other')}` : name !== undefined && organization,
+    ]),
+    notices: compact([
+      ...notices,
+      value.length > MAX_PARSED_LENGTH && createWarning('Only the first 256 KB were read'),
+      isTruncated && createWarning(`The card is cut off: ${VCARD_END} is missing`),
+    ]),
+  };
+}
+
+export const contactCardDetector: Detector<'contact-card'> = {
+  kind: 'contact-card',
+  label: 'Contact',
+  supersedes: ['url', 'yaml', 'key-value', 'http-message', 'quoted-printable'],
+  detect: detectContactCard,
+};

@@ -1,0 +1,50 @@
+import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+
+test.each([
+  ['-rwxr-x---', '0750'],
+  ['rw-r-----', '0640'],
+  ['drwxrwxrwt', '1777'],
+  ['-rwSr--r--@', '4644'],
+])('converts %s to the octal mode %s', (input, expected) => {
+  expect(getFieldValues(findCard(input, 'file-mode')).Octal).toBe(expected);
+});
+
+test.each([
+  ['755', 'rwxr-xr-x'],
+  ['0400', 'r--------'],
+  ['0o600', 'rw-------'],
+  ['chmod 2750', 'rwxr-s---'],
+  ['4755', 'rwsr-xr-x'],
+  ['100644', '-rw-r--r--'],
+  ['040755', 'drwxr-xr-x'],
+])('converts %s to the symbolic mode %s', (input, expected) => {
+  expect(getFieldValues(findCard(input, 'file-mode')).Symbolic).toBe(expected);
+});
+
+test('lists the permissions of each class', () => {
+  const card = findCard('0640', 'file-mode');
+
+  expect(getFieldValues(card)).toMatchObject({ Owner: 'read, write', Group: 'read', Others: 'no access' });
+});
+
+test('warns about a world-writable file', () => {
+  const card = findCard('-rw-rw-rw-', 'file-mode');
+
+  expect(card.notices).toEqual([{ severity: 'warning', message: 'Every user can write to it' }]);
+});
+
+test('does not warn about a sticky directory', () => {
+  const card = findCard('drwxrwxrwt', 'file-mode');
+
+  expect(card.notices).toEqual([]);
+});
+
+test('omits a bare octal mode inside a container', () => {
+  const [card] = inspect('{"count":755}');
+
+  expect(card.children).toEqual([]);
+});
+
+test.each(['404', '200', '1234', '0899', '---------'])('does not read %s as a file mode', (input) => {
+  expect(getTopLevelKinds(input)).not.toContain('file-mode');
+});

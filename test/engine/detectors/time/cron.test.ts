@@ -1,0 +1,84 @@
+import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+
+test('describes a schedule and its next run', () => {
+  const [card] = inspect('*/5 * * * *');
+
+  expect(card.summary).toBe('Every 5 minutes · next in 5 minutes');
+});
+
+test('lists five runs', () => {
+  const card = findCard('0 9 * * 1-5', 'cron');
+
+  expect(getFieldValues(card)).toMatchObject({
+    'Next run': '2027-01-18T09:00:00Z',
+    '5th run': '2027-01-22T09:00:00Z',
+  });
+});
+
+test('expands a macro', () => {
+  const card = findCard('@daily', 'cron');
+
+  expect(getFieldValues(card)).toMatchObject({ Schedule: 'At 00:00, every day' });
+});
+
+test('describes @reboot without run times', () => {
+  const [card] = inspect('@reboot');
+
+  expect(card.summary).toBe('At startup');
+});
+
+test('reads six fields as starting with seconds', () => {
+  const card = findCard('*/10 * * * * *', 'cron');
+
+  expect(getFieldValues(card)).toMatchObject({ 'Next run': '2027-01-15T12:00:10Z' });
+});
+
+test.each(['0 0 18 ? * 2', 'cron(0 18 ? * 2 *)'])('reads weekday 2 as Monday in %s', (input) => {
+  expect(getFieldValues(findCard(input, 'cron'))['Next run']).toBe('2027-01-18T18:00:00Z');
+});
+
+test('runs when either restricted day field matches', () => {
+  const card = findCard('0 0 20 * 0', 'cron');
+
+  expect(getFieldValues(card)).toMatchObject({
+    'Next run': '2027-01-17T00:00:00Z',
+    '2nd run': '2027-01-20T00:00:00Z',
+  });
+});
+
+test('requires both day fields if one starts with an asterisk', () => {
+  const card = findCard('0 0 */2 * 1', 'cron');
+
+  expect(getFieldValues(card)).toMatchObject({ 'Next run': '2027-01-25T00:00:00Z' });
+});
+
+test('separates the command of a crontab line', () => {
+  const card = findCard('0 3 * * * /usr/bin/backup --all', 'cron');
+
+  expect(getFieldValues(card)).toMatchObject({ Command: '/usr/bin/backup --all' });
+});
+
+test('warns about a schedule that never runs', () => {
+  const card = findCard('0 0 31 2 *', 'cron');
+
+  expect(card.verdict?.message).toEqual('Never runs');
+});
+
+test('says when it cannot calculate the runs', () => {
+  const card = findCard('0 15 10 L-2 * ?', 'cron');
+
+  expect(card.verdict?.message).toEqual('Next runs unknown');
+});
+
+test('names a field that is out of range', () => {
+  const [card] = inspect('61 * * * *');
+
+  expect(card.summary).toBe('Invalid schedule · Minutes part must be >= 0 and <= 59');
+});
+
+test.each(['1 2 3 4 5', '2 * 3 * 4 = 24', '* * *', '* a b c d', '@release'])(
+  'does not read %s as a schedule',
+  (input) => {
+    expect(getTopLevelKinds(input)).not.toContain('cron');
+  },
+);
