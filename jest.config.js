@@ -48,7 +48,7 @@ module.exports = {
       testEnvironment: 'node',
       transform: { '\\.(mjs|[jt]sx?)$': 'babel-jest' },
       testMatch: ['<rootDir>/test/**/*.test.ts'],
-      testPathIgnorePatterns: ['<rootDir>/test/(services|e2e)/'],
+      testPathIgnorePatterns: ['<rootDir>/test/services/'],
     },
     createPhoneProject('ios'),
     createPhoneProject('android'),

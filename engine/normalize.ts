@@ -3,7 +3,8 @@ const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u20
 const NON_BREAKING_SPACES = /[\u00a0\u2007\u202f]/g;
 const CODE_FENCE = '```';
 const VALUE_PREFIX = /^(?:bearer +(?=\S+$)|b(?=['"]))/i;
-const TRAILING_PUNCTUATION = ',;.';
+/** A full stop after a dot, dash or space is Morse code or an ellipsis, not the end of a sentence. */
+const TRAILING_PUNCTUATION = /^(?:[^][,;]|[^. -]\.)$/;
 const MAX_VARIANT_COUNT = 6;
 
 const CLOSING_QUOTES: Record<string, string> = {
@@ -23,7 +24,7 @@ export function trimText(text: string): string {
 }
 
 function removeTrailingPunctuation(text: string): string {
-  return TRAILING_PUNCTUATION.includes(text.slice(-1)) ? text.slice(0, -1) : text;
+  return TRAILING_PUNCTUATION.test(text.slice(-2)) ? text.slice(0, -1) : text;
 }
 
 function removeEnclosingPair(text: string, closingCharacters: Record<string, string>): string {

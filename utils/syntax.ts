@@ -3,11 +3,11 @@ import type { ColorName } from './theme';
 
 export type SyntaxToken = { text: string; color: ColorName | null };
 
-/** Each pattern captures the part to color. The patterns work on any run of whole lines of formatted text. */
+/** Each pattern captures the part to color in one line without its indentation. */
 const HIGHLIGHTS: Partial<Record<ValueFormat, { pattern: RegExp; color: ColorName }>> = {
-  json: { pattern: /(^ *"(?:[^"\\\n]|\\.)*")(?=:)/m, color: 'syntaxKey' },
+  json: { pattern: /(^"(?:[^"\\\n]|\\.)*")(?=:)/, color: 'syntaxKey' },
   xml: { pattern: /(<[/?]?[\w:.-]+|[/?]?>)/, color: 'syntaxKey' },
-  bytes: { pattern: /(^[\da-f]+)/m, color: 'secondary' },
+  bytes: { pattern: /(^[\da-f]+)/, color: 'secondary' },
 };
 
 /** Splits `text` into tokens whose concatenation is `text`. */

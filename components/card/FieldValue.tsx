@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
+import { CodeBlock } from '@/components/base/CodeBlock';
 import { CodeText } from '@/components/base/CodeText';
 import { LinkButton } from '@/components/base/LinkButton';
 import type { Field } from '@/types/field';
@@ -35,12 +36,15 @@ export function FieldValue({ field, label, secrets, onOpen }: FieldValueProps): 
   return (
     <>
       {displayText !== undefined && !hasMask && <AppText>{escapeInvisibleCharacters(displayText)}</AppText>}
-      <CodeText
-        text={text}
-        format={format}
-        size={format === 'text' && displayText === undefined ? 'value' : 'label'}
-        color={displayText === undefined ? 'text' : 'secondary'}
-      />
+      {format === 'text' ? (
+        <CodeText
+          text={text}
+          size={displayText === undefined ? 'value' : 'label'}
+          color={displayText === undefined ? 'text' : 'secondary'}
+        />
+      ) : (
+        <CodeBlock text={text} format={format} />
+      )}
       {(maskedExcerpt.hasMask || canOpen) && (
         <View style={styles.links}>
           {maskedExcerpt.hasMask && (

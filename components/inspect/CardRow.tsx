@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
-import { CodeText } from '@/components/base/CodeText';
+import { CodeBlock } from '@/components/base/CodeBlock';
 import { NoticeLine } from '@/components/base/NoticeLine';
 import { TouchTarget } from '@/components/base/TouchTarget';
 import { type Card, getKindLabel } from '@/engine';
@@ -26,14 +26,9 @@ function CardContent({ card, isTopLevel }: Pick<CardRowProps, 'card' | 'isTopLev
 
   const size = field.format === 'bytes' ? HEX_CONTENT_SIZE : CONTENT_SIZE;
   const { text } = createExcerpt(field.value, card.secrets, size, field.format);
-  if (field.format === undefined || field.format === 'text')
-    return <CodeText text={text} style={styles.content} />;
-  // Formatted lines are cut at the right edge, because wrapping would break their indentation.
   return (
     <View style={styles.content}>
-      {text.split('\n').map((line, index) => (
-        <CodeText key={index} text={line} format={field.format} numberOfLines={1} />
-      ))}
+      <CodeBlock text={text} format={field.format ?? 'text'} truncatesLines />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
-import { CodeText } from '@/components/base/CodeText';
+import { CodeBlock } from '@/components/base/CodeBlock';
 import { CopyButton } from '@/components/base/CopyButton';
 import { TextButton } from '@/components/base/TextButton';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
@@ -34,9 +34,7 @@ export function FullValue({ field, location }: { field: Field; location: ValueLo
       <FlatList
         data={blocks}
         keyExtractor={({ start }) => String(start)}
-        renderItem={({ item }) => (
-          <CodeText text={getBlockText(value, format, item)} format={format} selectable />
-        )}
+        renderItem={({ item }) => <CodeBlock text={getBlockText(value, format, item)} format={format} />}
         initialNumToRender={4}
         windowSize={7}
         contentContainerStyle={styles.content}

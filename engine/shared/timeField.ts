@@ -18,7 +18,7 @@ export function createTimeField(
   return {
     label,
     value: formatIsoTime(date),
-    displayText: `${formatDateTime(date, timeZone)} · ${formatRelativeTime(date, now)}`,
+    displayText: `${formatDateTime(date, timeZone)}\n${formatRelativeTime(date, now)}`,
     inspectable: true,
   };
 }

@@ -1,9 +1,9 @@
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createReadStream, statSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { extname, join, resolve } from 'node:path';
+import { runExpoCli } from '@/scripts/expoCli';
 
 export type PreviewServer = { url: string; close(): void };
 
@@ -23,10 +23,7 @@ function findFile(requestUrl: string): string {
 export async function startPreviewServer(): Promise<PreviewServer> {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, close() {} };
 
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', '--platform', 'web'], {
-    cwd: DEV_DIRECTORY,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
+  runExpoCli(['export', '--platform', 'web'], DEV_DIRECTORY);
   const server = createServer((request, response) => {
     const filePath = findFile(request.url ?? '/');
     response.setHeader('Content-Type', CONTENT_TYPES[extname(filePath)] ?? 'application/octet-stream');
