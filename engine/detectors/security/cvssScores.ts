@@ -16,27 +16,25 @@ function getRating(score: number, version: Version): string {
   return score > 0 || version === '2.0' ? 'Low' : 'None';
 }
 
-function calculateScore(version: Version, metrics: MetricValue[], group: keyof typeof SCORE_NAMES): number {
-  const { CVSS20, CVSS30, CVSS31, CVSS40 } =
-    require('@pandatix/js-cvss') as typeof import('@pandatix/js-cvss');
-  const Calculator = { '2.0': CVSS20, '3.0': CVSS30, '3.1': CVSS31, '4.0': CVSS40 }[version];
-  const calculator = new Calculator();
-  // Unlike the constructor, `Set` accepts the metrics in any order.
-  for (const { key, value } of metrics) calculator.Set(key, value);
-  if (calculator instanceof CVSS40) return calculator.Score();
-  if (group === 'base') return calculator.BaseScore();
-  return group === 'temporal' ? calculator.TemporalScore() : calculator.EnvironmentalScore();
+function calculateOverallScore(version: Version, metrics: MetricValue[]): number {
+  const { Cvss2, Cvss3P0, Cvss3P1, Cvss4P0 } =
+    require('ae-cvss-calculator') as typeof import('ae-cvss-calculator');
+  const Calculator = { '2.0': Cvss2, '3.0': Cvss3P0, '3.1': Cvss3P1, '4.0': Cvss4P0 }[version];
+  const vector = metrics.map(({ key, value }) => `${key}:${value}`).join('/');
+  return new Calculator(vector).calculateScores().overall;
 }
 
 /** Returns the score of each group that the valid `metrics` use. A score includes the groups before it. */
 export function calculateScores(version: Version, metrics: MetricValue[]): Score[] {
+  // For version 2, the library omits the standard's intermediate rounding, so only its base score is exact.
+  const groups = version === '2.0' ? SCORE_GROUPS.slice(0, 1) : SCORE_GROUPS;
   const scores: Score[] = [];
   const includedMetrics: MetricValue[] = [];
-  for (const group of SCORE_GROUPS) {
+  for (const group of groups) {
     const groupMetrics = metrics.filter(({ key }) => key in METRICS_BY_VERSION[version][group]);
     if (groupMetrics.length === 0) continue;
     includedMetrics.push(...groupMetrics);
-    const score = calculateScore(version, includedMetrics, group);
+    const score = calculateOverallScore(version, includedMetrics);
     scores.push({
       name: group === 'temporal' && version === '4.0' ? 'Threat' : SCORE_NAMES[group],
       text: `${score.toFixed(1)} ${getRating(score, version)}`,

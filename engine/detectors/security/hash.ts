@@ -27,7 +27,7 @@ const EMPTY_INPUT_DIGESTS = [
   'e3b0c44298fc1c149afbf4c8996fb92427ae41e4649b934ca495991b7852b855',
 ];
 
-const DIGEST_START = /^(?:[\da-f]{32}|(?:[\da-f]{2}:){15}|md5|sha|blake|ripemd)/i;
+const DIGEST_START = /^(?:(?:0x)?[\da-f]{32}|(?:[\da-f]{2}:){15}|md5|sha|blake|ripemd)/i;
 /** Random hex of 32 digits has about 3.6 bits for each digit. Padding and placeholders have far fewer. */
 const MIN_ENTROPY = 2.5;
 

@@ -7,7 +7,8 @@ export type Digest = { bytes: Uint8Array; algorithm?: string; fileName?: string 
 const ALGORITHM = String.raw`(md5|sha[\d-]{1,6}|blake[23][\w-]{0,5}|ripemd-?160)`;
 const HEX = String.raw`([\da-f]{32,128}|[\da-f]{2}(?::[\da-f]{2}){15,63})`;
 
-const BARE_PATTERN = new RegExp(`^${HEX}$`, 'i');
+/** Ethereum tools put `0x` before a 256-bit hash. With 160 bits, that notation is an address. */
+const BARE_PATTERN = new RegExp(`^(?:0x(?=.{64}$))?${HEX}$`, 'i');
 /** OCI digests, webhook signatures, and the fingerprints that OpenSSL and keytool print. */
 const PREFIXED_HEX_PATTERN = new RegExp(`^${ALGORITHM}(?: fingerprint)?[:=-] ?${HEX}$`, 'i');
 /** Subresource Integrity, certificate pins, SSH fingerprints and the HTTP Digest header. */
@@ -24,7 +25,8 @@ function createHexDigest(hex: string | undefined, attributes: Omit<Digest, 'byte
 
 /** Parses one `line` in any notation that tools print. The size of the digest is not checked. */
 export function parseDigest(line: string): Digest | null {
-  if (BARE_PATTERN.test(line)) return createHexDigest(line);
+  const bareHex = BARE_PATTERN.exec(line);
+  if (bareHex) return createHexDigest(bareHex[1]);
 
   const checksumLine = CHECKSUM_LINE_PATTERN.exec(line);
   if (checksumLine) return createHexDigest(checksumLine[1], { fileName: checksumLine[2] });

@@ -7,6 +7,7 @@ import { scanJson } from '@/engine/shared/jsonScanner';
 import { describeNamedValues } from '@/engine/shared/namedValues';
 import type { Field } from '@/types/field';
 import { formatJoseLabel, HEADER_PARAMETER_NAMES } from './joseNames';
+import { decodeJoseSegment } from './joseSegment';
 
 /** The protected header of a JWT or JWE. */
 export type JoseHeader = {
@@ -23,20 +24,10 @@ export type JoseHeader = {
 /** The parameters that say where the key is. The others are opaque identifiers. */
 const KEY_LOCATION_PATH = /^(?:jku|x5u|x5c)\b/;
 
-function decodeParameters(token: string): Record<string, unknown> | null {
-  const { jwtDecode } = require('jwt-decode') as typeof import('jwt-decode');
-  try {
-    return jwtDecode<Record<string, unknown>>(token, { header: true });
-  } catch {
-    // `jwtDecode` throws InvalidTokenError if the segment is not Base64 of JSON.
-    return null;
-  }
-}
-
 /** Reads the first `segment` of a compact token. Returns null unless it is a JSON object with `alg`. */
 export function readJoseHeader(segment: string): JoseHeader | null {
   const bytes = decodeBase64(segment);
-  const { alg, enc, zip } = (bytes && decodeParameters(segment)) ?? {};
+  const { alg, enc, zip } = (bytes && decodeJoseSegment(segment)) ?? {};
   if (!bytes || typeof alg !== 'string') return null;
 
   const { members, leaves, prettyText } = scanJson(utf8toStringLoose(bytes));

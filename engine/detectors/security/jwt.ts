@@ -1,5 +1,6 @@
 import { Confidence } from '@/engine/confidence';
-import type { DetectOptions, Detection, Detector, InputValue } from '@/engine/detector';
+import type { DetectOptions, Detection, Detector, InputValue, NestedValue } from '@/engine/detector';
+import { MAX_MEMBER_COUNT } from '@/engine/limits';
 import { createField } from '@/engine/shared/fields';
 import { createWarning } from '@/engine/shared/notices';
 import { describeValidity } from '@/engine/shared/validity';
@@ -8,8 +9,11 @@ import { compact } from '@/utils/compact';
 import { readJoseHeader } from './joseHeader';
 import { readJwtPayload } from './jwtPayload';
 
-/** Base64 of `{` starts with `ey` or `ew`. Some issuers pad, and logs cut a token short with an ellipsis. */
-const JWT_PATTERN = /^(e[wy][\w+/=-]{10,65536})\.([\w+/=-]*)(?:\.([\w+/=-]*))?(?:\.{3}|…)?$/;
+/**
+ * Base64 of `{` starts with `ey` or `ew`. Some issuers pad, logs truncate a token with an ellipsis, and an
+ * SD-JWT appends its disclosures after tildes.
+ */
+const JWT_PATTERN = /^(e[wy][\w+/=-]{10,65536})\.([\w+/=-]*)(?:\.([\w+/=-]*))?(?:~([\w~.-]*)|\.{3}|…)?$/;
 
 /** The unpadded Base64 length of the signature, for each algorithm that fixes it (RFC 7518). */
 const SIGNATURE_LENGTHS = new Map([
@@ -32,10 +36,16 @@ function checkSignature(algorithm: string, signature: string): Notice | null {
   return isTruncated ? createWarning(`The signature is too short for ${algorithm}`) : null;
 }
 
+function createDisclosureMembers(disclosures: string): NestedValue[] {
+  return disclosures
+    .split('~', MAX_MEMBER_COUNT)
+    .map((value, index) => ({ role: 'member', origin: `disclosure ${index + 1}`, value }));
+}
+
 function detectJwt(value: InputValue, options: DetectOptions): Detection | null {
   const match = typeof value === 'string' ? JWT_PATTERN.exec(value) : null;
   if (!match) return null;
-  const [, headerSegment = '', payloadSegment = '', signature = ''] = match;
+  const [, headerSegment = '', payloadSegment = '', signature = '', disclosures = ''] = match;
   const header = readJoseHeader(headerSegment);
   if (!header || header.encryption !== undefined) return null;
 
@@ -56,7 +66,7 @@ function detectJwt(value: InputValue, options: DetectOptions): Detection | null 
       createField('Signature', signature),
       createField('Verification', 'Signature unverified: Legible only reads the token'),
     ]),
-    nestedValues: [...payload.nestedValues, ...header.nestedValues],
+    nestedValues: [...payload.nestedValues, ...header.nestedValues, ...createDisclosureMembers(disclosures)],
   };
 }
 

@@ -15,13 +15,15 @@ import type { Notice } from '@/types/notice';
 import { compact } from '@/utils/compact';
 import { decodeBase64Prefix } from './base64Prefix';
 import { CLAIM_NAMES, formatJoseLabel, TIME_CLAIM_NAMES } from './joseNames';
+import { decodeJoseSegment } from './joseSegment';
 
 /** `fields` has one field for each claim, and `contentFields` shows the payload as a whole. */
 type JwtPayload = Omit<NamedValueParts, 'secrets'> & { contentFields: Field[]; period: ValidityPeriod };
 
 /** Some issuers quote the number, so it is matched as text. */
 const NUMERIC_DATE = /^-?\d+(?:\.\d+)?(?:e\+?\d+)?$/i;
-const MILLISECONDS = /^\d{13}$/;
+/** The year 2001 in milliseconds, or the year 33658 in seconds. */
+const MIN_MILLISECOND_TIME = 1e12;
 const VALIDITY_CLAIMS = ['exp', 'nbf', 'iat'];
 
 const EMPTY_PAYLOAD: JwtPayload = {
@@ -32,14 +34,16 @@ const EMPTY_PAYLOAD: JwtPayload = {
   period: {},
 };
 
-function parseNumericDate(text: string | undefined): Date | null {
-  return text !== undefined && NUMERIC_DATE.test(text) ? createDate(Number(text) * 1000) : null;
+function parseNumericDate(value: unknown): Date | null {
+  const isNumeric = typeof value === 'number' || (typeof value === 'string' && NUMERIC_DATE.test(value));
+  return isNumeric ? createDate(Number(value) * 1000) : null;
 }
 
-function checkTimeClaim(key: string, value: string | undefined): Notice | null {
+function checkTimeClaim(key: string, value: unknown): Notice | null {
   if (value === undefined) return null;
-  if (MILLISECONDS.test(value)) return createWarning(`${key} looks like milliseconds, but must be seconds`);
-  return parseNumericDate(value) ? null : createWarning(`${key} is not a Unix time`);
+  if (!parseNumericDate(value)) return createWarning(`${key} is not a Unix time`);
+  const isMilliseconds = Number(value) >= MIN_MILLISECOND_TIME;
+  return isMilliseconds ? createWarning(`${key} looks like milliseconds, but must be seconds`) : null;
 }
 
 /** Gives the field of a claim the claim's registered name and, for a time, a readable value. */
@@ -49,12 +53,13 @@ function createClaimField(field: Field, options: DetectOptions): Field {
   return createTimeField(label, date, options) ?? { ...field, label };
 }
 
-function describeClaims(document: JsonDocument, options: DetectOptions): JwtPayload {
+function describeClaims(segment: string, document: JsonDocument, options: DetectOptions): JwtPayload {
   const { members, leaves, prettyText, error } = document;
-  const claims = members.map(({ key, value }) => ({ name: key, value }));
-  const { fields, notices } = describeNamedValues(claims, 'claims');
-  // RFC 7519, section 4: of two claims with one name, the last one counts.
+  const entries = members.map(({ key, value }) => ({ name: key, value }));
+  const { fields, notices } = describeNamedValues(entries, 'claims');
   const valuesByKey = new Map(members.map(({ key, value }) => [key, value]));
+  // The scanner supplies the claims of a truncated or compressed payload, which jwt-decode rejects.
+  const claims = decodeJoseSegment(segment) ?? Object.fromEntries(valuesByKey);
   return {
     fields: fields.map((field) => createClaimField(field, options)),
     contentFields: compact([
@@ -64,13 +69,13 @@ function describeClaims(document: JsonDocument, options: DetectOptions): JwtPayl
     notices: compact([
       error && createError(`Payload is not valid JSON. ${error.cause}`),
       valuesByKey.size < members.length && createWarning('A claim appears twice. The last one counts.'),
-      ...VALIDITY_CLAIMS.map((key) => checkTimeClaim(key, valuesByKey.get(key))),
+      ...VALIDITY_CLAIMS.map((key) => checkTimeClaim(key, claims[key])),
       ...notices,
     ]),
     period: {
-      issuedAt: parseNumericDate(valuesByKey.get('iat')),
-      notBefore: parseNumericDate(valuesByKey.get('nbf')),
-      expiresAt: parseNumericDate(valuesByKey.get('exp')),
+      issuedAt: parseNumericDate(claims.iat),
+      notBefore: parseNumericDate(claims.nbf),
+      expiresAt: parseNumericDate(claims.exp),
     },
   };
 }
@@ -83,7 +88,7 @@ export function readJwtPayload(segment: string, isDeflated: boolean, options: De
 
   const bytes = isDeflated ? decompress(encodedBytes, 'deflate', options.maxOutputBytes).bytes : encodedBytes;
   const document = scanJson(utf8toStringLoose(bytes));
-  if (document.type === 'object') return describeClaims(document, options);
+  if (document.type === 'object') return describeClaims(segment, document, options);
 
   const { fields, nestedValues } = describeDecodedBytes(bytes.length > 0 ? bytes : encodedBytes);
   return { ...EMPTY_PAYLOAD, contentFields: fields, nestedValues };

@@ -1,3 +1,4 @@
+import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { Confidence } from '@/engine/confidence';
 import type { DetectOptions, Detection, Detector, InputValue } from '@/engine/detector';
 import { createBytesField, createField, createInspectableField } from '@/engine/shared/fields';
@@ -9,15 +10,19 @@ import { compact } from '@/utils/compact';
 import { formatRelativeTime } from '@/utils/time';
 import { parseSignedCookie } from './signedCookieFormats';
 
+const PRINTABLE_RUN = /[ -~]{4,}/g;
 const MIN_LENGTH = 30;
 /** Browsers keep 4 KB, but Django also stores sessions in this format in its database. */
 const MAX_LENGTH = 64 * 1024;
 
-function createPayloadField(payload: InputValue | null): Field | null {
-  if (payload === null) return createField('Payload', 'Encrypted: only the server’s key can read it');
-  return typeof payload === 'string'
-    ? createInspectableField('Payload', payload)
-    : createBytesField('Payload (Ruby Marshal)', payload, { isContent: true });
+function createPayloadFields(payload: InputValue | null): (Field | null)[] {
+  if (payload === null) return [createField('Payload', 'Encrypted: only the server’s key can read it')];
+  if (typeof payload === 'string') return [createInspectableField('Payload', payload)];
+  const strings = latin1toString(payload).match(PRINTABLE_RUN);
+  return [
+    createField('Text in the payload', strings?.join('\n'), { isContent: true }),
+    createBytesField('Payload (Ruby Marshal)', payload),
+  ];
 }
 
 function detectSignedCookie(value: InputValue, options: DetectOptions): Detection | null {
@@ -36,7 +41,7 @@ function detectSignedCookie(value: InputValue, options: DetectOptions): Detectio
     ]),
     fields: compact([
       createField('Framework', framework),
-      createPayloadField(payload),
+      ...createPayloadFields(payload),
       createTimeField('Signed', signedAt, options),
       createTimeField('Expires', expiresAt, options),
       isCompressed && createField('Compression', 'zlib'),
