@@ -1,14 +1,11 @@
 /** What the grammar allows at the offset of a fault. */
 export type Expectation = 'value' | 'key' | 'colon' | 'separator' | 'stringContent' | 'end';
 
+/** `entryOffset` is the start of the member or item that the fault at `offset` interrupted. */
+type Fault = { offset: number; entryOffset: number; expectation: Expectation };
+
 /** `line` and `column` start at 1. `cause` is text for the user and quotes nothing from the input. */
-export type JsonError = {
-  offset: number;
-  line: number;
-  column: number;
-  expectation: Expectation;
-  cause: string;
-};
+export type JsonError = Fault & { line: number; column: number; cause: string };
 
 const DEFAULT_CAUSES: Record<Expectation, string> = {
   value: 'Expected a value',
@@ -36,7 +33,7 @@ const CAUSE_RULES: [pattern: RegExp, cause: string, expectation?: Expectation][]
   [/^[\]}]/, 'Extra closing bracket', 'end'],
 ];
 
-function findCause(text: string, offset: number, expectation: Expectation): string {
+function findCause(text: string, { offset, expectation }: Fault): string {
   if (offset >= text.length) {
     return `Cut short: a closing ${expectation === 'stringContent' ? 'quote' : 'bracket'} is missing`;
   }
@@ -50,9 +47,9 @@ function findCause(text: string, offset: number, expectation: Expectation): stri
   return rule?.[1] ?? DEFAULT_CAUSES[expectation];
 }
 
-/** Locates and explains the fault at `offset` in `text`. */
-export function createJsonError(text: string, offset: number, expectation: Expectation): JsonError {
-  const lines = text.slice(0, offset).split('\n');
+/** Locates and explains `fault` in `text`. */
+export function createJsonError(text: string, fault: Fault): JsonError {
+  const lines = text.slice(0, fault.offset).split('\n');
   const column = (lines.at(-1)?.length ?? 0) + 1;
-  return { offset, line: lines.length, column, expectation, cause: findCause(text, offset, expectation) };
+  return { ...fault, line: lines.length, column, cause: findCause(text, fault) };
 }

@@ -11,6 +11,8 @@ const QUANTITY_NAME = /(?:id|size|bytes|count|total|length|amount|number|offset|
 
 const MIN_NUMERIC_SECRET_LENGTH = 4;
 
+/** Kubernetes type names, such as `kubernetes.io/tls` and `networking.k8s.io/v1`, look like URLs. */
+const TYPE_NAME = /^(?:kubernetes\.io\/[\w-]+|[a-z\d.-]{1,60}\.io\/v\d\w*)$/;
 const NAME_KEY = /^(?:name|key)$/i;
 const KIND_PATH = /(?:^|\.)kind$/;
 const DATA_PATH = /(?:^|\.)data\./;
@@ -48,6 +50,7 @@ export function createJsonMembers({ leaves }: Pick<JsonDocument, 'leaves'>): Nes
   leaves.forEach((leaf, index) => {
     const { path, value, isNumber } = leaf;
     if (!isNumber) {
+      if (TYPE_NAME.test(value)) return;
       const member = createMember(getOrigin(leaf, leaves[index - 1]), value);
       members.push(isSecretData(path, secretPaths) ? { ...member, expectedKind: 'base64' } : member);
     } else if (mayBeTimestamp(leaf)) {

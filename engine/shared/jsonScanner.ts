@@ -7,6 +7,7 @@ import { joinPath } from './memberPath';
 type Container = { closer: '}' | ']'; path: string; size: number; key: string | number; valueStart: number };
 
 const MAX_LEAF_COUNT = 50_000;
+const MAX_PATH_DEPTH = 100;
 
 /** Deeper levels are printed on one line, which keeps the output linear in the input. */
 const MAX_INDENT_DEPTH = 24;
@@ -28,6 +29,7 @@ function getType(text: string): JsonType {
 /** An iterative RFC 8259 scanner. Its `read` methods set `error` and stop at the first fault. */
 class JsonScanner {
   private offset = 0;
+  private entryStart = 0;
   private rootCount = 0;
   private rootSize = 0;
   private error: JsonError | null = null;
@@ -53,12 +55,15 @@ class JsonScanner {
 
   /** Skips white space and returns the next character, or an empty string at the end. */
   private peek(): string {
+    const character = this.text[this.offset] ?? '';
+    if (character > ' ') return character;
     this.offset = skipWhitespace(this.text, this.offset);
     return this.text.charAt(this.offset);
   }
 
   private fail(expectation: Expectation): null {
-    this.error = createJsonError(this.text, this.offset, expectation);
+    const entryOffset = expectation === 'end' ? this.offset : this.entryStart;
+    this.error = createJsonError(this.text, { offset: this.offset, entryOffset, expectation });
     return null;
   }
 
@@ -90,8 +95,11 @@ class JsonScanner {
   }
 
   private readEntry(container: Container): void {
+    this.entryStart = this.offset;
     if (container.size > 0 && !this.readPunctuation(',', 'separator')) return;
-    this.output.push(LINE_BREAKS[this.stack.length] ?? '');
+    const lineBreak = LINE_BREAKS[this.stack.length] ?? '';
+    if (container.size > 0) this.output.push(',', lineBreak);
+    else this.output.push(lineBreak);
     const key = container.closer === '}' ? this.readKey() : container.size;
     if (key === null) return;
     container.key = key;
@@ -100,14 +108,16 @@ class JsonScanner {
     this.readValue(container.path, key);
   }
 
-  private readPunctuation(character: ',' | ':', expectation: Expectation): string | null {
-    return this.peek() === character ? this.readToken(this.offset + 1) : this.fail(expectation);
+  private readPunctuation(character: ',' | ':', expectation: Expectation): boolean {
+    if (this.peek() === character) this.offset += 1;
+    else this.fail(expectation);
+    return this.error === null;
   }
 
   private readKey(): string | null {
     const token = this.peek() === '"' ? this.readString() : this.fail('key');
     if (token === null || !this.readPunctuation(':', 'colon')) return null;
-    this.output.push(' ');
+    this.output.push(': ');
     return decodeStringToken(token);
   }
 
@@ -115,7 +125,8 @@ class JsonScanner {
     const character = this.peek();
     if (character === '{' || character === '[') {
       const closer = character === '{' ? '}' : ']';
-      this.stack.push({ closer, path: joinPath(parentPath, key), size: 0, key: 0, valueStart: 0 });
+      const path = this.stack.length < MAX_PATH_DEPTH ? joinPath(parentPath, key) : parentPath;
+      this.stack.push({ closer, path, size: 0, key: 0, valueStart: 0 });
       this.readToken(this.offset + 1);
       return;
     }

@@ -1,4 +1,6 @@
-const STRING_BOUNDARY = /["\\\0-\x1f]/g;
+const QUOTE = 0x22;
+const BACKSLASH = 0x5c;
+const SPACE = 0x20;
 const ESCAPE_SEQUENCE = /\\(?:["\\/bfnrt]|u[\da-fA-F]{4})/y;
 const NUMBER_OR_LITERAL = /-?(?:0|[1-9]\d*)(?:\.\d+)?(?:[eE][+-]?\d+)?|true|false|null/y;
 
@@ -6,7 +8,7 @@ const NUMBER_OR_LITERAL = /-?(?:0|[1-9]\d*)(?:\.\d+)?(?:[eE][+-]?\d+)?|true|fals
 export function skipWhitespace(text: string, start: number): number {
   let offset = start;
   let code = text.charCodeAt(offset);
-  while (code === 0x20 || code === 0x0a || code === 0x09 || code === 0x0d) {
+  while (code === SPACE || code === 0x0a || code === 0x09 || code === 0x0d) {
     offset += 1;
     code = text.charCodeAt(offset);
   }
@@ -15,13 +17,14 @@ export function skipWhitespace(text: string, start: number): number {
 
 /** Returns the offset of the closing quote of the string that opens at `start`, or of the first fault in it. */
 export function findStringBoundary(text: string, start: number): number {
-  STRING_BOUNDARY.lastIndex = start + 1;
-  while (STRING_BOUNDARY.test(text)) {
-    const offset = STRING_BOUNDARY.lastIndex - 1;
-    if (text[offset] !== '\\') return offset;
-    ESCAPE_SEQUENCE.lastIndex = offset;
-    if (!ESCAPE_SEQUENCE.test(text)) return offset;
-    STRING_BOUNDARY.lastIndex = ESCAPE_SEQUENCE.lastIndex;
+  for (let offset = start + 1; offset < text.length; offset += 1) {
+    const code = text.charCodeAt(offset);
+    if (code === QUOTE || code < SPACE) return offset;
+    if (code === BACKSLASH) {
+      ESCAPE_SEQUENCE.lastIndex = offset;
+      if (!ESCAPE_SEQUENCE.test(text)) return offset;
+      offset += 1;
+    }
   }
   return text.length;
 }

@@ -8,6 +8,6 @@ const MAX_PATH_LENGTH = 200;
  */
 export function joinPath(parentPath: string, key: string | number): string {
   const path = truncateText(parentPath, MAX_PATH_LENGTH);
-  if (typeof key === 'number') return `${path}[${key}]`;
-  return path === '' ? key : `${path}.${key}`;
+  if (typeof key === 'number') return path + '[' + key + ']';
+  return path === '' ? key : path + '.' + key;
 }

@@ -1,10 +1,9 @@
 import type { NestedValue } from '@/engine/detector';
 import { MAX_MEMBER_COUNT } from '@/engine/limits';
 
-const SECRET_NAME =
-  /(?:pass(?:word|wd|phrase)|(?:\b|_)(?:pwd|pass)|secret|token|(?:api|access|account|private|secret|signing|encryption|master)[ _.-]?key|\bauthorization|tls\.key|credentials?)$/i;
-const PAGINATION_NAME = /(?:page|next|continuation|sync)[_.-]?token$/i;
-const MAX_NAME_LENGTH = 24;
+/** Matches backward from the end of a name, so that its cost does not depend on the name's length. */
+const SECRET_NAME_ENDING =
+  /(?<=pass(?:word|wd|phrase)|(?:\b|_)(?:pwd|pass)|secret|(?<!(?:page|next|continuation|sync)[_.-]?)token|(?:api|access|account|private|secret|signing|encryption|master)[ _.-]?key|tls\.key|credentials?|\bauthorization|^auths\..{1,200}\.auth)/iy;
 
 /** A flag, a variable reference, a redaction or a directory, which stands where a secret could. */
 const PLACEHOLDER =
@@ -25,8 +24,8 @@ const MAX_DISTINCT_COUNT = 1000;
 
 /** Whether a key, parameter or header called `name` conventionally holds a secret. */
 export function isSecretName(name: string): boolean {
-  const ending = name.slice(-MAX_NAME_LENGTH);
-  return SECRET_NAME.test(ending) && !PAGINATION_NAME.test(ending);
+  SECRET_NAME_ENDING.lastIndex = name.length;
+  return SECRET_NAME_ENDING.test(name);
 }
 
 /** Whether `value` is a real secret, judged by its `name`. */

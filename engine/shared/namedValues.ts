@@ -10,11 +10,12 @@ export type NamedValue = { name: string; value: string; rawValue?: string; isSec
 export type NamedValueParts = Required<Pick<Detection, 'fields' | 'nestedValues' | 'secrets' | 'notices'>>;
 
 const MAX_FIELD_COUNT = 100;
+const MAX_READ_COUNT = 20_000;
 const MAX_LABEL_LENGTH = 80;
 
 /** Gives each of `entries` a field and a member. `pluralNoun` names them in the notice about a cut. */
 export function describeNamedValues(entries: NamedValue[], pluralNoun: string): NamedValueParts {
-  const markedEntries = entries.map(({ name, value, rawValue, isSecret }) => ({
+  const markedEntries = entries.slice(0, MAX_READ_COUNT).map(({ name, value, rawValue, isSecret }) => ({
     name,
     value,
     rawValue,

@@ -6,7 +6,6 @@ export type QueryParameter = Required<Omit<NamedValue, 'isSecret'>>;
 const BASE64_PATTERN = /^[A-Za-z\d+/]{8,}={0,2}$/;
 /** Words are shorter on average. In Base64, one character in 64 is a `+`. */
 const MIN_BASE64_RUN_LENGTH = 12;
-const MAX_PARAMETER_COUNT = 20_000;
 
 function isBase64(text: string): boolean {
   if (!BASE64_PATTERN.test(text) || !/[a-z\d][A-Z]/.test(text)) return false;
@@ -26,7 +25,7 @@ function decodeComponent(rawText: string): string {
 export function parseQueryParameters(query: string): QueryParameter[] {
   return query
     .replace(/^[?#]/, '')
-    .split(/&(?:amp;)?/, MAX_PARAMETER_COUNT)
+    .split(/&(?:amp;)?/)
     .filter((pair) => pair !== '')
     .map((pair) => {
       const nameEnd = pair.includes('=') ? pair.indexOf('=') : pair.length;

@@ -7,18 +7,23 @@ export type Candidate = Pick<NamedValue, 'value'> & Partial<NamedValue>;
 const TRAILING_PUNCTUATION = ".,;:!?*'";
 const OPENING_BRACKETS: Record<string, string> = { ')': '(', ']': '[', '}': '{' };
 const MAX_TRIM_COUNT = 8;
+const MAX_BRACKETED_LENGTH = 2000;
 const MIN_PATH_SEGMENT_LENGTH = 7;
 
 /** A value after a prefix, as in `req-<UUID>`, `ip:10.0.0.1` and `root@10.0.0.1`. */
 const PREFIXED_VALUE =
   /^(?!arn:|urn:)[A-Za-z][\w./-]{0,100}?(?:[:/_-]([\dA-Fa-f]{8}(?:-[\dA-Fa-f]{4}){3}-[\dA-Fa-f]{12})|[:@](\d{1,3}(?:\.\d{1,3}){3}(?::\d+)?$|eyJ.+))/;
 
-/** Times of day, decimals, and words joined by hyphens, underscores or slashes. */
-const UNINFORMATIVE_WORD = /^(?:[\d:]{1,8}(?:\.\d+)?[a-z]{0,3}|[a-z_/-]+|[A-Z_/-]+|HTTP\/[\d.]+)$/;
+/** Times of day, quantities, issue numbers, and words joined by hyphens, underscores or slashes. */
+const UNINFORMATIVE_WORD =
+  /^(?:\d[\d:]{0,7}(?:\.\d+)?[a-z]{0,3}|#[1-9]\d*|[a-z_/-]+|[A-Z_/-]+|HTTP\/[\d.]+)$/;
 
+/** Brackets are counted only in a bounded ending of `text`. */
 function isUnopenedBracket(text: string, character: string): boolean {
   const openingBracket = OPENING_BRACKETS[character];
-  return openingBracket !== undefined && text.split(character).length > text.split(openingBracket).length;
+  if (openingBracket === undefined) return false;
+  const ending = text.slice(-MAX_BRACKETED_LENGTH);
+  return ending.split(character).length > ending.split(openingBracket).length;
 }
 
 /** Removes the punctuation of the surrounding sentence from the end of `text`. */
@@ -33,7 +38,7 @@ export function trimPunctuation(text: string): string {
   return trimmedText;
 }
 
-/** The last segment of a path is a file name more often than a domain, so only segments with digits count. */
+/** A path segment is a file name more often than a domain, so only segments with digits count. */
 function splitPath(target: string): Candidate[] {
   const [path = ''] = target.split('?', 1);
   const segments = path

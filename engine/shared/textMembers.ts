@@ -2,13 +2,12 @@ import type { NestedValue } from '@/engine/detector';
 import { scanJson } from './jsonScanner';
 import { isSecretEntry, isSecretName, selectMembers } from './members';
 import { type Candidate, splitWord, trimPunctuation } from './textCandidates';
-import { createTextScanner, LABEL_GROUP_COUNT } from './textPatterns';
-
-/** A name in the text, and the offset at which its value starts. */
-type Label = { name: string; end: number };
+import { findNextToken, type TextToken } from './textPatterns';
 
 const MAX_JSON_COUNT = 40;
 const MAX_JSON_LENGTH = 32 * 1024;
+const STATUS_AND_SIZE = /" \d{3} [\d-]{1,12} "$/;
+const OPTION_MARKS = '-–/';
 /** The second byte is zero, as in UTF-16LE text that starts with a Latin character. */
 const UTF16_BASE64_START = /^[A-Za-z\d][AQgw][AB][A-Za-z\d+/]{3}/;
 const QUOTED_SECRET = /(?<=["'])[^"'\n\\]{1,4096}(?=\\?["'])/y;
@@ -16,9 +15,9 @@ const UNQUOTED_SECRET = /(?!Basic )[^\s"'&,;<>[{][^\s"'&,;<>]*/y;
 
 /** PowerShell accepts `-ec` and every prefix of `-EncodedCommand`. */
 function isEncodedCommand(name: string, value: string): boolean {
-  if (!UTF16_BASE64_START.test(value)) return false;
-  const option = /^[-–/]{1,2}(e[a-z]*)$/i.exec(name)?.[1]?.toLowerCase();
-  return option !== undefined && (option === 'ec' || 'encodedcommand'.startsWith(option));
+  if (!OPTION_MARKS.includes(name.charAt(0)) || !UTF16_BASE64_START.test(value)) return false;
+  const option = name.replace(/^.-?/, '').toLowerCase();
+  return option === 'ec' || 'encodedcommand'.startsWith(option);
 }
 
 /** Returns the JSON object or array that starts at `offset` in `text`, or null if it is not valid. */
@@ -29,7 +28,7 @@ function readJson(text: string, offset: number): string | null {
 }
 
 /** Returns the value after `label` if it is a secret. In "invalid token: expired" it is only a word. */
-function readSecret(text: string, { name, end }: Label): string | null {
+function readSecret(text: string, { text: name, end }: TextToken): string | null {
   if (!isSecretName(name) && name !== 'Bearer') return null;
   QUOTED_SECRET.lastIndex = end;
   UNQUOTED_SECRET.lastIndex = end;
@@ -37,6 +36,27 @@ function readSecret(text: string, { name, end }: Label): string | null {
   const value = quotedValue ?? trimPunctuation(UNQUOTED_SECRET.exec(text)?.[0] ?? '');
   const isProse = quotedValue === undefined && text[end - 1] !== '=' && /^[A-Za-z]?[a-z]*$/.test(value);
   return !isProse && isSecretEntry('secret', value) ? value.replace(/^Bearer /, '') : null;
+}
+
+/** In an access log, a URL after the status and size is not the URL that was requested. */
+function getLogFieldName(text: string, { type, start }: TextToken): string | undefined {
+  const isReferrer = type === 'url' && STATUS_AND_SIZE.test(text.slice(Math.max(0, start - 20), start));
+  return isReferrer ? 'referrer' : undefined;
+}
+
+function splitToken({ type, text }: TextToken): Candidate[] {
+  if (type === 'word') return splitWord(text);
+  if (type === 'url') return [{ value: trimPunctuation(text) }];
+  return type === 'phrase' ? [{ value: text.trimEnd() }] : [];
+}
+
+function createCandidateMember(
+  { name, value, rawValue }: Candidate,
+  origin: string | undefined,
+): NestedValue {
+  // A secret keeps its spelling in the text, so that it can be masked there.
+  const isSecret = name !== undefined && isSecretEntry(name, value);
+  return { role: 'member', origin: name ?? origin, value: isSecret ? (rawValue ?? value) : value, isSecret };
 }
 
 /** Creates a function that names the line of ascending offsets in `text`, if it has several lines. */
@@ -59,46 +79,37 @@ function createLineNamer(text: string): (offset: number) => string | undefined {
  * value or, failing that, its line.
  */
 export function findTextMembers(text: string, start = 0): NestedValue[] {
-  const scanner = createTextScanner();
   const getLineName = createLineNamer(text);
   const members: NestedValue[] = [];
-  let label: Label | null = null;
+  let label: TextToken | null = null;
   let remainingJsonCount = MAX_JSON_COUNT;
 
-  function readCandidates(match: RegExpExecArray): Candidate[] {
-    const [jsonStart, phrase, url] = match.slice(LABEL_GROUP_COUNT + 1);
-    if (phrase !== undefined) return [{ value: phrase.trimEnd() }];
-    if (url !== undefined) return [{ value: trimPunctuation(url) }];
-    if (jsonStart === undefined) return splitWord(match[0]);
-    remainingJsonCount -= 1;
-    const json = remainingJsonCount >= 0 ? readJson(text, match.index) : null;
-    if (json === null) return [];
-    scanner.lastIndex = match.index + json.length;
-    return [{ value: json }];
+  /** Adds the members that `token` starts, and returns the offset after them. */
+  function readToken(token: TextToken): number {
+    if (token.type === 'label') {
+      label = token;
+      const secret = readSecret(text, token);
+      if (secret === null) return token.end;
+      members.push({ role: 'member', origin: token.text, value: secret, isSecret: true });
+      return text.indexOf(secret, token.end) + secret.length;
+    }
+    const origin =
+      label?.end === token.start ? label.text : (getLogFieldName(text, token) ?? getLineName(token.start));
+    if (token.type === 'json' && remainingJsonCount > 0) {
+      remainingJsonCount -= 1;
+      const json = readJson(text, token.start);
+      if (json !== null) members.push({ role: 'member', origin, value: json });
+      return json === null ? token.end : token.start + json.length;
+    }
+    if (origin !== undefined && isEncodedCommand(origin, token.text)) {
+      members.push({ role: 'member', origin, value: token.text, expectedKind: 'base64' });
+    } else {
+      for (const candidate of splitToken(token)) members.push(createCandidateMember(candidate, origin));
+    }
+    return token.end;
   }
 
-  scanner.lastIndex = start;
-  for (let match = scanner.exec(text); match; match = scanner.exec(text)) {
-    const labelName = match.slice(1, LABEL_GROUP_COUNT + 1).join('');
-    if (labelName !== '') {
-      label = { name: labelName, end: scanner.lastIndex };
-      const secret = readSecret(text, label);
-      if (secret !== null) members.push({ role: 'member', origin: labelName, value: secret, isSecret: true });
-      if (secret !== null) scanner.lastIndex = text.indexOf(secret, label.end) + secret.length;
-      continue;
-    }
-    const name = label?.end === match.index ? label.name : undefined;
-    const isScript = name !== undefined && isEncodedCommand(name, match[0]);
-    for (const candidate of readCandidates(match)) {
-      const isSecret = candidate.name !== undefined && isSecretEntry(candidate.name, candidate.value);
-      members.push({
-        role: 'member',
-        origin: candidate.name ?? name ?? getLineName(match.index),
-        value: isSecret ? (candidate.rawValue ?? candidate.value) : candidate.value,
-        isSecret,
-        expectedKind: isScript ? 'base64' : undefined,
-      });
-    }
-  }
+  let token = findNextToken(text, start);
+  while (token) token = findNextToken(text, readToken(token));
   return selectMembers(members);
 }

@@ -2,16 +2,16 @@
 const LABEL_PATTERNS = [
   // A command-line option: `--token x`, `-EncodedCommand x`, `/enc x`.
   /((?:--?|[–/](?=[eE]))[A-Za-z][\w-]{0,40})(?:[ =] {0,8}|:)["']?(?![\s-])/,
-  // `name=x`. The lookahead tells the separator from Base64 padding.
-  /([A-Za-z_][\w.-]{0,40}) ?= ?["']?(?=[^\s"'=,;&<)\]}])/,
-  /([A-Za-z_][\w.-]{0,40})(?:\\?["'] ?: ?|:[ \t]{1,20})(?:\\?["'])?(?:[Bb]earer )?/,
+  // `name=x`, `name: x` and `"name":"x"`. The lookahead tells `=` from Base64 padding.
+  /([A-Za-z_][\w.-]{0,40})(?: ?= ?["']?(?=[^\s"'=,;&<)\]}])|(?:\\?["'] ?: ?|:[ \t]{1,20})(?:\\?["'])?)(?:[Bb]earer )?/,
   /^([A-Z][A-Za-z]{0,15}(?: [A-Za-z]{1,15}){1,2}): {1,20}/,
   /(Bearer|GET|POST|PUT|PATCH|DELETE|HEAD) /,
   // The text of a Markdown link.
   /\[([A-Za-z][\w ,'-]{0,60})\]\(/,
 ];
 
-/** Short words, which are most of any text. */
+/** These two are matched only to skip them. Ordinary words are most of any text. */
+const ORDINARY_RUN = /(?:[a-z]{1,19}[,.]? (?!=)){1,100}/;
 const ORDINARY_WORD = /[A-Za-z][a-z]{0,18}[.:!?]?(?:[\s,;"')\]]|$)/;
 
 /** Values that contain spaces or delimiters. None has a capturing group or an unbounded repeated group. */
@@ -19,7 +19,7 @@ const PHRASE_PATTERNS = [
   /-----BEGIN [A-Z\d ]{3,40}-----[^-]+(?:-[^-]+){0,8}-----END [A-Z\d ]{3,40}-----/,
   /(?:ssh-|ecdsa-sha2-)[a-z\d]{3,10} AAAA[\w+/=]+/,
   /Mozilla\/\d\.0 \([^"'\n\t|\\]{1,400}/,
-  /Basic [A-Za-z\d+/]{8,}={0,2}/,
+  /Basic (?![a-z]+\b)[A-Za-z\d+/]{8,}={0,2}/,
   /v=(?:spf1|DMARC1;)[^"\n]{1,2000}/,
   /\$[a-z\d-]{1,16}\$[\w$=,+/.]{16,300}/,
   /data:[a-z]+\/[\w.+;=-]{1,80},[^\s"'<>)]+/,
@@ -40,7 +40,9 @@ const PHRASE_PATTERNS = [
 ];
 
 /** A URL, also when defanged as `hxxps[://]`. */
-const URL_PATTERN = /[A-Za-z][A-Za-z\d+:]{1,20}(?::\/\/|\[:\]\/\/|\[:\/\/\])[^\s"<>`\\“”‘’]+/;
+const URL_PATTERN =
+  /[A-Za-z][A-Za-z\d+:]{1,20}(?::\/\/|\[:\]\/\/|\[:\/\/\])[^\s"<>`\\“”‘’\u3000-\u303f\uff00-\uffef]+/;
+const JSON_START = /\[?\{(?=\s{0,40}")/;
 const REQUEST_PATH = /\/[^\s"'<>?]{0,2000}\?[^\s"'<>]+/;
 /** A run without delimiters, except those of defanging (`a[.]b`) and padding. */
 const WORD =
@@ -50,17 +52,34 @@ function joinPatterns(patterns: RegExp[]): string {
   return patterns.map(({ source }) => source).join('|');
 }
 
-/** The match of `createTextScanner` has one group for each label pattern, and then these four. */
-export const LABEL_GROUP_COUNT = LABEL_PATTERNS.length;
+/** `label` is the name before a value. `json` is only the opening bracket. `end` is an offset. */
+export type TextToken = { type: (typeof GROUP_TYPES)[number]; text: string; start: number; end: number };
 
-/**
- * Creates the expression that finds the next label or candidate. It starts only at the beginning of a word,
- * which keeps one pass linear. The groups after the labels are: JSON start, phrase, URL, word.
- */
-export function createTextScanner(): RegExp {
-  const values = `(\\[?\\{\\s{0,40}(?="))|(${joinPatterns(PHRASE_PATTERNS)})|(${URL_PATTERN.source})|(${joinPatterns([REQUEST_PATH, WORD])})`;
-  return new RegExp(
-    `(?<![\\w\\u00c0-\\u1fff])(?=\\S)(?:${joinPatterns(LABEL_PATTERNS)}|(?!${ORDINARY_WORD.source})(?:${values}))`,
-    'gm',
-  );
+const GROUP_TYPES = [...LABEL_PATTERNS.map(() => 'label' as const), 'phrase', 'url', 'word', 'json'] as const;
+
+/** A match starts only at the beginning of a word, which keeps one pass linear. */
+const TOKEN_PATTERN = new RegExp(
+  `(?<![\\w\\u00c0-\\u1fff])(?=[^\\s"',;)\\]])(?:${[
+    ORDINARY_RUN.source,
+    joinPatterns(LABEL_PATTERNS),
+    `(${joinPatterns(PHRASE_PATTERNS)})`,
+    ORDINARY_WORD.source,
+    `(${URL_PATTERN.source})`,
+    `(${joinPatterns([REQUEST_PATH, WORD])})`,
+    `(${JSON_START.source})`,
+  ].join('|')})`,
+  'gm',
+);
+
+/** Returns the first label or candidate value in `text` at or after `offset`, or null if there is none. */
+export function findNextToken(text: string, offset: number): TextToken | null {
+  TOKEN_PATTERN.lastIndex = offset;
+  for (let match = TOKEN_PATTERN.exec(text); match; match = TOKEN_PATTERN.exec(text)) {
+    for (let index = 0; index < GROUP_TYPES.length; index += 1) {
+      const group = match[index + 1];
+      const type = GROUP_TYPES[index];
+      if (group && type) return { type, text: group, start: match.index, end: TOKEN_PATTERN.lastIndex };
+    }
+  }
+  return null;
 }

@@ -9,11 +9,12 @@ import { describeHeaders, parseHeader } from './httpHeaders';
 import { INLINE_ENCODING_KINDS } from './supersededKinds';
 
 type MessageContent = { headers: NamedValue[]; body: string };
-type StartLine = Pick<Detection, 'headline' | 'fields'> & { target?: string };
+type StartLine = Pick<Detection, 'headline' | 'fields'> & { target?: string; hasVersion: boolean };
 
 const MESSAGE_START =
   /^(?:(?:[<>] )?(?:HTTP\/\d|[A-Z]{3,10} [^\s]|:?[\w-]{2,60}: )|\* {1,3}(?:Trying|Host|Connected) )/;
-const REQUEST_LINE = /^([A-Z]{3,10}) (\S+) (HTTP\/\d(?:\.\d)?)$/;
+/** Documentation and `.http` files omit the version, but have headers on the next line. */
+const REQUEST_LINE = /^([A-Z]{3,10}) (\S+)(?: (HTTP\/\d(?:\.\d)?))?$/;
 const STATUS_LINE = /^(HTTP\/\d(?:\.\d)?) (\d{3})(?: (.*))?$/;
 const TYPICAL_HEADER_NAME =
   /^(?::(?:method|status|authority)|content-(?:type|length|security-policy)|accept(?:-\w+)?|user-agent|cache-control|(?:set-)?cookie|authorization|referer|etag|strict-transport-security|access-control-.+|x-.+)$/i;
@@ -35,6 +36,7 @@ function parseStartLine(line: string): StartLine | null {
     return {
       headline: `${method} ${target.split('?', 1)[0]}`,
       target,
+      hasVersion: requestVersion !== undefined,
       fields: compact([
         createField('Method', method),
         createInspectableField('Target', target),
@@ -47,6 +49,7 @@ function parseStartLine(line: string): StartLine | null {
   const status = `${code} ${reason}`.trim();
   return {
     headline: status,
+    hasVersion: true,
     fields: compact([createField('Status', status), createField('Version', version)]),
   };
 }
@@ -66,12 +69,16 @@ function parseContent(text: string): MessageContent {
   return { headers, body: text.slice(offset).trim() };
 }
 
+function isTypicalHeader({ name }: NamedValue): boolean {
+  return TYPICAL_HEADER_NAME.test(name);
+}
+
 /** Without a start line, `Name: value` lines may also be YAML, an email or a note. */
 function isHeaderList({ headers, body }: MessageContent): boolean {
-  const names = headers.map(({ name }) => name);
-  if (body !== '' || names.some((name) => EMAIL_HEADER_NAME.test(name))) return false;
-  const typicalNames = names.filter((name) => TYPICAL_HEADER_NAME.test(name));
-  return names.length > 1 ? typicalNames.length > 0 : typicalNames.some(isSecretName);
+  if (body !== '' || headers.some(({ name }) => EMAIL_HEADER_NAME.test(name))) return false;
+  return headers.some(
+    (header) => isTypicalHeader(header) && (headers.length > 1 || isSecretName(header.name)),
+  );
 }
 
 function findHeaderValue(headers: NamedValue[], lowerCaseName: string): string | undefined {
@@ -84,7 +91,10 @@ function detectHttpMessage(value: InputValue): Detection | null {
   const [firstLine = ''] = text.split('\n', 1);
   const startLine = parseStartLine(firstLine.trimEnd());
   const content = parseContent(startLine ? text.slice(firstLine.length + 1) : text);
-  if (!startLine && !isHeaderList(content)) return null;
+  const isMessage = startLine
+    ? startLine.hasVersion || content.headers.some(isTypicalHeader)
+    : isHeaderList(content);
+  if (!isMessage) return null;
 
   const { headers, body } = content;
   const { fields, nestedValues, ...parts } = describeHeaders(headers);

@@ -41,10 +41,22 @@ function describeValidDocument(text: string, document: JsonDocument): Detection 
   };
 }
 
+function hasQuotedStart(text: string): boolean {
+  const start = text.slice(0, MAX_START_LENGTH);
+  return OBJECT_START.test(start) || STRING_ARRAY_START.test(start);
+}
+
+function hasLiteralStart(text: string): boolean {
+  return LITERAL_START.test(text.slice(0, MAX_START_LENGTH));
+}
+
+function hasClosingBracket(text: string): boolean {
+  return text.endsWith('}') || text.endsWith(']');
+}
+
 /** Only text that clearly starts as JSON is reported as invalid JSON. */
 function rateInvalidText(text: string, { offset }: JsonError): ConfidenceLevel | null {
-  const start = text.slice(0, MAX_START_LENGTH);
-  if (OBJECT_START.test(start) || STRING_ARRAY_START.test(start)) {
+  if (hasQuotedStart(text)) {
     // Below `certain`, the engine retries without final punctuation and invisible characters. It would also
     // remove the brackets of `[{"a":1},]` and call the rest valid.
     const isPastingNoise = /^(?:[,;.]$|[\u00a0\u200b-\u200f\u2060\ufeff])/.test(
@@ -52,8 +64,8 @@ function rateInvalidText(text: string, { offset }: JsonError): ConfidenceLevel |
     );
     return isPastingNoise ? Confidence.likely : Confidence.certain;
   }
-  const hasNoOtherText = /[\]}]/.test(text.slice(-1)) || offset === text.length;
-  return hasNoOtherText && LITERAL_START.test(start) ? Confidence.possible : null;
+  const hasNoOtherText = hasClosingBracket(text) || offset === text.length;
+  return hasNoOtherText && hasLiteralStart(text) ? Confidence.possible : null;
 }
 
 function describeInvalidDocument(text: string, document: JsonDocument, error: JsonError): Detection | null {
@@ -67,7 +79,7 @@ function describeInvalidDocument(text: string, document: JsonDocument, error: Js
       createField('Up to the fault', document.prettyText.trimEnd(), { format: 'json', isContent: true }),
       createField('Whole text', text),
     ]),
-    nestedValues: nestedValues.concat(findTextMembers(text, error.offset)),
+    nestedValues: nestedValues.concat(findTextMembers(text, error.entryOffset)),
     secrets,
   };
 }
@@ -81,6 +93,7 @@ function scanDocument(text: string): JsonDocument {
 
 function detectJson(value: InputValue): Detection | null {
   if (typeof value !== 'string' || !/^[[{]/.test(value)) return null;
+  if (!hasClosingBracket(value) && !hasQuotedStart(value) && !hasLiteralStart(value)) return null;
   const document = scanDocument(value);
   return document.error
     ? describeInvalidDocument(value, document, document.error)

@@ -10,10 +10,12 @@ import { INLINE_ENCODING_KINDS } from './supersededKinds';
 /** An optional path or mark, then up to two flags and the first `name=`. */
 const QUERY_START = /^(\/[\w./%~:@-]{0,500}[?#]|[?#&])?(?:[\w-]{1,40}&){0,2}[\w$][\w.%[\]+:-]{0,200}=(?!=|$)/;
 const PARAMETER_NAME = /^[^"<>{};]{1,200}$/;
+/** Logs print queries with their spaces unescaped, but these belong to a file, a command or a sentence. */
+const OTHER_SYNTAX = /[\n\t]| [&"'-]|& | \w{1,40}=| HTTP\//;
 
 function detectQueryString(value: InputValue): Detection | null {
   const start = typeof value === 'string' ? QUERY_START.exec(value) : null;
-  if (typeof value !== 'string' || !start || /\s/.test(value)) return null;
+  if (typeof value !== 'string' || !start || OTHER_SYNTAX.test(value)) return null;
   const [, prefix = ''] = start;
   const parameters = parseQueryParameters(value.slice(prefix.length));
   if (!parameters.every(({ name }) => PARAMETER_NAME.test(name))) return null;
@@ -22,6 +24,8 @@ function detectQueryString(value: InputValue): Detection | null {
   const hasOneUrl = /^[a-z][a-z\d+]*:\/\/[^?]*\?/i.test(parameters[0]?.rawValue ?? '');
   const hasEscapedValue = /^[^=]*=[^:;]*%[\dA-F]{2}/i.test(value);
   if (prefix === '' && (hasOneUrl || (parameters.length === 1 && !hasEscapedValue))) return null;
+
+  if (parameters.length === 1 && value.includes(' ')) return null;
 
   const { fields, ...parts } = describeQueryParameters(parameters);
   const path = decodePercentEncoding(prefix.slice(0, -1));

@@ -13,7 +13,7 @@ import { findXmlLeaves, formatXml, getChildElements, MAX_XML_LENGTH, parseXmlDoc
 const XML_START = /^<(?:\?xml\b|!--|!DOCTYPE\s|[A-Za-z_][\w:.-]{0,200}(?:\s|\/?>))/;
 /** HTML need not be well-formed, so its faults are not reported. */
 const HTML_START =
-  /^<(?:!--|!doctype html|(?:html|head|body|div|span|p|a|b|i|h\d|ul|li|table|form|img|script|meta|link|input|iframe|br)[\s>])/i;
+  /^<(?:!--|!doctype html|(?:html|head|body|div|span|p|a(?= href)|h\d|ul|li|table|form|img|script|meta|link|input|iframe|br)[\s>])/i;
 
 function isClearlyXml(text: string): boolean {
   return text.startsWith('<?xml') || (!HTML_START.test(text) && /<\/|\/>|\sxmlns|></.test(text));

@@ -15,6 +15,7 @@ const KEY_LINE = /^\s*(?:- +)?["']?[A-Za-z_.$][\w./$-]*["']?:(?:\s|$)/;
 const LOWER_CASE_KEY_LINE = /^\s*(?:- +)?["']?[a-z_.$]/;
 /** In a log or a chat, the same few names start line after line. */
 const MAX_FLAT_REPEAT_COUNT = 1;
+const DIAGNOSTIC_LINE = /^(?:error|warning|warn|fatal|hint|note|help|remote|usage): \S+ /;
 const SAMPLE_LENGTH = 4096;
 
 /**
@@ -33,6 +34,7 @@ function classifyLayout(text: string): 'nested' | 'flat' | null {
   if (hasNestedKeys && (hasLowerCaseKeys || lines.some((line) => line.trimEnd().endsWith(':'))))
     return 'nested';
 
+  if (keyLines.every((line) => DIAGNOSTIC_LINE.test(line))) return null;
   const hasOnlyKeysAndItems = lines.every((line) => KEY_LINE.test(line) || /^\s*- /.test(line));
   const hasEnoughKeys = keyLines.length > 1 || hasOnlyKeysAndItems;
   const hasConstantKeys = keyLines.every((line) => /^[A-Z\d]+_\w+:/.test(line));

@@ -18,6 +18,8 @@ type YamlResult =
 
 export const MAX_YAML_LENGTH = 64 * 1024;
 
+const MAX_DEPTH = 200;
+
 /** Causes in plain words, for the errors that people make most. */
 const CAUSES_BY_CODE: Record<string, string> = {
   TAB_AS_INDENT: 'Tab used for indentation',
@@ -70,8 +72,18 @@ function readContent(documents: Document[], text: string): YamlContent {
   return { documentCount: documents.length, rootType, rootSize, leaves, duplicatePaths };
 }
 
+/** The parser takes seconds to fail on thousands of open collections. */
+function isNestedTooDeeply(text: string): boolean {
+  let depth = 0;
+  for (const bracket of text.match(/[[\]{}]/g) ?? []) {
+    depth = Math.max(0, depth + ('[{'.includes(bracket) ? 1 : -1));
+    if (depth > MAX_DEPTH) return true;
+  }
+  return text.includes('- '.repeat(MAX_DEPTH));
+}
+
 export function parseYamlDocuments(text: string): YamlResult {
-  if (text.length > MAX_YAML_LENGTH) return { status: 'limit' };
+  if (text.length > MAX_YAML_LENGTH || isNestedTooDeeply(text)) return { status: 'limit' };
   const { LineCounter, parseAllDocuments } = loadYaml();
   const lineCounter = new LineCounter();
   try {
