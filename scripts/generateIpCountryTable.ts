@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 import type { TableRow } from '@/engine/detectors/network/packedTable';
 import { writeDataSource, writePackedTable } from './writePackedTable';
 
-const PACKAGE_DIRECTORY = 'node_modules/@ip-location-db/dbip-country';
+const PACKAGE_DIRECTORY = dirname(require.resolve('@ip-location-db/dbip-country/package.json'));
 
 /** Fixed-width hex sorts like the address, with or without its trailing zeros. */
 function formatKey(address: bigint, hexLength: number): string {

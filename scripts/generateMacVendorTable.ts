@@ -1,9 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 import type { TableRow } from '@/engine/detectors/network/packedTable';
 import { writeDataSource, writePackedTable } from './writePackedTable';
 
-const PACKAGE_DIRECTORY = 'node_modules/oui-data';
+const PACKAGE_DIRECTORY = dirname(require.resolve('oui-data'));
 
 function readJson<Content>(fileName: string): Content {
   return JSON.parse(readFileSync(`${PACKAGE_DIRECTORY}/${fileName}`, 'utf8')) as Content;

@@ -19,11 +19,14 @@ const PROPERTY_NAMES = createWordSet(`
   total watch web work world
 `);
 
-/** First labels of member expressions, reverse-DNS package names and configuration files. */
+/** First labels of reverse-DNS package names and of member expressions, which no host name starts with. */
+const NAMESPACE_ROOTS = createWordSet('com org java javax self this');
+
+/** First labels of member expressions and configuration files, which are also ordinary subdomains. */
 const IDENTIFIER_ROOTS = createWordSet(`
-  android args array com config console context ctx document e el element env err error event item java javax log
-  logger logging math model module np obj object options org os params pd process props req request res response
-  result row self settings state string sys system this user window
+  android args array config console context ctx document e el element env err error event item log logger logging
+  math model module np obj object options os params pd process props req request res response result row settings
+  state string sys system user window
 `);
 
 const HOST_LABELS = createWordSet('api app blog cdn docs example ftp login m mail ns1 shop smtp vpn www');
@@ -46,5 +49,7 @@ export function isAmbiguousName(text: string, name: HostName): boolean {
   if (firstLabel === 'example') return false;
   if (OCCASIONAL_FILE_EXTENSIONS.has(suffix) && labels.length === 2) return true;
   if (ascii.includes('-')) return false;
-  return IDENTIFIER_ROOTS.has(firstLabel) || PROPERTY_NAMES.has(suffix) || hasIdentifierCase(text);
+  if (NAMESPACE_ROOTS.has(firstLabel) || PROPERTY_NAMES.has(suffix) || hasIdentifierCase(text)) return true;
+  const isCountrySubdomain = labels.length > 2 && suffix.length === 2;
+  return IDENTIFIER_ROOTS.has(firstLabel) && !isCountrySubdomain;
 }

@@ -1,5 +1,6 @@
 import type { NamedValue } from '@/engine/shared/namedValues';
 import { type Connection, type Endpoint, findEngineName, parseEndpoints } from './connection';
+import { splitAtFirst } from './link';
 
 /** ADO.NET and ODBC: `Name=value;`, where quotes or braces protect a semicolon in the value. */
 const SEMICOLON_PAIR =
@@ -10,7 +11,9 @@ const SPACE_PAIR = /(?:^| )([a-z_]{1,40})=('(?:[^'\\]|\\.)*'|\S*)/g;
 const HOST_KEY =
   /^(?:server|data source|host|hostname|hostaddr|address|addr|network address|(?:account)?endpoint)$/i;
 const DATABASE_EVIDENCE =
-  /^(?:database|dbname|initial catalog|user id|uid|pwd|integrated security|trusted_connection|driver|provider|version|(?:account|sharedaccess)key|accesskey)$/i;
+  /^(?:database|dbname|initial catalog|user id|username|uid|pwd|integrated security|trusted_connection|driver|provider|version|(?:account|sharedaccess)key|accesskey)$/i;
+/** StackExchange.Redis: `host:port,host:port,name=value`. */
+const REDIS_HOSTS = /^(?:[\w.-]{1,253}:\d{1,5},){1,20}(?=(?:password|ssl|abortConnect|user)=)/i;
 const PDO_PREFIX = /^([a-z]{3,10}):(?=\w+=)/;
 
 /** A keyword that only one product uses, or the name of its driver. */
@@ -66,6 +69,17 @@ function parseLibpqKeywords(text: string): Connection | null {
   return isLibpq && /^[^;]* \w+=/.test(text) ? createConnection('PostgreSQL', parseSpacePairs(text)) : null;
 }
 
+function parseRedisKeywords(text: string): Connection | null {
+  const [hosts] = REDIS_HOSTS.exec(text) ?? [];
+  if (hosts === undefined) return null;
+  const options = text
+    .slice(hosts.length)
+    .split(',')
+    .map((option) => splitAtFirst(option, '='))
+    .map(([name, value]) => ({ name, value }));
+  return { engine: 'Redis', endpoints: parseEndpoints(hosts), options };
+}
+
 function parseSemicolonKeywords(text: string): Connection | null {
   const [prefix = '', driver = ''] = PDO_PREFIX.exec(text) ?? [];
   if (!text.includes(';') || !/^[a-z][\w ]{0,40}=/i.test(text.slice(prefix.length))) return null;
@@ -77,7 +91,7 @@ function parseSemicolonKeywords(text: string): Connection | null {
   return createConnection(engine ?? 'Database', pairs);
 }
 
-/** Parses the keyword syntaxes of ADO.NET, ODBC, Azure, PDO and libpq. Returns null for any other text. */
+/** Parses the keyword syntaxes of ADO.NET, ODBC, Azure, PDO, libpq and Redis. Null for any other text. */
 export function parseConnectionKeywords(text: string): Connection | null {
-  return parseLibpqKeywords(text) ?? parseSemicolonKeywords(text);
+  return parseLibpqKeywords(text) ?? parseRedisKeywords(text) ?? parseSemicolonKeywords(text);
 }

@@ -8,8 +8,9 @@ import { splitAtFirst } from './link';
 const URL_PREFIX = /^(jdbc:|r2dbc:)?([a-z][a-z\d+_]{1,30})(?::[a-z]{2,12})?:\/\//i;
 /** JDBC drivers for embedded databases take a location without `//`, as in `jdbc:h2:mem:test`. */
 const EMBEDDED_JDBC_URL = /^jdbc:([a-z\d]{2,20}):([^;]+)/i;
-const ORACLE_THIN_URL =
-  /^jdbc:oracle:(?:thin|oci):(?:([^/@]+)\/(.+))?@(?:\/\/)?([\w.-]+(?::\d+)?)[:/]([\w.]+)$/i;
+const ORACLE_URL = /^jdbc:oracle:(?:thin|oci):(?:([^/@]+)\/(.+))?@([^@]+)$/i;
+/** `user:password@`, but not `host:port` with an `@` in a later option. */
+const CREDENTIALS = /^[^:/?;@[]*:(?!\d+(?:[/?;,]|$))[^@]*@/;
 /** The Go MySQL driver: `user:password@tcp(host:port)/database`. */
 const GO_MYSQL_DSN = /^(\S*@)?tcp\(([^\s)]+)\)(\/\S*)$/;
 
@@ -19,7 +20,8 @@ function createOption(name: string, rawValue: string): NamedValue {
 
 /** Parses what follows `://`. The URL parser rejects host lists and the unescaped passwords that people paste. */
 function parseLocation(engine: string, text: string): Connection {
-  const optionsIndex = text.search(/[?;][\w.-]{1,64}=|$/);
+  const credentialsLength = CREDENTIALS.exec(text)?.[0].length ?? 0;
+  const optionsIndex = credentialsLength + text.slice(credentialsLength).search(/[?;][\w.-]{1,64}=|$/);
   const location = text.slice(0, optionsIndex);
   const atIndex = location.lastIndexOf('@');
   const [user, password] = splitAtFirst(location.slice(0, Math.max(0, atIndex)), ':');
@@ -39,9 +41,20 @@ function parseLocation(engine: string, text: string): Connection {
   };
 }
 
+function readDescriptorValue(descriptor: string, keywordPattern: string): string {
+  return new RegExp(`\\((?:${keywordPattern}) ?= ?([^()]+)\\)`, 'i').exec(descriptor)?.[1] ?? '';
+}
+
+/** Rewrites `host:port:SID`, `//host:port/service` or a TNS descriptor as `host:port/service`. */
+function normalizeOracleAddress(address: string): string {
+  if (!address.startsWith('(')) return address.replace(/^(?:tcps?:)?\/\//, '').replace(/:(?=[a-z])/i, '/');
+  const port = readDescriptorValue(address, 'PORT');
+  return `${readDescriptorValue(address, 'HOST')}${port && `:${port}`}/${readDescriptorValue(address, 'SERVICE_NAME|SID')}`;
+}
+
 function parseJdbcWithoutSlashes(text: string): Connection | null {
-  const [, user = '', password = '', hosts, database] = ORACLE_THIN_URL.exec(text) ?? [];
-  if (hosts) return parseLocation('Oracle', `${user}:${password}@${hosts}/${database}`);
+  const [, user = '', password = '', address] = ORACLE_URL.exec(text) ?? [];
+  if (address) return parseLocation('Oracle', `${user}:${password}@${normalizeOracleAddress(address)}`);
   const [prefix, driver = '', location = ''] = EMBEDDED_JDBC_URL.exec(text) ?? [];
   if (prefix === undefined) return null;
   return {

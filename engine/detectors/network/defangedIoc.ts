@@ -15,12 +15,14 @@ const MAX_LENGTH = 8192;
 
 /** A defanged scheme, or a marker in the host. A marker in a path or query alone belongs to the URL. */
 const DEFANGED_START =
-  /^(?:h(?:xx|\*\*|__|tx|xt)ps?|fxps?)[:[(]|^(?:[a-z]{2,10}:\/\/)?[^\s/?#[({]{0,253} ?[[({](?:[.:@]|:\/\/|dot|at)[\])}]/i;
+  /^\[?(?:h(?:xx|\*\*|__|tx|xt)ps?|fxps?)[:[\]]|^[\w.-]{1,253}\\\.|^(?:[a-z]{2,10}:\/\/)?[^\s/?#[({]{0,253} ?[[({](?:[.:@]|:\/\/|dot|at)[\])}]/i;
 
 const REPLACEMENTS: [defanged: RegExp, restored: string][] = [
   [/ ?[[({](?:\.|dot)[\])}] ?/gi, '.'],
   [/ ?[[({](?:@|at)[\])}] ?/gi, '@'],
   [/\[(:\/\/|:|\/\/?)\]/g, '$1'],
+  [/\\\./g, '.'],
+  [/^\[([a-z]{3,5})\](?=:)/i, '$1'],
   [/^h[tx*_]{2}p/i, 'http'],
   [/^fxp/i, 'ftp'],
 ];

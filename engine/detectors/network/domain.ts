@@ -7,7 +7,10 @@ import { isAmbiguousName } from './ambiguousNames';
 import { convertToUnicode, createNameLookups, type HostName, parseHostName } from './hostName';
 import { createLookAlikeNotices } from './lookAlike';
 
-/** Letters that a look-alike top-level domain would contain next to ASCII ones, as in `.cоm`. */
+/** IDNA also accepts ideographic full stops, but after Chinese or Japanese text they end a sentence. */
+const DOTTED_NAME_START = /^(?:[^\s.。．]{0,63}\.|[\w-]{1,63}[。．]|localhost$)/;
+
+/** A short last label with an ASCII letter. In punycode, it imitates a top-level domain such as `.com`. */
 const MIXED_TOP_LEVEL_DOMAIN = /\.(?=[^.]{0,3}[a-z])[^.]{2,4}$/;
 
 function describePosition({ ascii, suffix, registrableDomain, reservedUse }: HostName): string[] {
@@ -27,7 +30,7 @@ function createLookups(name: HostName): Lookup[] {
 }
 
 function detectDomain(value: InputValue): Detection | null {
-  if (typeof value !== 'string' || (value !== 'localhost' && !value.includes('.'))) return null;
+  if (typeof value !== 'string' || !DOTTED_NAME_START.test(value)) return null;
   // A cookie domain or a `no_proxy` entry has a leading dot.
   const name = parseHostName(value.startsWith('.') ? value.slice(1) : value);
   if (!name) return null;

@@ -10,7 +10,7 @@ import { parseIpAddress } from './ipAddress';
 import { splitAtFirst } from './link';
 
 const MAX_LENGTH = 400;
-const NAME_AND_ADDRESS = /^("[^"\n]{0,100}" ?|[^"<>@:,=\n]{1,60})<([^\s<>]{3,320})>$/;
+const NAME_AND_ADDRESS = /^("[^"\n]{0,100}" ?|[^"<>@:=\n]{1,60})<([^\s<>]{3,320})>$/;
 const ADDRESS = /^(.{1,128})@([^@]{1,253})$/;
 /** RFC 5322 also allows `/`, `?`, `&` and braces, but pasted text that has them is a path, query or template. */
 const DOT_ATOM = /^(?!['.])(?!.*\.\.)[\p{L}\p{M}\d_.%+=#'~-]+(?<!\.)$/u;

@@ -9,7 +9,7 @@ export type HostName = {
   /** The public suffix by the ICANN section of the Public Suffix List, or else the last label. */
   suffix: string;
   registrableDomain: string | null;
-  /** What the suffix is reserved for, if it is not delegated in the public DNS. */
+  /** What the suffix is reserved for, if no registry offers names under it. */
   reservedUse: string | null;
   hasKnownSuffix: boolean;
 };
@@ -25,6 +25,8 @@ const RESERVED_USES = new Map([
   ['example', 'Reserved for examples'],
   ['invalid', 'Reserved as invalid'],
   ['localhost', 'This device'],
+  ['in-addr.arpa', 'Reverse DNS name'],
+  ['ip6.arpa', 'Reverse DNS name'],
   ['onion', 'Tor onion service'],
   ['alt', 'Reserved for use outside DNS'],
   ...['local', 'internal', 'home.arpa', 'lan', 'corp', 'localdomain', 'intranet', 'svc', 'consul'].map(

@@ -1,4 +1,4 @@
-import type { Detection, DetectOptions, Detector, InputValue, NestedValue } from '@/engine/detector';
+import type { Detection, DetectOptions, Detector, InputValue } from '@/engine/detector';
 import { createField, createInspectableField } from '@/engine/shared/fields';
 import { isSecretEntry } from '@/engine/shared/members';
 import { describeNamedValues } from '@/engine/shared/namedValues';
@@ -23,10 +23,6 @@ const BARE_AZURE_TOKEN = /^\??s[a-z]{1,4}=\S+$/;
 function parseSignedLink(text: string): Link | null {
   const form = readUrlForm(text);
   return form && parseLink(form.absoluteUrl);
-}
-
-function createKeyValues(keyId: string | undefined): NestedValue[] {
-  return keyId ? [{ role: 'member', origin: 'signing key', value: keyId }] : [];
 }
 
 function detectSignedUrl(value: InputValue, options: DetectOptions): Detection | null {
@@ -63,7 +59,8 @@ function detectSignedUrl(value: InputValue, options: DetectOptions): Detection |
       ...(link ? createPartFields(link) : []),
       createInspectableField('Signing key', keyId),
       ...signature.fields,
-      ...parameterParts.fields,
+      // The time field above already shows the `Expires` parameter.
+      ...parameterParts.fields.filter(({ label }) => label !== 'Expires' || !period.expiresAt),
     ]),
     notices: compact([
       !parameters.get(signatureName) &&
@@ -72,7 +69,7 @@ function detectSignedUrl(value: InputValue, options: DetectOptions): Detection |
       ...parameterParts.notices,
     ]),
     lookups: link ? createLinkLookups(link) : [],
-    nestedValues: [...(link ? listPartValues(link) : []), ...createKeyValues(keyId)],
+    nestedValues: link ? listPartValues(link) : [],
     secrets: compact([link && readRawPassword(link), ...parameterParts.secrets]),
   };
 }

@@ -6,7 +6,14 @@ import { decodePercentEncoding } from '@/engine/shared/percentEncoding';
 import { describeQueryParameters } from '@/engine/shared/queryParameters';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
-import { createLinkLookups, type Link, parseLink, readRawPassword, splitAtFirst } from './link';
+import {
+  createLinkLookups,
+  hasNetworkHost,
+  type Link,
+  parseLink,
+  readRawPassword,
+  splitAtFirst,
+} from './link';
 import { describeScriptUrl } from './scriptUrl';
 import { removeTrackingParameters } from './trackingParameters';
 import { readUrlForm, type UrlForm } from './urlForms';
@@ -29,7 +36,7 @@ function describeLink(text: string, link: Link, { confidence, hasScheme }: UrlFo
   const parameters = listParameters(link);
   const parameterParts = describeQueryParameters(parameters);
   // The host stays in punycode, so that a look-alike name cannot pass for the real one.
-  const target = url.host || decodePercentEncoding(url.pathname);
+  const target = hasNetworkHost(link) ? url.host : url.host + decodePercentEncoding(url.pathname);
   return {
     confidence,
     headline: target || scheme,

@@ -12,7 +12,7 @@ const HIERARCHICAL_URL = /^[a-z][a-z\d+.-]{1,63}:\/\/./i;
 const MISSPELLED_WEB_URL = /^https?:[/\\]{1,2}\w/i;
 /** Schemes without `//` need a list, because `name:value` is common in other text. */
 const OPAQUE_URL =
-  /^(?:mailto|tel|sms|smsto|sips?|xmpp|facetime|callto|skype|magnet|urn|about|blob|view-source|intent|spotify|bitcoin|ethereum|lightning|search-ms|ms-[a-z-]{2,30}):\S|^file:\/|^[a-z]{2,3}(?:\.[a-z\d-]{1,63}){2,5}:\//i;
+  /^(?:mailto|tel|sms|smsto|sips?|xmpp|facetime|callto|skype|magnet|urn(?!:uuid:)|about|blob|view-source|intent|spotify|bitcoin|ethereum|lightning|search-ms|ms-[a-z-]{2,30}):\S|^file:\/|^[a-z]{2,3}(?:\.[a-z\d-]{1,63}){2,5}:\//i;
 const SCHEMELESS_URL = /^(?:\/\/)?([^\s/?#:@]{4,253})(:\d{1,5})?[/?#]/;
 const SCP_ADDRESS = /^(git@[a-z\d.-]{4,253}):(?=[\w~/])/i;
 /** A Kubernetes API version or label key, such as `cert-manager.io/v1` or `app.kubernetes.io/name`. */

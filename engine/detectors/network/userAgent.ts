@@ -7,15 +7,15 @@ type Client = { type: string; name: string; version: string | undefined };
 
 const MAX_LENGTH = 1024;
 const HEADER_NAME = /^user-agent: ?/i;
-const BROWSER_START = /^(?:Mozilla|Opera|Dalvik)\/\d[\d.]{0,8} \(/;
-const FIRST_PRODUCT = /^([a-z][\w.-]{1,40})\/v?(\d[\w.+-]{0,30})(?:$|[ (;,])/i;
+const BROWSER_START = /^(?:Mozilla|Opera|Dalvik)\/\d\.\d[\d.]{0,8}(?:$| \(| [\w-]{1,30}\/)/;
+const FIRST_PRODUCT = /^([a-z][\w.-]{1,40})(?:\/v?| (?=[\d.]{1,20} \(\+http))(\d[\w.+-]{0,30})(?:$|[ (;,])/i;
 const TOOL_NAME =
   /^(?:curl|wget|httpie|python(?:-requests|-urllib3?|-httpx)?|aiohttp|go-http-client|okhttp|axios|node-fetch|undici|postmanruntime|insomnia|java(?:-http-client)?|apache-httpclient|libwww-perl|guzzlehttp|dart|deno|bun|git|npm|pip|docker|kubectl|helm|terraform|aws-(?:cli|sdk-[\w-]+)|boto3|botocore|kube-probe|prometheus|elb-healthchecker|grpc-[\w-]+|sqlmap|masscan|scrapy|k6)$/i;
 /** An app or library names its platform or its home page after its own version. */
 const CLIENT_EVIDENCE =
   /CFNetwork\/|Darwin\/|\b(?:Android|iOS|iPhone|Windows|Macintosh|Linux)\b|\(\+?https?:/;
 const BOT_PRODUCT =
-  /(?:^|[ (;])([a-z][\w-]{0,30}?(?:bot|spider|crawler|externalhit)(?:-\w{1,20})?)(?:\/(\d[\d.]{0,20})|(?=[;)]))/i;
+  /(?:^|[ (;])([a-z][\w-]{0,30}?(?:bot|spider|crawler|externalhit)(?:-\w{1,20})?)(?:\/(\d[\d.]{0,20})|(?=[;)]| \d))/i;
 /** Tools that pose as a browser and name themselves later in the string. */
 const EMBEDDED_TOOL =
   /\b(HeadlessChrome|(?:Windows)?PowerShell|Nmap Scripting Engine|Nikto|zgrab)(?:\/([\d.]+))?/;
@@ -35,12 +35,10 @@ function findNonBrowserClient(userAgent: string): Client | null {
 function isUserAgent(text: string): boolean {
   const name = FIRST_PRODUCT.exec(text)?.[1];
   if (name === undefined || /["\n]|[,;]$/.test(text)) return false;
-  if (BROWSER_START.test(text) || /^Mozilla\/\d\.0$/.test(text) || /(?:bot|spider|crawler)\b/i.test(name))
-    return true;
+  if (BROWSER_START.test(text)) return true;
   // Without a dotted version, `docker/2` or `java/17` is a path.
-  return TOOL_NAME.test(name)
-    ? /^[^ ]{1,50}\.\d/.test(text)
-    : text.includes(' ') && CLIENT_EVIDENCE.test(text);
+  if (TOOL_NAME.test(name) || BOT_PRODUCT.test(`${name};`)) return /^.{1,50}\.\d/.test(text);
+  return text.includes(' ') && CLIENT_EVIDENCE.test(text);
 }
 
 function joinWords(...words: (string | undefined)[]): string {

@@ -7,6 +7,8 @@ import { findParameter, unwrapLink } from './linkWrappers';
 import { describeScriptUrl } from './scriptUrl';
 import { readUrlForm } from './urlForms';
 
+const MAX_LENGTH = 32_768;
+
 /** Safe Links lists the mailbox that received the link among the `|`-separated items of `data`. */
 function findRecipient(link: Link): string | undefined {
   return findParameter(link, 'data')
@@ -24,7 +26,7 @@ function getFinalDestination(destination: string, children: Card[]): string {
 }
 
 function detectWrappedUrl(value: InputValue): Detection | null {
-  const form = typeof value === 'string' ? readUrlForm(value) : null;
+  const form = typeof value === 'string' && value.length <= MAX_LENGTH ? readUrlForm(value) : null;
   const link = form && parseLink(form.absoluteUrl);
   const unwrapped = link && isWebLink(link) ? unwrapLink(link) : null;
   if (!form || !link || !unwrapped || !isLink(unwrapped.destination)) return null;

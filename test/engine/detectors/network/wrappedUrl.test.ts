@@ -1,0 +1,60 @@
+import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+
+const DESTINATION = 'https://example.org/a+b?c=1';
+const ENCODED_DESTINATION = encodeURIComponent(DESTINATION);
+
+function wrapInSafeLinks(url) {
+  return `https://nam12.safelinks.protection.outlook.com/?url=${encodeURIComponent(url)}&data=05%7C02%7Cpat%40example.com%7C0`;
+}
+
+test.each([
+  ['Microsoft Safe Links', wrapInSafeLinks(DESTINATION)],
+  ['Google', `https://www.google.co.uk/url?q=&url=${ENCODED_DESTINATION}`],
+  ['Google AMP', 'https://www.google.com/amp/s/example.org/a+b?c=1'],
+  ['Facebook', `https://l.facebook.com/l.php?u=${ENCODED_DESTINATION}&h=AT0`],
+  ['Bing', `https://www.bing.com/ck/a?!&&u=a1${Buffer.from(DESTINATION).toString('base64url')}`],
+  ['Cisco Secure Email', `https://secure-web.cisco.com/1abc/${ENCODED_DESTINATION}`],
+  ['Proofpoint', `https://urldefense.proofpoint.com/v1/url?u=${ENCODED_DESTINATION}&k=a`],
+  ['Proofpoint', 'https://urldefense.proofpoint.com/v2/url?u=https-3A__example.org_a-2Bb-3Fc-3D1&d=a'],
+  ['Proofpoint', 'https://urldefense.com/v3/__https://example.org/a*b?c=1__;Kw!!a!b$'],
+])('shows the destination behind %s in %s', (service, input) => {
+  expect(inspect(input)[0].summary).toBe(`${DESTINATION} · via ${service}`);
+});
+
+test('counts a Proofpoint run in UTF-8 bytes', () => {
+  const replacements = Buffer.from('éé#').toString('base64url');
+
+  expect(
+    inspect(`https://urldefense.com/v3/__https://example.org/**Ca*b__;${replacements}!!a!b$`)[0].headline,
+  ).toBe('https://example.org/ééa#b');
+});
+
+test('replaces the URL card and nests the destination', () => {
+  expect(inspect(wrapInSafeLinks(DESTINATION))).toMatchObject([
+    { kind: 'wrapped-url', children: [{ kind: 'url' }] },
+  ]);
+});
+
+test('shows the final destination of a link that was wrapped twice', () => {
+  expect(inspect(wrapInSafeLinks(`https://www.google.com/url?q=${ENCODED_DESTINATION}`))[0].headline).toBe(
+    DESTINATION,
+  );
+});
+
+test('warns about a look-alike destination', () => {
+  expect(findCard(wrapInSafeLinks('https://xn--exmple-4nf.com/'), 'domain').notices[0].message).toContain(
+    'Looks like example.com',
+  );
+});
+
+test('names the mailbox that received a Safe Link', () => {
+  expect(getFieldValues(inspect(wrapInSafeLinks(DESTINATION))[0])['Sent to']).toBe('pat@example.com');
+});
+
+test.each([
+  `https://www.google.com.example.net/url?q=${ENCODED_DESTINATION}`,
+  `https://www.google.com/search?q=${ENCODED_DESTINATION}`,
+  'https://www.google.com/url?q=hello',
+])('reads %s as an ordinary URL', (input) => {
+  expect(getTopLevelKinds(input)[0]).toBe('url');
+});
