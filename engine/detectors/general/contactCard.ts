@@ -4,7 +4,7 @@ import { describeNamedValues, type NamedValue } from '@/engine/shared/namedValue
 import { createWarning } from '@/engine/shared/notices';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
-import { type ContactProperty, parseMecard, parseVcard } from './contactSyntax';
+import { type ContactProperty, parseMecard, parseVcard, unfoldVcard } from './contactSyntax';
 
 const VCARD_START_PATTERN = /^BEGIN:VCARD\s/i;
 const MECARD_START_PATTERN = /^MECARD:[A-Z-]{1,8}:/i;
@@ -12,7 +12,7 @@ const VCARD_END = 'END:VCARD';
 /** The capacity of a QR code in bytes. */
 const MAX_MECARD_LENGTH = 2953;
 /** Bounds the time spent on an exported address book. */
-const MAX_PARSED_LENGTH = 256 * 1024;
+const MAX_PARSED_LENGTH = 32 * 1024;
 
 const LABELS_BY_PROPERTY: Record<string, string> = {
   FN: 'Name',
@@ -48,7 +48,8 @@ function detectContactCard(value: InputValue): Detection | null {
   const isVcard = VCARD_START_PATTERN.test(value);
   if (!isVcard && !(value.length <= MAX_MECARD_LENGTH && MECARD_START_PATTERN.test(value))) return null;
 
-  const properties = isVcard ? parseVcard(value.slice(0, MAX_PARSED_LENGTH)) : parseMecard(value);
+  const text = isVcard ? unfoldVcard(value) : value;
+  const properties = isVcard ? parseVcard(text.slice(0, MAX_PARSED_LENGTH)) : parseMecard(text);
   const formattedName = findValue(properties, 'FN');
   const organization = findValue(properties, 'ORG');
   const name = formattedName ?? findValue(properties, 'N');
@@ -67,7 +68,7 @@ function detectContactCard(value: InputValue): Detection | null {
     ]),
     notices: compact([
       ...notices,
-      value.length > MAX_PARSED_LENGTH && createWarning('Only the first 256 KB were read'),
+      text.length > MAX_PARSED_LENGTH && createWarning('Only the first 32 KB were read'),
       isTruncated && createWarning(`The card is cut off: ${VCARD_END} is missing`),
     ]),
   };

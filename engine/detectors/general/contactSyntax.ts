@@ -38,12 +38,17 @@ function parseProperty(line: string): ContactProperty | null {
   };
 }
 
-/** Joins folded lines, and the lines after a quoted-printable soft break in vCard 2.1. */
-function unfoldLines(text: string): string[] {
+/** Joins folded lines and removes the embedded files, which are the bulk of a card that has one. */
+export function unfoldVcard(text: string): string {
+  return text.replace(/\n[ \t]/g, '').replace(/^(?:PHOTO|LOGO|SOUND|KEY)[;:].*/gim, '');
+}
+
+/** Splits `text` at each line end that is not a quoted-printable soft break of vCard 2.1. */
+function splitLines(text: string): string[] {
   const lines: string[] = [];
   let hasSoftBreak = false;
   let isQuotedPrintable = false;
-  for (const line of text.replace(/\n[ \t]/g, '').split('\n')) {
+  for (const line of text.split('\n')) {
     if (!hasSoftBreak) isQuotedPrintable = /^[^:]{0,200}QUOTED-PRINTABLE/i.test(line);
     const previousPart: string = hasSoftBreak ? (lines.pop() ?? '') : '';
     hasSoftBreak = isQuotedPrintable && line.endsWith('=');
@@ -52,9 +57,9 @@ function unfoldLines(text: string): string[] {
   return lines;
 }
 
-/** Parses the properties of one or more vCards (RFC 6350, and versions 2.1 and 3.0). */
+/** Parses the properties of one or more unfolded vCards (RFC 6350, and versions 2.1 and 3.0). */
 export function parseVcard(text: string): ContactProperty[] {
-  return unfoldLines(text).flatMap((line) => parseProperty(line) ?? []);
+  return splitLines(text).flatMap((line) => parseProperty(line) ?? []);
 }
 
 export function parseMecard(text: string): ContactProperty[] {

@@ -12,7 +12,9 @@ const PREFIXED_PATTERN = /^(-?)(0x[\da-f][\da-f_]{0,31}|0o[0-7][0-7_]{0,42}|0b[0
 const WORD_SIZES = [8, 16, 32, 64];
 const SIZE_UNITS = ['KiB', 'MiB', 'GiB', 'TiB', 'PiB', 'EiB'];
 
-function formatDataSize(byteCount: number): string | null {
+function formatDataSize(number: bigint): string | null {
+  // Older Hermes versions convert a 64-bit BigInt to a number as if it were signed.
+  const byteCount = Number(number.toString());
   const exponent = Math.floor(Math.log2(byteCount) / 10);
   const unit = SIZE_UNITS[exponent - 1];
   return unit === undefined ? null : `${Number((byteCount / 1024 ** exponent).toFixed(2))} ${unit}`;
@@ -30,7 +32,7 @@ function createUnsignedFields(number: bigint, options: DetectOptions): (Field | 
     createField('Bits', bitCount),
     WORD_SIZES.includes(bitCount) &&
       createField(`As signed ${bitCount}-bit`, number - (1n << BigInt(bitCount))),
-    createField('As a size in bytes', formatDataSize(Number(number))),
+    createField('As a size in bytes', formatDataSize(number)),
     isAddressSized && createInspectableField('As an IPv4 address', formatIpv4Address(Number(number))),
     isAddressSized && createTimeField('As Unix seconds', new Date(Number(number) * 1000), options),
   ];

@@ -7,7 +7,7 @@ import { createTimeField } from '@/engine/shared/timeField';
 import type { Notice } from '@/types/notice';
 import { compact } from '@/utils/compact';
 import { formatRelativeTime } from '@/utils/time';
-import { type CronExpression, parseCronLine } from './cronSyntax';
+import { type CronExpression, findMalformedField, parseCronLine } from './cronSyntax';
 
 const MAX_LENGTH = 1000;
 const RUN_LABELS = ['Next run', '2nd run', '3rd run', '4th run', '5th run'];
@@ -27,6 +27,10 @@ function requiresBothDayFields({ dialect, fields }: CronExpression): boolean {
 }
 
 function describeSchedule(expression: CronExpression): { description: string } | { fault: string } {
+  // cronstrue checks ranges but not syntax, and would describe a malformed field as "undefined".
+  const malformedField = findMalformedField(expression);
+  if (malformedField !== undefined) return { fault: `“${malformedField}” is not a valid field` };
+
   const { default: cronstrue } = require('cronstrue') as typeof import('cronstrue');
   try {
     // The concise mode builds a `\p{L}` expression at run time, which older Hermes versions reject.

@@ -13,6 +13,12 @@ const UNIX_FIELD_COUNT = 5;
 const MAX_FIELD_COUNT = 7;
 const FIELD_PATTERN =
   /^(?:[\d*?,/#LW-]|JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC|SUN|MON|TUE|WED|THU|FRI|SAT){1,200}$/i;
+const VALUE = String.raw`(?:\d{1,4}|[A-Z]{3})`;
+/** One item of a list: `?`, a value or range with an optional step, or a Quartz calendar modifier. */
+const ITEM_PATTERN = new RegExp(
+  String.raw`^(?:\?|(?:\*|${VALUE}(?:-${VALUE})?)(?:/0?[1-9]\d*)?|${VALUE}(?:[LW]|#[1-5L])|L(?:W|-\d\d?)?)$`,
+  'i',
+);
 const EVENTBRIDGE_WRAPPER = /^cron\((.+)\)$/;
 
 const EXPANSIONS_BY_MACRO: Record<string, string> = {
@@ -31,6 +37,10 @@ function identifyDialect(fields: string[]): CronDialect {
   if (fields.length === 6 && (fields[2] === '?' || fields[4] === '?')) return 'Amazon EventBridge';
   const hasWeekdayZero = /\b0/.test(fields[5] ?? '');
   return fields.includes('?') && !hasWeekdayZero ? 'Quartz' : 'Unix with seconds';
+}
+
+export function findMalformedField({ fields }: CronExpression): string | undefined {
+  return fields.find((field) => !field.split(',').every((item) => ITEM_PATTERN.test(item)));
 }
 
 /** Splits one line into its schedule and command. Null unless it starts with five fields in cron syntax. */

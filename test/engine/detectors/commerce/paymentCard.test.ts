@@ -37,3 +37,7 @@ test.each(['1234 5678 9012 3456', '4006381333931', '411111111111111118'])(
     expect(getTopLevelKinds(input)).not.toContain('payment-card');
   },
 );
+
+test('leaves a valid GTIN-14 that also passes the Luhn test to the GTIN detector', () => {
+  expect(getTopLevelKinds('30012345670078')).toEqual(['gtin']);
+});

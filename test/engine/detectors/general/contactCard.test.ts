@@ -62,3 +62,16 @@ test('reports a truncated vCard', () => {
 test.each(['BEGIN:VCALENDAR', 'MECARD: a format'])('does not read %s as a contact', (input) => {
   expect(getTopLevelKinds(input)).not.toContain('contact-card');
 });
+
+test('reads the properties after a large photo', () => {
+  const photo = `PHOTO;ENCODING=b:${'\n QUJD'.repeat(20_000)}`;
+  const card = findCard(`BEGIN:VCARD\n${photo}\nFN:Ann\nEND:VCARD`, 'contact-card');
+
+  expect(card.headline).toBe('Ann');
+});
+
+test('says when an address book is read only in part', () => {
+  const card = findCard('BEGIN:VCARD\nFN:Ann\nEND:VCARD\n'.repeat(2000), 'contact-card');
+
+  expect(card.notices).toContainEqual({ severity: 'warning', message: 'Only the first 32 KB were read' });
+});

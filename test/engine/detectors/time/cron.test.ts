@@ -82,3 +82,9 @@ test.each(['1 2 3 4 5', '2 * 3 * 4 = 24', '* * *', '* a b c d', '@release'])(
     expect(getTopLevelKinds(input)).not.toContain('cron');
   },
 );
+
+test.each(['*0', '*/0', '1-'])('names the malformed field %s', (field) => {
+  const card = findCard(`0 0 * ${field} *`, 'cron');
+
+  expect(card.summary).toBe(`Invalid schedule · “${field}” is not a valid field`);
+});
