@@ -1,8 +1,7 @@
-import type { NamedValue } from './namedValues';
 import { parseQueryParameters } from './queryParameters';
 
 /** A value from free text. `name` is set if the value carries its own, as a query parameter does. */
-export type Candidate = Pick<NamedValue, 'value'> & Partial<NamedValue>;
+export type Candidate = { name?: string; value: string };
 
 const TRAILING_PUNCTUATION = ".,;:!?*'";
 const OPENING_BRACKETS: Record<string, string> = { ')': '(', ']': '[', '}': '{' };
@@ -14,9 +13,12 @@ const MIN_PATH_SEGMENT_LENGTH = 7;
 const PREFIXED_VALUE =
   /^(?!arn:|urn:)[A-Za-z][\w./-]{0,100}?(?:[:/_-]([\dA-Fa-f]{8}(?:-[\dA-Fa-f]{4}){3}-[\dA-Fa-f]{12})|[:@](\d{1,3}(?:\.\d{1,3}){3}(?::\d+)?$|eyJ.+))/;
 
-/** Times of day, quantities, issue numbers, and words joined by hyphens, underscores or slashes. */
+/** An address range, or the source of `source->destination`. */
+const ADDRESS_PAIR = /^\d{1,3}(?:\.\d{1,3}){3}(?::\d+)?-/;
+
+/** Times of day, quantities, issue and invoice numbers, and words joined by hyphens, underscores or slashes. */
 const UNINFORMATIVE_WORD =
-  /^(?:\d[\d:]{0,7}(?:\.\d+)?[a-z]{0,3}|#[1-9]\d*|[a-z_/-]+|[A-Z_/-]+|HTTP\/[\d.]+)$/;
+  /^(?:\d[\d:]{0,7}(?:\.\d+)?[a-z]{0,3}|#[1-9]\d*|\d{1,6}-\d{1,6}|[a-z_/-]+|[A-Z_/-]+|HTTP\/[\d.]+)$/;
 
 /** Brackets are counted only in a bounded ending of `text`. */
 function isUnopenedBracket(text: string, character: string): boolean {
@@ -38,6 +40,12 @@ export function trimPunctuation(text: string): string {
   return trimmedText;
 }
 
+/** Removes what follows a URL in a sentence, or in code such as `fetch('https://…', options)`. */
+export function trimUrl(text: string): string {
+  const [url = ''] = text.split(/'[,;)]/, 1);
+  return trimPunctuation(url);
+}
+
 /** A path segment is a file name more often than a domain, so only segments with digits count. */
 function splitPath(target: string): Candidate[] {
   const [path = ''] = target.split('?', 1);
@@ -45,7 +53,9 @@ function splitPath(target: string): Candidate[] {
     .split('/')
     .filter((segment) => segment.length >= MIN_PATH_SEGMENT_LENGTH && /\d/.test(segment));
   const candidates: Candidate[] = segments.map((value) => ({ value }));
-  return path === target ? candidates : candidates.concat(parseQueryParameters(target.slice(path.length)));
+  // A parameter keeps its spelling, so that its percent escapes get a card and a secret is masked in the text.
+  const parameters = parseQueryParameters(target.slice(path.length));
+  return candidates.concat(parameters.map(({ name, rawValue }) => ({ name, value: rawValue })));
 }
 
 /** Returns the values in `rawWord`: the segments and parameters of a path, or else the word itself. */
@@ -54,6 +64,7 @@ export function splitWord(rawWord: string): Candidate[] {
   if (UNINFORMATIVE_WORD.test(word)) return [];
   // `/9j/` starts a JPEG in Base64.
   if (/^[.~]{0,2}\/(?!9j\/)/.test(word)) return splitPath(word);
+  if (ADDRESS_PAIR.test(word)) return word.split('-', 2).map((value) => ({ value }));
   const match = PREFIXED_VALUE.exec(word);
   return [{ value: match?.[1] ?? match?.[2] ?? word }];
 }

@@ -1,7 +1,7 @@
 import type { NestedValue } from '@/engine/detector';
 import { scanJson } from './jsonScanner';
-import { isSecretEntry, isSecretName, selectMembers } from './members';
-import { type Candidate, splitWord, trimPunctuation } from './textCandidates';
+import { createMember, isSecretEntry, isSecretName, selectMembers } from './members';
+import { type Candidate, splitWord, trimPunctuation, trimUrl } from './textCandidates';
 import { findNextToken, type TextToken } from './textPatterns';
 
 const MAX_JSON_COUNT = 40;
@@ -46,17 +46,12 @@ function getLogFieldName(text: string, { type, start }: TextToken): string | und
 
 function splitToken({ type, text }: TextToken): Candidate[] {
   if (type === 'word') return splitWord(text);
-  if (type === 'url') return [{ value: trimPunctuation(text) }];
+  if (type === 'url') return [{ value: trimUrl(text) }];
   return type === 'phrase' ? [{ value: text.trimEnd() }] : [];
 }
 
-function createCandidateMember(
-  { name, value, rawValue }: Candidate,
-  origin: string | undefined,
-): NestedValue {
-  // A secret keeps its spelling in the text, so that it can be masked there.
-  const isSecret = name !== undefined && isSecretEntry(name, value);
-  return { role: 'member', origin: name ?? origin, value: isSecret ? (rawValue ?? value) : value, isSecret };
+function createCandidateMember({ name, value }: Candidate, origin: string | undefined): NestedValue {
+  return name === undefined ? { role: 'member', origin, value } : createMember(name, value);
 }
 
 /** Creates a function that names the line of ascending offsets in `text`, if it has several lines. */
@@ -104,7 +99,7 @@ export function findTextMembers(text: string, start = 0): NestedValue[] {
     if (origin !== undefined && isEncodedCommand(origin, token.text)) {
       members.push({ role: 'member', origin, value: token.text, expectedKind: 'base64' });
     } else {
-      for (const candidate of splitToken(token)) members.push(createCandidateMember(candidate, origin));
+      splitToken(token).forEach((candidate) => members.push(createCandidateMember(candidate, origin)));
     }
     return token.end;
   }

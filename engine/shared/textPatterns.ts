@@ -41,7 +41,7 @@ const PHRASE_PATTERNS = [
 
 /** A URL, also when defanged as `hxxps[://]`. */
 const URL_PATTERN =
-  /[A-Za-z][A-Za-z\d+:]{1,20}(?::\/\/|\[:\]\/\/|\[:\/\/\])[^\s"<>`\\“”‘’\u3000-\u303f\uff00-\uffef]+/;
+  /[A-Za-z][A-Za-z\d+:]{1,20}(?::\/\/|\[:\]\/\/|\[:\/\/\])[^\s"<>|`\\“”‘’\u3000-\u303f\uff00-\uffef]+/;
 const JSON_START = /\[?\{(?=\s{0,40}")/;
 const REQUEST_PATH = /\/[^\s"'<>?]{0,2000}\?[^\s"'<>]+/;
 /** A run without delimiters, except those of defanging (`a[.]b`) and padding. */

@@ -84,11 +84,12 @@ function describeInvalidDocument(text: string, document: JsonDocument, error: Js
   };
 }
 
-/** Scans `text` as JSON Lines if the first object or array is directly followed by another. */
+/** Scans `text` as JSON Lines if the first object or array is followed by another on a new line. */
 function scanDocument(text: string): JsonDocument {
   const document = scanJson(text);
   const { error } = document;
-  return error?.expectation === 'end' && text[error.offset] === text[0] ? scanJsonLines(text) : document;
+  const hasSecondRecord = error?.expectation === 'end' && text.startsWith(`\n${text[0]}`, error.offset - 1);
+  return hasSecondRecord ? scanJsonLines(text) : document;
 }
 
 function detectJson(value: InputValue): Detection | null {

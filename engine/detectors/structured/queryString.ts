@@ -8,7 +8,8 @@ import { formatCount } from '@/utils/format';
 import { INLINE_ENCODING_KINDS } from './supersededKinds';
 
 /** An optional path or mark, then up to two flags and the first `name=`. */
-const QUERY_START = /^(\/[\w./%~:@-]{0,500}[?#]|[?#&])?(?:[\w-]{1,40}&){0,2}[\w$][\w.%[\]+:-]{0,200}=(?!=|$)/;
+const QUERY_START =
+  /^(\/[\w./%~:@-]{0,500}[?#]|[?#&])?(?:[a-z][\w-]{0,40}&){0,2}[\w$][\w.%[\]+:-]{0,200}=(?!=|$)/;
 const PARAMETER_NAME = /^[^"<>{};]{1,200}$/;
 /** Logs print queries with their spaces unescaped, but these belong to a file, a command or a sentence. */
 const OTHER_SYNTAX = /[\n\t]| [&"'-]|& | \w{1,40}=| HTTP\//;

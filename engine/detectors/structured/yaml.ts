@@ -16,6 +16,8 @@ const LOWER_CASE_KEY_LINE = /^\s*(?:- +)?["']?[a-z_.$]/;
 /** In a log or a chat, the same few names start line after line. */
 const MAX_FLAT_REPEAT_COUNT = 1;
 const DIAGNOSTIC_LINE = /^(?:error|warning|warn|fatal|hint|note|help|remote|usage): \S+ /;
+/** Python blocks and CSS declarations. */
+const CODE_START = /^(?:(?:try|else|finally):$|.*;$)/;
 const SAMPLE_LENGTH = 4096;
 
 /**
@@ -27,7 +29,8 @@ function classifyLayout(text: string): 'nested' | 'flat' | null {
     .slice(0, SAMPLE_LENGTH)
     .split('\n')
     .filter((line) => !IGNORED_LINE.test(line));
-  if (lines.length < 2 || !KEY_LINE.test(lines[0] ?? '')) return null;
+  const [firstLine = ''] = lines;
+  if (lines.length < 2 || !KEY_LINE.test(firstLine) || CODE_START.test(firstLine)) return null;
   const keyLines = lines.filter((line) => KEY_LINE.test(line));
   const hasLowerCaseKeys = keyLines.every((line) => LOWER_CASE_KEY_LINE.test(line));
   const hasNestedKeys = keyLines.some((line) => /^\s/.test(line));

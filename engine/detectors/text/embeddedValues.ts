@@ -5,8 +5,8 @@ import { findTextMembers } from '@/engine/shared/textMembers';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
 
-/** Text without any of these is one word, which the other detectors have already read. */
-const DELIMITER = /[\s"'<>()[\]{},;|=:/@]|\w-[\da-f]{8}-/;
+/** Text without a delimiter is one word, which the other detectors have already read. */
+const DELIMITER = /[^\w.]/;
 
 function detectEmbeddedValues(value: InputValue): Detection | null {
   if (typeof value !== 'string' || !DELIMITER.test(value)) return null;
@@ -17,7 +17,7 @@ function detectEmbeddedValues(value: InputValue): Detection | null {
   return {
     confidence: Confidence.likely,
     headline: `Values in ${place}`,
-    // One value can have several cards, so this counts the readings that are listed.
+
     describeChildren: (children) => `${formatCount(children.length, 'value')} found in ${place}`,
     fields: compact([createField('Text', value, { isContent: true })]),
     nestedValues,

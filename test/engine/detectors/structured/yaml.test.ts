@@ -1,0 +1,76 @@
+import { encodeBase64, getNoticeMessages, listChildren } from '@/test/engine/support/containers';
+import { getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+
+const SECRET = `apiVersion: v1
+kind: Secret
+metadata:
+  name: database
+data:
+  username: ${encodeBase64('root')}
+  password: ${encodeBase64('hunter2')}`;
+
+test.each([
+  ['server:\n  port: 80\ndebug: true', 'Valid · mapping with 2 keys'],
+  ['- name: build\n  run: make\n- name: test\n  run: make test', 'Valid · list with 2 items'],
+  ['a: 1\n---\nb: 2', 'Valid · 2 documents'],
+  ['Resources:\n  Bucket:\n    Name: !Ref Prefix', 'Valid · mapping with 1 key'],
+  [SECRET, 'Valid · Kubernetes Secret · database'],
+])('summarizes %j', (input, summary) => {
+  expect(inspect(input)[0].summary).toBe(summary);
+});
+
+test('opens a Kubernetes Secret and masks only the password', () => {
+  const [card] = inspect(SECRET);
+
+  expect(card.children.map(({ origin, headline }) => [origin, headline])).toEqual([
+    ['data.username', 'root'],
+    ['data.password', '••••••••'],
+  ]);
+});
+
+test('names the path of a recognized value', () => {
+  expect(listChildren(inspect('dns:\n  servers:\n    - 8.8.8.8')[0])).toEqual([['dns.servers[0]', 'ipv4']]);
+});
+
+test('marks the source spelling of a multi-line secret', () => {
+  const [card] = inspect('app:\n  secret: |\n    first line\n    second line');
+
+  expect(card.secrets).toContain('|\n    first line\n    second line');
+});
+
+test('does not expand aliases', () => {
+  const [card] = inspect('base: &a [8.8.8.8]\ncopies: [*a, *a, *a]');
+
+  expect(card.children).toMatchObject([{ origin: 'base[0]', occurrenceCount: 1 }]);
+});
+
+test('warns about a duplicate key', () => {
+  expect(inspect('server:\n  port: 80\n  port: 81')[0].verdict?.message).toBe('Duplicate key: server.port');
+});
+
+test('names the position and cause of a fault', () => {
+  expect(inspect('server:\n\tport: 80')[0].summary).toBe(
+    'Invalid at line 2, column 1 · Tab used for indentation',
+  );
+});
+
+test.each([
+  ['Over 64 KB', `root:\n${'  key: value\n'.repeat(6000)}`],
+  ['Nested too deeply', `root:\n  key: ${'['.repeat(5000)}`],
+])('names the limit "%s"', (cause, input) => {
+  expect(getNoticeMessages(inspect(input)[0])).toEqual([
+    `${cause}, so it was searched for values but not checked`,
+  ]);
+});
+
+test.each([
+  'note: hello',
+  'Note: call me\nTodo: buy milk',
+  'Shopping:\n- milk\n- eggs',
+  'ann: hi\nbob: hey\nann: lunch?\nbob: sure',
+  'error: build failed\nwarning: unused variable',
+  'color: red;\nmargin: 0;',
+  'try:\n  run()\nexcept:\n  stop()',
+])('does not read %j as YAML', (input) => {
+  expect(getTopLevelKinds(input)).toEqual(['plain-text']);
+});
