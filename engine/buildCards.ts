@@ -14,7 +14,13 @@ import { type Kind, VALUE_DETECTORS } from './registry';
 import { findMatches, type InspectionState, type Match, runDetectors } from './runDetectors';
 
 /** The position of a value in the card tree. A top-level value has `depth` 1. */
-type Scope = { state: InspectionState; depth: number; parentKind: Kind | null; isSecret: boolean };
+type Scope = {
+  state: InspectionState;
+  depth: number;
+  parentKind: Kind | null;
+  isSecret: boolean;
+  areHiddenCharactersReported: boolean;
+};
 
 const DEPTH_LIMIT_NOTICE: Notice = {
   severity: 'warning',
@@ -22,7 +28,7 @@ const DEPTH_LIMIT_NOTICE: Notice = {
 };
 const BUDGET_NOTICE: Notice = {
   severity: 'warning',
-  message: 'Too much inside to decode at once. Use “Inspect this” on a part of it.',
+  message: 'Only the first values inside were decoded. Inspect a smaller part to see the rest.',
 };
 
 function normalizeValue(value: InputValue): InputValue {
@@ -59,7 +65,7 @@ function readMatch(match: Match, scope: Scope): Reading {
       if (role !== 'companion' && hasFurtherLayer(nestedValue, state)) limitNotices.add(DEPTH_LIMIT_NOTICE);
     } else {
       const cards = buildNestedCards(nestedValue, {
-        state,
+        ...scope,
         depth: depth + 1,
         parentKind: match.detector.kind,
         isSecret,
@@ -74,7 +80,13 @@ function readMatch(match: Match, scope: Scope): Reading {
     }
   }
   nested.notices.push(...limitNotices);
-  return { card: createCard(match, nested), value: match.value, companions };
+  const card = createCard(match, nested);
+  // The host of a URL is as certain as the URL, even if the name alone could be a file name.
+  return {
+    card,
+    value: match.value,
+    companions: companions.map((companion) => ({ ...companion, confidence: card.confidence })),
+  };
 }
 
 /** Hidden characters are frequent in wrongly decoded bytes, so they are no evidence for a decoding. */
@@ -105,6 +117,16 @@ function buildValueCards(value: InputValue, scope: Scope): Card[] {
   return embeddedCards.length > 0 ? embeddedCards : cards;
 }
 
+/** Reads `value`, and reports hidden characters in it unless a card for the enclosing text does. */
+function buildCardsWithHiddenCharacters(value: InputValue, scope: Scope): Card[] {
+  if (scope.areHiddenCharactersReported) return buildValueCards(value, scope);
+  const hiddenCards = applyDetectors([hiddenUnicodeDetector], value, scope);
+  return [
+    ...buildValueCards(value, { ...scope, areHiddenCharactersReported: hiddenCards.length > 0 }),
+    ...hiddenCards,
+  ];
+}
+
 function buildNestedCards({ role, value: rawValue, expectedKind }: NestedValue, scope: Scope): Card[] {
   const value = normalizeValue(rawValue);
   if (value.length === 0) return [];
@@ -117,21 +139,22 @@ function buildNestedCards({ role, value: rawValue, expectedKind }: NestedValue, 
     if (expectedCards.length > 0) return expectedCards;
   }
   const minConfidence = role === 'decoded' ? Confidence.possible : Confidence.likely;
-  return [
-    ...buildValueCards(value, scope).filter((card) => card.confidence >= minConfidence),
-    ...applyDetectors([hiddenUnicodeDetector], value, scope),
-  ];
+  return buildCardsWithHiddenCharacters(value, scope).filter((card) => card.confidence >= minConfidence);
 }
 
 /** Builds the top-level cards for `input`. There is always at least one. */
 export function buildCards(input: string, state: InspectionState): Card[] {
-  const scope: Scope = { state, depth: 1, parentKind: null, isSecret: false };
+  const scope: Scope = {
+    state,
+    depth: 1,
+    parentKind: null,
+    isSecret: false,
+    areHiddenCharactersReported: false,
+  };
   const text = trimText(input);
-  const cards = [
-    ...buildValueCards(text, scope),
-    ...applyDetectors([hiddenUnicodeDetector], text, scope),
-  ].filter((card) => card.confidence > Confidence.none);
-  const isRecognized = cards.some((card) => card.confidence >= Confidence.possible);
-  if (isRecognized) return cards.filter((card) => card.confidence >= Confidence.possible);
-  return [...applyDetectors([plainTextDetector], text, scope), ...cards];
+  const cards = buildCardsWithHiddenCharacters(text, scope);
+  const recognizedCards = cards.filter((card) => card.confidence >= Confidence.possible);
+  if (recognizedCards.length > 0) return recognizedCards;
+  const unlikelyCards = cards.filter((card) => card.confidence === Confidence.unlikely);
+  return [...applyDetectors([plainTextDetector], text, scope), ...unlikelyCards];
 }

@@ -1,4 +1,5 @@
 import type { Card } from './card';
+import { Confidence } from './confidence';
 import type { InputValue } from './detector';
 import { DETECTORS } from './registry';
 
@@ -8,7 +9,10 @@ export type Reading = { card: Card; value: InputValue; companions: Card[] };
 const RANKS_BY_KIND = new Map(DETECTORS.map(({ kind }, index) => [kind, index]));
 
 function getRank(reading: Reading): number {
-  return RANKS_BY_KIND.get(reading.card.kind) ?? DETECTORS.length;
+  const { kind, confidence, verdict } = reading.card;
+  // Among weak readings, one that names a fault, such as "Invalid checksum", tells the user the most.
+  if (confidence === Confidence.possible && verdict?.severity === 'error') return -1;
+  return RANKS_BY_KIND.get(kind) ?? DETECTORS.length;
 }
 
 /**

@@ -18,8 +18,8 @@ async function generateIcons(): Promise<void> {
   for (const { path, fontSize, background } of IMAGES) {
     await page.setContent(`
       <style>
-        @font-face { font-family: Initial; src: url(data:font/ttf;base64,${readFileSync(FONT_PATH, 'base64')}) }
-        body { margin: 0; background: ${background}; color: ${FIXED_COLORS.white}; font: ${fontSize}px/${IMAGE_SIZE}px Initial; text-align: center; overflow: hidden }
+        @font-face { font-family: PublicSans; src: url(data:font/ttf;base64,${readFileSync(FONT_PATH, 'base64')}) }
+        body { margin: 0; background: ${background}; color: ${FIXED_COLORS.white}; font: ${fontSize}px/${IMAGE_SIZE}px PublicSans; text-align: center; overflow: hidden }
       </style>L`);
     await page.evaluate('document.fonts.ready');
     await page.screenshot({ path, omitBackground: true });

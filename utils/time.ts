@@ -8,10 +8,15 @@ export function formatInTimeZone(date: Date, timeZone: TimeZone, pattern: string
   return format(timeZone === 'utc' ? new UTCDateMini(date.getTime()) : date, pattern);
 }
 
+/** Like `formatInTimeZone`, followed by the zone: "UTC" or "GMT+1". */
+export function formatTimeWithZone(date: Date, timeZone: TimeZone, pattern: string): string {
+  const isUtc = timeZone === 'utc' || date.getTimezoneOffset() === 0;
+  return formatInTimeZone(date, timeZone, `${pattern} ${isUtc ? "'UTC'" : 'O'}`);
+}
+
 /** "Tue 12 Jan 2027, 12:00:00 UTC", or "Tue 12 Jan 2027, 13:00:00 GMT+1" in local time. */
 export function formatDateTime(date: Date, timeZone: TimeZone): string {
-  const zonePattern = timeZone === 'utc' ? "'UTC'" : 'O';
-  return formatInTimeZone(date, timeZone, `EEE d MMM y, HH:mm:ss ${zonePattern}`);
+  return formatTimeWithZone(date, timeZone, 'EEE d MMM y, HH:mm:ss');
 }
 
 /** "3 days ago" or "in 2 hours". */

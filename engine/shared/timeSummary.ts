@@ -1,5 +1,5 @@
 import type { DetectOptions } from '@/engine/detector';
-import { formatInTimeZone, formatRelativeTime } from '@/utils/time';
+import { formatTimeWithZone, formatRelativeTime } from '@/utils/time';
 
 type TimeSummary = { headline: string; details: string[] };
 
@@ -7,8 +7,7 @@ export const SHORT_DATE_PATTERN = 'd MMM yyyy';
 
 /** "12 Jan 2027, 12:00 UTC", or "12 Jan 2027, 13:00 GMT+1" in local time. */
 export function formatShortDateTime(date: Date, { timeZone }: DetectOptions): string {
-  const zonePattern = timeZone === 'utc' ? "'UTC'" : 'O';
-  return formatInTimeZone(date, timeZone, `${SHORT_DATE_PATTERN}, HH:mm ${zonePattern}`);
+  return formatTimeWithZone(date, timeZone, '${SHORT_DATE_PATTERN}, HH:mm');
 }
 
 /** The headline and details of a card whose main content is a point in time. */

@@ -51,12 +51,21 @@ export function withHermesProgram<Result>(
   });
 }
 
+function declareGlobals(constants: Record<string, unknown>): string {
+  return `Object.assign(globalThis, ${JSON.stringify(constants)});\n`;
+}
+
 /** Runs the module at `entryPath` on Hermes and returns its output. Each of `constants` becomes a global. */
 export function runOnHermes(
   entryPath: string,
   constants: Record<string, unknown> = {},
   bundle = bundleWithEsbuild,
 ): string {
-  const prelude = `Object.assign(globalThis, ${JSON.stringify(constants)});`;
-  return withHermesProgram(`${prelude}\n${bundle(entryPath)}`, (runProgram) => runProgram());
+  return withHermesProgram(declareGlobals(constants) + bundle(entryPath), (runProgram) => runProgram());
+}
+
+/** Runs the same bundle as `runOnHermes` in a new Node process, for comparison. */
+export function runOnNode(entryPath: string, constants: Record<string, unknown> = {}): string {
+  const input = declareGlobals(constants) + bundleWithEsbuild(entryPath);
+  return execFileSync(process.execPath, { input, encoding: 'utf8', maxBuffer: MAX_OUTPUT_BYTES });
 }

@@ -78,6 +78,16 @@ describe('ranking', () => {
     expect(getTopLevelKinds('https://example.com/')).toEqual(['url', 'domain']);
   });
 
+  test("gives a URL's host a card even if it could be a file name", () => {
+    expect(getTopLevelKinds('https://bun.sh/docs')).toEqual(['url', 'domain']);
+  });
+
+  test('reports hidden characters once for a container and its members', () => {
+    const kinds = flattenCards(inspect('{"file":"invoice\u202Efdp.exe"}')).map((card) => card.kind);
+
+    expect(kinds).toEqual(['json', 'hidden-unicode']);
+  });
+
   test('omits the host of a nested URL when it has no warning', () => {
     expect(getKindChain(encodeBase64('https://example.com/'))).toEqual(['base64', 'url']);
   });

@@ -1,6 +1,6 @@
-/** Runs on Hermes: prints the cards of each input, one line for each. */
-import { serializeCards } from './serializeCards';
+/** Prints the cards of each input as one line of JSON. */
+import { inspect } from '@/test/engine/support/inspect';
 
 declare const INPUTS: string[];
 
-for (const input of INPUTS) console.log(serializeCards(input));
+for (const input of INPUTS) console.log(JSON.stringify(inspect(input)));

@@ -11,3 +11,7 @@ test.each([
 test('keeps tabs, line breaks and joined emoji', () => {
   expect(escapeInvisibleCharacters('a\tb\r\n👩\u200D💻')).toBe('a\tb\n👩\u200D💻');
 });
+
+test('encloses right-to-left words, so that the punctuation and digits after them keep their order', () => {
+  expect(escapeInvisibleCharacters('"שם מלא": "2"')).toBe('"\u200Eשם מלא\u200E": "2"');
+});
