@@ -18,4 +18,3 @@ function withAsyncStorageSize(config) {
 }
 
 module.exports = withAsyncStorageSize;
-module.exports.DATABASE_SIZE_MEGABYTES = DATABASE_SIZE_MEGABYTES;

@@ -10,6 +10,8 @@ export const MIN_HISTORY_LIMIT = 50;
 
 export const MAX_HISTORY_LIMIT = 1000;
 
+export const HISTORY_LIMIT_CHOICES = [MIN_HISTORY_LIMIT, 100, 200, 500, MAX_HISTORY_LIMIT];
+
 export type Settings = {
   historyEnabled: boolean;
   historyLimit: number;

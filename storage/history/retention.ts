@@ -63,8 +63,3 @@ export function findEvictedIds(
   }
   return evictedIds;
 }
-
-/** Returns how many of `entries` a change to `policy` deletes. */
-export function countDeletedEntries(entries: readonly HistoryEntry[], policy: RetentionPolicy): number {
-  return policy.historyEnabled ? findEvictedIds(entries, policy.historyLimit).size : entries.length;
-}

@@ -1,4 +1,5 @@
-import { DATABASE_SIZE_MEGABYTES } from '@/plugins/withAsyncStorageSize';
+/** The size that plugins/withAsyncStorageSize.js sets. */
+export const DATABASE_SIZE_MEGABYTES = 100;
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_READABLE_ROW_BYTES = 2 * BYTES_PER_MEGABYTE;
