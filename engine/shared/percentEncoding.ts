@@ -4,12 +4,12 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 /** One well-formed UTF-8 sequence (RFC 3629, section 4) or, failing that, one escape. */
 const ESCAPED_CHARACTER =
   /%(?:(?:c[2-9a-f]|d[\da-f]|e0%[ab][\da-f]|ed%[89][\da-f]|(?:e[1-9a-cef]|f0%[9ab][\da-f]|f[1-3]%[89ab][\da-f]|f4%8[\da-f])%[89ab][\da-f])%[89ab][\da-f]|u[\da-f]{4}|[\da-f]{2})/gi;
-const MAX_SINGLE_ESCAPE_LENGTH = 3;
+const WINDOWS_1252_CHARACTERS = windows1252toString(Uint8Array.from({ length: 256 }, (_, byte) => byte));
+const SINGLE_ESCAPE_LENGTH = 3;
 
 function decodeEscapedCharacter(sequence: string): string {
-  if (sequence.length === MAX_SINGLE_ESCAPE_LENGTH) {
-    return windows1252toString(latin1fromString(unescape(sequence)));
-  }
+  if (sequence.length === SINGLE_ESCAPE_LENGTH)
+    return WINDOWS_1252_CHARACTERS.charAt(parseInt(sequence.slice(1), 16));
   return /^%u/i.test(sequence) ? unescape(sequence.toLowerCase()) : decodeURIComponent(sequence);
 }
 

@@ -4,6 +4,7 @@ import { decodeBase64, decodeTruncatedBase64 } from '@/engine/shared/base64';
 import { describeDecodedBytes } from '@/engine/shared/decodedOutput';
 import { createField } from '@/engine/shared/fields';
 import { createWarning } from '@/engine/shared/notices';
+import { removePartialCharacter } from '@/engine/shared/readableText';
 import { compact } from '@/utils/compact';
 import { scoreEnglish } from './englishScore';
 import { isAscii, isMixedCase, isWordLike, raiseConfidence, rateOutput } from './outputEvidence';
@@ -11,7 +12,7 @@ import { isAscii, isMixedCase, isWordLike, raiseConfidence, rateOutput } from '.
 /** One token, or the start of wrapped lines or of groups of four. Prose fails within its first words. */
 const BASE64_START = /^(?:[\w+/-]{16}|[\w+/-]{2,15}={0,3}$|(?:[\w+/-]{4}\s){3})/;
 const FOREIGN_CHARACTER = /[^\w+/=\s-]/;
-const LONG_HEX_PREFIX = /^[\da-f]{32}/i;
+const HEX_RUN = /^(?:[\da-f]{32}|(?!AAAA)[\dA-F]{32}|[\da-f]{12,31}$|[\dA-F]{12,31}$)/;
 const ELLIPSIS = /^(?:\.{3}|…)$/;
 const MIN_TRUNCATED_LENGTH = 24;
 const MIN_PADDED_RANDOM_LENGTH = 12;
@@ -43,6 +44,15 @@ function rateBase64(text: string, output: InputValue): ConfidenceLevel {
     : confidence;
 }
 
+function endsInPartialCharacter(bytes: Uint8Array): boolean {
+  const lastByte = bytes[bytes.length - 1] ?? 0;
+  return (
+    lastByte >= 0x80 &&
+    bytes.length >= MIN_TRUNCATED_LENGTH &&
+    removePartialCharacter(bytes).length < bytes.length
+  );
+}
+
 function detectTruncatedBase64(text: string): Detection | null {
   const bytes = text.length >= MIN_TRUNCATED_LENGTH ? decodeTruncatedBase64(text) : null;
   if (!bytes) return null;
@@ -56,7 +66,7 @@ function detectTruncatedBase64(text: string): Detection | null {
 }
 
 function detectBase64(value: InputValue): Detection | null {
-  if (typeof value !== 'string' || !BASE64_START.test(value) || LONG_HEX_PREFIX.test(value)) return null;
+  if (typeof value !== 'string' || !BASE64_START.test(value) || HEX_RUN.test(value)) return null;
   const foreignIndex = value.search(FOREIGN_CHARACTER);
   if (foreignIndex !== -1) {
     return ELLIPSIS.test(value.slice(foreignIndex))
@@ -64,7 +74,7 @@ function detectBase64(value: InputValue): Detection | null {
       : null;
   }
   const bytes = decodeBase64(value);
-  if (!bytes) return detectTruncatedBase64(value);
+  if (!bytes || (!value.endsWith('=') && endsInPartialCharacter(bytes))) return detectTruncatedBase64(value);
 
   const { output, fields, ...description } = describeDecodedBytes(bytes);
   const isUrlSafe = value.includes('-') || value.includes('_');

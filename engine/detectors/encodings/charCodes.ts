@@ -12,7 +12,9 @@ const CONVERSION = /String\.fromC(?:harCode|odePoint)|\[char(?:\[\])?\]|n?cha?r[
 const CONVERSION_START = /^(?:String\.fromC|\[char|n?cha?r[w$]?\()/i;
 const CODE_POINT_START = /^U\+[\da-f]{4}/i;
 const ARRAY_PREFIX = /^(?:Uint8Array\(\d+\) |\[\]byte|bytes(?=\())/;
-const LIST_START = /^[[({\s]{0,16}-?\d{1,6}[\s,;]/;
+/** The first code of text or of a compressed stream has at least two digits. */
+const LIST_START = /^[[({\s]{0,16}-?\d{2,6}[\s,;]/;
+const OCTAL_LIST_START = /^\D{0,16}[0-3]\d\d\D/;
 const MIN_LIST_LENGTH = 4;
 const MIN_LONG_TEXT_LENGTH = 16;
 const MIN_ENGLISH_SCORE = 0.6;
@@ -73,14 +75,17 @@ function detectConversion(value: string): Detection | null {
   return codes.length > 0 ? createDetection(describeCodePoints(codes), 'Conversion calls', true) : null;
 }
 
+function describeList(text: string, radix: number): DecodedOutput | null {
+  return describeCodes((text.match(/-?\d+/g) ?? []).map((token) => parseInt(token, radix)));
+}
+
 function detectNumberList(text: string): Detection | null {
   if (!LIST_START.test(text) || /[^\d\s,;[\](){}-]|\d-/.test(text)) return null;
-  const tokens = text.match(/-?\d+/g) ?? [];
-  if (tokens.length < MIN_LIST_LENGTH) return null;
+  if (text.split(/\d+/, MIN_LIST_LENGTH + 1).length <= MIN_LIST_LENGTH) return null;
 
-  const decimal = describeCodes(tokens.map(Number));
+  const decimal = describeList(text, 10);
   if (decimal && spellsWords(decimal.output)) return createDetection(decimal, 'Decimal', true);
-  const octal = /[89-]/.test(text) ? null : describeCodes(tokens.map((token) => parseInt(token, 8)));
+  const octal = OCTAL_LIST_START.test(text) && !/[89-]/.test(text) ? describeList(text, 8) : null;
   if (octal && spellsWords(octal.output)) return createDetection(octal, 'Octal', true);
   return createDetection(decimal, 'Decimal', false);
 }

@@ -12,6 +12,8 @@ import { decodeCharset } from './charset';
 /** RFC 2047, with the optional language of RFC 2231. */
 const ENCODED_WORD = /=\?([\w.:-]{1,40})(?:\*[\w-]{1,35})?\?([bq])\?([^?\n]{0,8192})\?=/gi;
 const UNFOLDED_LINE_BREAK = /\n(?![ \t]|=\?)/;
+/** Encoded words occur only in headers, which mail servers limit to about this size. */
+const MAX_LENGTH = 128 * 1024;
 const MAX_LISTED_CHARSET_COUNT = 8;
 
 /** Adjacent words in one character set, with the plain text before them. */
@@ -54,7 +56,7 @@ function findWordRuns(text: string): { runs: WordRun[]; suffix: string } {
 }
 
 function detectMimeWord(value: InputValue): Detection | null {
-  if (typeof value !== 'string' || !value.includes('=?')) return null;
+  if (typeof value !== 'string' || value.length > MAX_LENGTH || !value.includes('=?')) return null;
   const { runs, suffix } = findWordRuns(value);
   if (runs.length === 0) return null;
 

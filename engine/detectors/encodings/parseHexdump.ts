@@ -1,5 +1,13 @@
 import { fromHex } from '@exodus/bytes/hex.js';
-import { latin1toString } from '@exodus/bytes/single-byte.js';
+import {
+  hasByteGroups,
+  hasLittleEndianWords,
+  matchesTextColumn,
+  normalizeGroups,
+  parseRow,
+  readDigits,
+  type Row,
+} from './hexdumpRow';
 
 export type Hexdump = {
   bytes: Uint8Array;
@@ -8,60 +16,9 @@ export type Hexdump = {
   fault: 'unreadableRow' | 'limitReached' | null;
 };
 
-/** A line with an offset. The last line of `hexdump` and `od` has no groups. */
-type Row = { offset: string; hasColon: boolean; groups: string; textColumn: string };
-
-const ROW_START = /^\s*(?:0x)?([\da-f]{4,16})(:| -|(?=\s|$))\s*/i;
-/** Single bytes, with the wider gap of `hexdump -C` or the hyphen of OpenSSL after the eighth. */
-const BYTE_GROUPS =
-  /^(?:[\da-f]{2}(?: [\da-f]{2}){7} {2}[\da-f]{2}(?: [\da-f]{2}){0,7}|[\da-f]{2}(?:[ -][\da-f]{2}){0,63})(?!\S)/i;
-const WORD_GROUPS = /^(?:[\da-f]{2}){2,32}(?: (?:[\da-f]{2}){1,8}){0,31}(?!\S)/i;
-/** `xxd -e` aligns an incomplete last group to the right. */
-const RIGHT_ALIGNED_GROUP = /^(?: {3}[\da-f]{6}| {5}[\da-f]{4}| {7}[\da-f]{2})(?= {2})/i;
-const BIT_ROW = /^[\da-f]+:(?: [01]{8}){5}/;
-const WIDE_ROW = /^[\da-f]+(?: {4}[\da-f]{4}){2}/;
 const REPEAT_MARKER = '*';
 const OFFSET_RADIXES = [16, 8, 10];
 const OD_OFFSET_LENGTH = 7;
-
-/** Rewrites the bits of `xxd -b` and the wide columns of `hexdump -x` as ordinary groups. */
-function normalizeGroups(text: string): string {
-  if (BIT_ROW.test(text))
-    return text.replace(/ [01]{8}(?= |$)/gm, (bits) => ` ${parseInt(bits, 2).toString(16).padStart(2, '0')}`);
-  return WIDE_ROW.test(text) ? text.replaceAll('    ', ' ') : text;
-}
-
-function parseRow(line: string): Row | null {
-  const [start, offset, delimiter] = ROW_START.exec(line) ?? [];
-  if (start === undefined || offset === undefined) return null;
-  const rest = line.slice(start.length);
-  const groups = (BYTE_GROUPS.exec(rest) ?? WORD_GROUPS.exec(rest))?.[0] ?? '';
-  if (groups === '' && rest !== '') return null;
-  return { offset, hasColon: delimiter === ':', groups, textColumn: rest.slice(groups.length) };
-}
-
-function readDigits({ groups, textColumn }: Row, isLittleEndian: boolean): string {
-  if (!isLittleEndian) return groups.replace(/[ -]/g, '');
-  const allGroups = groups + (RIGHT_ALIGNED_GROUP.exec(textColumn)?.[0] ?? '');
-  return allGroups
-    .split(' ')
-    .map((group) => group.match(/../g)?.reverse().join('') ?? '')
-    .join('');
-}
-
-function matchesTextColumn(row: Row, isLittleEndian: boolean): boolean {
-  const text = latin1toString(fromHex(readDigits(row, isLittleEndian)))
-    .replace(/[^ -~]/g, '.')
-    .trim();
-  return text !== '' && row.textColumn.includes(text);
-}
-
-/** Plain `hexdump`, `od -x` and `xxd -e` print little-endian words. */
-function hasLittleEndianWords(row: Row): boolean {
-  if (BYTE_GROUPS.test(row.groups)) return false;
-  if (row.textColumn.trim() === '') return !row.hasColon;
-  return !matchesTextColumn(row, false) && matchesTextColumn(row, true);
-}
 
 /** Finds the radix in which the second offset follows the first row. */
 function findOffsetRadix(lines: string[], firstRow: Row): number {
@@ -71,7 +28,7 @@ function findOffsetRadix(lines: string[], firstRow: Row): number {
     const distance = parseInt(nextOffset, candidate) - parseInt(firstRow.offset, candidate);
     return distance === rowSize || (distance === rowSize - 1 && hasLittleEndianWords(firstRow));
   });
-  const isOdByteRow = firstRow.offset.length === OD_OFFSET_LENGTH && BYTE_GROUPS.test(firstRow.groups);
+  const isOdByteRow = firstRow.offset.length === OD_OFFSET_LENGTH && hasByteGroups(firstRow);
   return radix ?? (isOdByteRow && !firstRow.hasColon ? 8 : 16);
 }
 

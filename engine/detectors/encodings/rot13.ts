@@ -6,13 +6,13 @@ import { scoreEnglish } from './englishScore';
 
 const ROTATED_URL = /^uggcf?:\/\//;
 const RANDOM_TOKEN_PART = /[A-Z]{2}[a-z]|[a-z][A-Z]{2}|(?:\d[A-Za-z]{1,8}){4}/;
-const MIN_LENGTH = 5;
+const MIN_LENGTH = 7;
 const SAMPLE_LENGTH = 160;
-const MAX_INPUT_SCORE = 0.15;
-const MIN_OUTPUT_SCORE = 0.35;
-const MIN_MEAN_GAIN = 0.7;
+const MAX_INPUT_SCORE = 0.5;
+const MIN_OUTPUT_SCORE = 0.45;
+const MIN_MEAN_GAIN = 0.3;
 /** The gain in score over all letter pairs. It grows with the length, as the evidence does. */
-const MIN_TOTAL_GAINS = { likely: 14, possible: 11 };
+const MIN_TOTAL_GAINS = { likely: 14, possible: 8 };
 
 const ROTATED_CODE_UNITS = Array.from({ length: 0x80 }, (_, codeUnit) => {
   const character = String.fromCharCode(codeUnit);

@@ -13,24 +13,19 @@ const STRAY_PERCENT_SIGN = /%(?![\da-f]{2}|u[\da-f]{4})/i;
 const DISTINCTIVE_ESCAPE = /%20(?![sdf]\b)|%[23][A-F]|%[C-F][\dA-F]%[89AB]/;
 const FORMAT_SPECIFIER = /^%\d{1,2}[a-z]$/;
 /** Syntax that an encoder would have escaped, so the escapes belong to a part of a URL, log line or document. */
-const UNESCAPED_SYNTAX = /\s|^[a-z][a-z\d+.-]{0,31}:\/\/|^[^%]{0,256}=[^=]|&|\]\(/i;
+const UNESCAPED_SYNTAX = /\n|^[a-z][a-z\d+.-]{0,31}:\/\/|^[^%]{0,256}=[^=]|&|\]\(/i;
 const MIN_BINARY_ESCAPE_COUNT = 3;
-
-function hasEscapeCount(text: string, minCount: number): boolean {
-  return text.split('%', minCount + 1).length > minCount;
-}
 
 /** HTML forms write a space as `+`. A `%20` shows that the encoder did not, and Base64 needs its `+`. */
 function isFormEncoded(text: string, decodedText: string): boolean {
-  return (
-    !text.includes('%20') &&
-    !/\s/.test(text) &&
-    !(decodedText.length % 4 === 0 && /[=/]/.test(decodedText) && decodeBase64(decodedText))
-  );
+  if (/%20|\s/.test(text)) return false;
+  const isBase64 = /[=/]/.test(decodedText) && decodeBase64(decodedText) !== null;
+  return !isBase64;
 }
 
 function detectEscapedBytes(text: string): Detection | null {
-  if (!hasEscapeCount(text, MIN_BINARY_ESCAPE_COUNT)) return null;
+  const escapeCount = text.split('%').length - 1;
+  if (escapeCount < MIN_BINARY_ESCAPE_COUNT) return null;
   return { ...describeDecodedBytes(decodePercentBytes(text)), confidence: Confidence.possible };
 }
 
@@ -48,13 +43,13 @@ function describePlusSigns(text: string, decodedText: string): Omit<Detection, '
 function detectUrlEncoding(value: InputValue): Detection | null {
   if (typeof value !== 'string' || !value.includes('%') || !ESCAPE.test(value)) return null;
   const isWellFormed = !STRAY_PERCENT_SIGN.test(value);
-  const isPartOfText = UNESCAPED_SYNTAX.test(value);
-  if (FORMAT_SPECIFIER.test(value) || ((!isWellFormed || isPartOfText) && !DISTINCTIVE_ESCAPE.test(value)))
-    return null;
+  const hasWhiteSpace = /\s/.test(value);
+  const isPartOfText = UNESCAPED_SYNTAX.test(value) || (hasWhiteSpace && /[/:=]/.test(value));
+  const needsEvidence = !isWellFormed || isPartOfText || hasWhiteSpace;
+  if (FORMAT_SPECIFIER.test(value) || (needsEvidence && !DISTINCTIVE_ESCAPE.test(value))) return null;
 
   const decodedText = decodePercentEncoding(value);
-  if (hasControlCharacter(decodedText))
-    return isWellFormed && !isPartOfText ? detectEscapedBytes(value) : null;
+  if (hasControlCharacter(decodedText)) return needsEvidence ? null : detectEscapedBytes(value);
   const description = describePlusSigns(value, decodedText);
   // Decoding a container as a whole changes its structure, so its own detector reads its members.
   if (isPartOfText) return { ...description, confidence: Confidence.possible, nestedValues: [] };

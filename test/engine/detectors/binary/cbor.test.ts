@@ -1,0 +1,36 @@
+import { findCard, getFieldValues, getKindChain } from '@/test/engine/support/inspect';
+
+function parseStructure(hex: string) {
+  return JSON.parse(getFieldValues(findCard(hex, 'cbor')).Structure);
+}
+
+test.each([
+  ['a map', 'a26161016162820203', { a: 1, b: [2, 3] }],
+  ['an indefinite-length map', 'bf6346756ef563416d7421ff', { Fun: true, Amt: -2 }],
+  ['integer keys and a byte string', 'a3010203262142abcd', { 1: 2, 3: -7, '-2': "h'abcd'" }],
+  ['a tag', 'a16174c105', { t: { '(tag 1)': 5 } }],
+])('decodes %s', (_form, hex, expected) => {
+  expect(parseStructure(hex)).toEqual(expected);
+});
+
+test('keeps every digit of a 64-bit integer', () => {
+  expect(getFieldValues(findCard('a16269641bffffffffffffffff', 'cbor')).Structure).toContain(
+    '18446744073709551615',
+  );
+});
+
+test('names a COSE message', () => {
+  expect(findCard('d28443a10126a0446162636443010203', 'cbor').headline).toBe('COSE signed message');
+});
+
+test('marks a password as a secret', () => {
+  expect(findCard('a16870617373776f72646768756e74657232', 'cbor').secrets).toContain('hunter2');
+});
+
+test('rejects an item with a byte left over', () => {
+  expect(getKindChain('a26161016162820203ff')).toEqual(['hex']);
+});
+
+test('rejects nesting beyond the depth limit', () => {
+  expect(getKindChain(`${'81'.repeat(5000)}6568656c6c6f`)).toEqual(['hex']);
+});

@@ -1,0 +1,24 @@
+import { findCard, getFieldValues, getKindChain } from '@/test/engine/support/inspect';
+
+function parseStructure(hex: string) {
+  return JSON.parse(getFieldValues(findCard(hex, 'protobuf')).Structure);
+}
+
+test.each([
+  ['a string and a varint', '0a05416c696365109601', { 1: 'Alice', 2: 150 }],
+  ['a nested message', '0a070a05416c696365', { 1: { 1: 'Alice' } }],
+  ['a repeated field', '0a036f6e650a0374776f', { 1: ['one', 'two'] }],
+  ['a negative integer', '0a05416c69636510ffffffffffffffffff01', { 1: 'Alice', 2: -1 }],
+  ['a float', '0a05416c696365150000c03f', { 1: 'Alice', 2: 1.5 }],
+  ['a gRPC frame', '00000000070a05416c696365', { 1: 'Alice' }],
+])('decodes %s', (_form, hex, expected) => {
+  expect(parseStructure(hex)).toEqual(expected);
+});
+
+test('inspects a string field', () => {
+  expect(getKindChain('0a0b3230332e302e3131332e371001')).toEqual(['hex', 'protobuf', 'ipv4']);
+});
+
+test('rejects a message with a byte left over', () => {
+  expect(getKindChain('0a05416c696365109601ff')).toEqual(['hex']);
+});

@@ -1,0 +1,25 @@
+import { getDecodedText } from '@/test/engine/support/decodedOutput';
+import { getKindChain, getTopLevelKinds } from '@/test/engine/support/inspect';
+
+test.each([
+  ['a surrogate pair', 'go \\ud83d\\ude80', 'go 🚀'],
+  ['a braced code point', 'go \\u{1F680}', 'go 🚀'],
+  ['a Python code point', 'go \\U0001F680', 'go 🚀'],
+  ['a Python byte string', "b'caf\\xc3\\xa9'", 'café'],
+  ['octal bytes', 'caf\\303\\251', 'café'],
+  ['a Latin-1 escape', 'caf\\xe9 noir', 'café noir'],
+  ['line breaks and tabs', 'line one\\nline two\\tend', 'line one\nline two\tend'],
+])('decodes %s', (_form, input, expected) => {
+  expect(getDecodedText(input, 'escaped-string')).toBe(expected);
+});
+
+test('inspects escaped JSON', () => {
+  expect(getKindChain('{\\"a\\":1}')).toEqual(['escaped-string', 'json']);
+});
+
+test.each(['C:\\temp\\new', '\\\\server\\share', 'DOMAIN\\nick', '^\\d+\\x20$', '\\u{110000}'])(
+  'does not read %j as an escaped string',
+  (input) => {
+    expect(getTopLevelKinds(input)).not.toContain('escaped-string');
+  },
+);
