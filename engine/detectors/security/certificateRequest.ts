@@ -3,9 +3,9 @@ import { createField } from '@/engine/shared/fields';
 import { compact } from '@/utils/compact';
 import { decodeOid, type DerElement, DerTag, readDerChildren, readDerElement, startsWithTags } from './der';
 import { readSubjectPublicKey } from './derKeys';
+import type { Description } from './description';
 import { CORRUPT_NOTICE, TRUNCATED_NOTICE } from './faults';
 import { checkKeySize, createKeyFields, formatKey } from './keyInfo';
-import type { Description } from './pem';
 import { detectPemOrDer, PEM_SUPERSEDED_KINDS } from './pemOrDer';
 import { describeSubject, readSignatureAlgorithm } from './x509Subject';
 

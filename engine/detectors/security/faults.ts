@@ -2,7 +2,7 @@ import { createField } from '@/engine/shared/fields';
 import { createError } from '@/engine/shared/notices';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
-import type { Description } from './pem';
+import type { Description } from './description';
 
 export const TRUNCATED_NOTICE = createError('Cut short: part of it is missing');
 export const CORRUPT_NOTICE = createError('Corrupt: part of it cannot be read');

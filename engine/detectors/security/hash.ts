@@ -27,6 +27,7 @@ const EMPTY_INPUT_DIGESTS = [
   'e3b0c44298fc1c149afbf4c8996fb92427ae41e4649b934ca495991b7852b855',
 ];
 
+const STANDARD_INPUT_NAME = '-';
 const DIGEST_START = /^(?:(?:0x)?[\da-f]{32}|(?:[\da-f]{2}:){15}|md5|sha|blake|ripemd)/i;
 /** Random hex of 32 digits has about 3.6 bits for each digit. Padding and placeholders have far fewer. */
 const MIN_ENTROPY = 2.5;
@@ -61,7 +62,7 @@ function describeDigest(digest: Digest, [algorithm = '', ...alternatives]: strin
   return {
     confidence: isGuess && fileName === undefined ? Confidence.likely : Confidence.certain,
     headline: isGuess ? `Probably ${algorithm}` : algorithm,
-    details: compact([isEmptyInput ? 'of empty input' : size, fileName]),
+    details: compact([isEmptyInput ? 'of empty input' : size, fileName !== STANDARD_INPUT_NAME && fileName]),
     fields: compact([
       createField(isGuess ? 'Most likely algorithm' : 'Algorithm', algorithm),
       isGuess && createField('Same length', alternatives.join(', ')),

@@ -1,5 +1,9 @@
-/** Decodes one `segment` of a compact token. Returns null unless it is Base64 of JSON. */
+/** jwt-decode calls a function for each byte, which takes about a second for 1 MB on Hermes. */
+const MAX_SEGMENT_LENGTH = 65_536;
+
+/** Decodes one `segment` of a compact token. Returns null if it is too long or is not Base64 of JSON. */
 export function decodeJoseSegment(segment: string): Record<string, unknown> | null {
+  if (segment.length > MAX_SEGMENT_LENGTH) return null;
   const { jwtDecode } = require('jwt-decode') as typeof import('jwt-decode');
   try {
     // With `header`, the library reads the first segment of its argument, which here is the only one.

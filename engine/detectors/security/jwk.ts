@@ -9,9 +9,9 @@ import { scanJson } from '@/engine/shared/jsonScanner';
 import { createError, createWarning } from '@/engine/shared/notices';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
+import type { Description } from './description';
 import { calculateSha256 } from './digests';
 import { checkKeySize, countBits, createKeyFields, formatKey, type KeyInfo } from './keyInfo';
-import type { Description } from './pem';
 
 /** The string members of a key, by name. */
 type Jwk = Map<string, string>;

@@ -58,7 +58,7 @@ function describeClaims(segment: string, document: JsonDocument, options: Detect
   const entries = members.map(({ key, value }) => ({ name: key, value }));
   const { fields, notices } = describeNamedValues(entries, 'claims');
   const valuesByKey = new Map(members.map(({ key, value }) => [key, value]));
-  // The scanner supplies the claims of a truncated or compressed payload, which jwt-decode rejects.
+  // The scanner supplies the claims of a truncated, compressed or very long payload.
   const claims = decodeJoseSegment(segment) ?? Object.fromEntries(valuesByKey);
   return {
     fields: fields.map((field) => createClaimField(field, options)),

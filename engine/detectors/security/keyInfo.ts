@@ -22,6 +22,8 @@ export function countBits(bytes: Uint8Array): number {
 
 /** "RSA 2048-bit", "EC P-256" or "Ed25519". */
 export function formatKey({ algorithm, bitCount, curve }: KeyInfo): string {
+  // The name of an Edwards curve implies its algorithm.
+  if (curve?.startsWith('Ed')) return curve;
   return compact([algorithm, curve, bitCount ? `${bitCount}-bit` : null]).join(' ');
 }
 

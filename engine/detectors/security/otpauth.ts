@@ -6,10 +6,12 @@ import { decodePercentEncoding } from '@/engine/shared/percentEncoding';
 import { parseQueryParameters, type QueryParameter } from '@/engine/shared/queryParameters';
 import type { Notice } from '@/types/notice';
 import { compact } from '@/utils/compact';
-import type { Description } from './pem';
+import type { Description } from './description';
 
 /** The Key URI format of Google Authenticator, and the export of its accounts. */
 const OTPAUTH_PATTERN = /^otpauth(?:-migration)?:\/\/(totp|hotp|offline)(?:\/([^?\n]*))?(?:\?(.*))?$/i;
+/** More than a QR code can hold. */
+const MAX_URI_LENGTH = 8192;
 const BASE32_PATTERN = /^[A-Z2-7 ]+=*$/i;
 const BITS_PER_BASE32_CHARACTER = 5;
 
@@ -63,7 +65,8 @@ function describeExport(parameters: QueryParameter[]): Description {
 }
 
 function detectOtpauth(value: InputValue): Detection | null {
-  const match = typeof value === 'string' ? OTPAUTH_PATTERN.exec(value) : null;
+  const match =
+    typeof value === 'string' && value.length <= MAX_URI_LENGTH ? OTPAUTH_PATTERN.exec(value) : null;
   if (!match) return null;
   const [uri, rawType = '', label = '', query = ''] = match;
   const type = rawType.toLowerCase();

@@ -1,19 +1,10 @@
 import { Confidence, type ConfidenceLevel } from '@/engine/confidence';
-import type { Detection, NestedValue } from '@/engine/detector';
-import type { Kind } from '@/engine/registry';
-import { createWarning } from '@/engine/shared/notices';
-import { compact } from '@/utils/compact';
-import { formatInteger } from '@/utils/format';
+import type { Detection } from '@/engine/detector';
 import { decodeBase64Prefix } from './base64Prefix';
+import { appendItems, type Description, type ItemType } from './description';
 
 /** `text` is the block as the input spells it, with both boundaries. `body` is the part between them. */
 export type PemBlock = { label: string; text: string; body: string };
-
-/** A detection whose confidence depends on where the value was found. */
-export type Description = Omit<Detection, 'confidence'>;
-
-/** What a list of certificates or keys holds. `name` is singular and starts a sentence. */
-type ItemType = { kind: Kind; name: string };
 
 export type PemType = ItemType & { labelPattern: RegExp };
 
@@ -21,9 +12,7 @@ export type PemType = ItemType & { labelPattern: RegExp };
 const BEGIN_BOUNDARY = /----[- ]BEGIN ([A-Z\d ]{0,40}[A-Z])[- ]----/g;
 const END_BOUNDARY = /^----[- ]END [A-Z\d ]{1,42}-{1,5}/;
 const MAX_BOUNDARY_LENGTH = 60;
-
-/** Enough for the root stores of browsers. */
-const MAX_ITEM_COUNT = 150;
+const STRING_CONCATENATION = /["'`] ?\+|\+ ["'`]/g;
 
 function findPemBlocks(text: string, labelPattern: RegExp): PemBlock[] {
   const blocks: PemBlock[] = [];
@@ -44,14 +33,14 @@ function findPemBlocks(text: string, labelPattern: RegExp): PemBlock[] {
 
 /** Returns the runs of Base64 in `body`, without header lines, escapes, indentation and source-code quotes. */
 export function splitPemBody(body: string): string[] {
-  return body
+  const text = body
     .replaceAll('\\\n', '')
     .replace(/\\{1,4}[nr]/g, '\n')
     .split('\n')
     .filter((line) => !line.includes(':'))
     .join('\n')
-    .split(/["'`] ?\+|\+ ["'`]|[\s"'`,>#\\]/)
-    .filter((run) => run !== '');
+    .replace(STRING_CONCATENATION, '');
+  return text.match(/[^\s"'`,>#\\]+/g) ?? [];
 }
 
 /** Decodes `body` up to its padding, or up to the ellipsis or other character at which it was truncated. */
@@ -67,27 +56,6 @@ function getPemConfidence(text: string): ConfidenceLevel {
   const start = text.search(BEGIN_BOUNDARY);
   if (start === 0) return Confidence.certain;
   return text[start - 1] === '\n' ? Confidence.likely : Confidence.possible;
-}
-
-/** Adds `otherItems` to the description of the first item of a list, as children with their own cards. */
-export function appendItems(first: Description, otherItems: string[], { kind, name }: ItemType): Description {
-  if (otherItems.length === 0) return first;
-  const itemCount = formatInteger(otherItems.length + 1);
-  const members = otherItems.slice(0, MAX_ITEM_COUNT - 1).map((value, index): NestedValue => ({
-    role: 'member',
-    value,
-    origin: `${name} ${index + 2} of ${itemCount}`,
-    expectedKind: kind,
-  }));
-  return {
-    ...first,
-    details: [...(first.details ?? []), `1 of ${itemCount}`],
-    notices: compact([
-      ...(first.notices ?? []),
-      members.length < otherItems.length && createWarning(`Read the first ${MAX_ITEM_COUNT} of ${itemCount}`),
-    ]),
-    nestedValues: members,
-  };
 }
 
 /** Describes the blocks in `text` whose label matches `labelPattern`. Returns null if there are none. */

@@ -1,8 +1,9 @@
 import { Confidence } from '@/engine/confidence';
 import type { Detection, InputValue } from '@/engine/detector';
 import { DerTag } from './der';
+import type { Description } from './description';
 import { describeUnreadableBlock } from './faults';
-import { decodePemBody, type Description, detectPemBlocks, type PemType } from './pem';
+import { decodePemBody, detectPemBlocks, type PemType } from './pem';
 
 /** The kinds that also match a PEM block with escapes or a preamble, or its DER bytes. */
 export const PEM_SUPERSEDED_KINDS = ['escaped-string', 'file-signature', 'key-value', 'yaml'];

@@ -6,9 +6,10 @@ import { createField } from '@/engine/shared/fields';
 import { createWarning } from '@/engine/shared/notices';
 import { compact } from '@/utils/compact';
 import { DerTag } from './der';
+import type { Description } from './description';
 import { CORRUPT_NOTICE, TRUNCATED_NOTICE } from './faults';
 import { checkKeySize, createKeyFields, formatKey } from './keyInfo';
-import { type Description, detectPemBlocks, splitPemBody } from './pem';
+import { detectPemBlocks, splitPemBody } from './pem';
 import { PEM_SUPERSEDED_KINDS } from './pemOrDer';
 import { type PrivateKeyInfo, readDerKey, readPemKey, readPuttyKey } from './privateKeyFormats';
 

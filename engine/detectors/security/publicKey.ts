@@ -3,10 +3,10 @@ import { createField } from '@/engine/shared/fields';
 import { compact } from '@/utils/compact';
 import { type DerElement, DerTag, readDerChildren, readDerElement, startsWithTags } from './der';
 import { readRsaKey, readSubjectPublicKey } from './derKeys';
+import type { Description } from './description';
 import { TRUNCATED_NOTICE } from './faults';
 import { checkKeySize, createKeyFields, formatKey, type KeyInfo } from './keyInfo';
 import { readOpenPgpKey } from './openPgpKey';
-import type { Description } from './pem';
 import { detectPemOrDer, PEM_SUPERSEDED_KINDS } from './pemOrDer';
 
 const PEM_TYPE = {

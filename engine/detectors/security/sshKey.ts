@@ -5,15 +5,17 @@ import { createTimeField } from '@/engine/shared/timeField';
 import { describeValidity } from '@/engine/shared/validity';
 import type { Field } from '@/types/field';
 import { compact } from '@/utils/compact';
+import { appendItems, type Description } from './description';
 import { calculateLegacyDigest, formatColonHex } from './digests';
 import { describeUnreadableBlock, TRUNCATED_NOTICE } from './faults';
 import { checkKeySize, createKeyFields, formatKey } from './keyInfo';
-import { appendItems, decodePemBody, type Description, detectPemBlocks, type PemBlock } from './pem';
+import { decodePemBody, detectPemBlocks, type PemBlock } from './pem';
 import { PEM_SUPERSEDED_KINDS } from './pemOrDer';
 import { formatSshFingerprint, readSshKeyBlob, type SshCertificate, type SshKeyBlob } from './sshKeyBlob';
 import { parseSshKeyLine, type SshKeyLine } from './sshKeyLine';
 
 const PEM_TYPE = { kind: 'ssh-key', name: 'Key', labelPattern: /^SSH2 PUBLIC KEY$/ } as const;
+const HASHED_HOST_PREFIX = '|1|';
 
 function createFingerprintFields({ plainBlob, certificate }: SshKeyBlob): Field[] {
   const md5Fingerprint = formatColonHex(calculateLegacyDigest('md5', plainBlob)).toLowerCase();
@@ -38,10 +40,11 @@ function createCertificateFields(certificate: SshCertificate, options: DetectOpt
 
 function describeKey(line: SshKeyLine, options: DetectOptions): Description {
   const { key, certificate, isTruncated } = line.blob;
+  const hosts = line.hosts?.startsWith(HASHED_HOST_PREFIX) ? 'hashed host name' : line.hosts;
   return {
     ...describeValidity(certificate?.period ?? {}, options.now),
     headline: certificate ? `${formatKey(key)} certificate` : formatKey(key),
-    details: [certificate?.keyId || line.hosts || line.comment || 'public key'],
+    details: [certificate?.keyId || hosts || line.comment || 'public key'],
     notices: compact([isTruncated && TRUNCATED_NOTICE, checkKeySize(key)]),
     fields: compact([
       ...createKeyFields(key),

@@ -122,6 +122,12 @@ test('reads the claims before the end of a truncated token', () => {
   expect(card.notices[0].message).toContain('Cut short');
 });
 
+test('reads the expiry of a very long token', () => {
+  const token = createToken({ groups: 'admin '.repeat(20_000), exp: NOW_SECONDS - 60 });
+
+  expect(getMessages(token)).toEqual(['Expired 1 minute ago']);
+});
+
 test('reports a missing signature', () => {
   expect(getMessages(createToken({ sub: 'ada' }, undefined, ''))).toEqual(['The signature is missing']);
 });
@@ -144,6 +150,14 @@ test('inflates a payload with zip: DEF', () => {
   const token = createToken(deflateRawSync('{"sub":"ada"}'), { alg: 'HS256', zip: 'DEF' });
 
   expect(getFieldValues(findCard(token, 'jwt'))['Subject (sub)']).toBe('ada');
+});
+
+test('decodes the disclosures of an SD-JWT', () => {
+  const token = `${createToken({ sub: 'ada' })}~${encodeSegment(['salt', 'given_name', 'Ada'])}~`;
+
+  expect(findCard(token, 'jwt').children).toMatchObject([
+    { origin: 'disclosure 1', children: [{ kind: 'json' }] },
+  ]);
 });
 
 test('shows a payload that is not JSON as text', () => {
