@@ -45,9 +45,7 @@ export function splitPemBody(body: string): string[] {
 
 /** Decodes `body` up to its padding, or up to the ellipsis or other character at which it was truncated. */
 export function decodePemBody(body: string): Uint8Array {
-  const [base64 = ''] = splitPemBody(body)
-    .join('')
-    .split(/[^A-Za-z\d+/]/, 1);
+  const base64 = /^[A-Za-z\d+/]*/.exec(splitPemBody(body).join(''))?.[0] ?? '';
   return decodeBase64Prefix(base64) ?? new Uint8Array(0);
 }
 
