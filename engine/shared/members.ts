@@ -12,12 +12,12 @@ const PLACEHOLDER =
 /** Words and small numbers, which no detector reads as `likely`. */
 const ORDINARY_VALUE = /^(?:[A-Z]?[a-z _-]*|[A-Z _-]*|-?\d{1,7})$/;
 
-/** In descending order of priority: tokens, keys and encoded data; links; addresses. */
-const PRIORITY_PATTERNS = [
-  /^(?:eyJ|-----BEGIN|A[KS]IA|(?=[\w+/-]{0,40}[A-Z])(?=[\w+/-]{0,40}[a-z])[\w+/.-]{24})/,
-  /^[a-z][a-z\d+]{1,15}\[?:\]?\/\//i,
-  /^(?:\d{1,3}\[?\.\]?\d{1,3}\[?\.|[\w.+-]{1,64}@)/,
-];
+/** A JWT, a PEM block, an AWS key, or a long run in mixed case, as API keys and Base64 are. */
+const TOKEN_START =
+  /^(?:eyJ|-----BEGIN|A[KS]IA|(?=[\w+/.-]{24})[\d_+/-]{0,4}(?:[A-Z][A-Z\d_+/-]{0,20}[a-z]|[a-z][a-z\d_+/-]{0,12}[A-Z]))/;
+const URL_START = /^[a-z][a-z\d+]{1,15}\[?:\]?\/\//i;
+/** An IPv4 or email address. */
+const ADDRESS_START = /^(?:\d{1,3}\[?\.\]?\d{1,3}\[?\.|[\w.+-]{1,64}@)/;
 
 /** More than the engine reads, so that it reports the cut and masks secrets beyond its budget. */
 const MAX_DISTINCT_COUNT = 1000;
@@ -45,8 +45,9 @@ function isInformative({ value, isSecret, expectedKind }: NestedValue): boolean 
 /** Lower is more telling. */
 function getPriority({ value, isSecret }: NestedValue): number {
   if (isSecret || typeof value !== 'string') return 0;
-  const index = PRIORITY_PATTERNS.findIndex((pattern) => pattern.test(value));
-  return 1 + (index === -1 ? PRIORITY_PATTERNS.length : index);
+  if (TOKEN_START.test(value)) return 1;
+  if (URL_START.test(value)) return 2;
+  return ADDRESS_START.test(value) ? 3 : 4;
 }
 
 /**
@@ -59,15 +60,17 @@ export function selectMembers(members: NestedValue[]): NestedValue[] {
 
   const occurrencesByValue = new Map<NestedValue['value'], NestedValue[]>();
   const groupsByPriority: NestedValue[][][] = [];
-  for (const member of informativeMembers) {
+  informativeMembers.forEach((member) => {
     const knownOccurrences = occurrencesByValue.get(member.value);
     if (knownOccurrences) {
       knownOccurrences.push(member);
-    } else {
-      const occurrences = [member];
-      occurrencesByValue.set(member.value, occurrences);
-      (groupsByPriority[getPriority(member)] ??= []).push(occurrences);
+      return;
     }
-  }
+    const groups = (groupsByPriority[getPriority(member)] ??= []);
+    if (groups.length === MAX_DISTINCT_COUNT) return;
+    const occurrences = [member];
+    occurrencesByValue.set(member.value, occurrences);
+    groups.push(occurrences);
+  });
   return groupsByPriority.flat().slice(0, MAX_DISTINCT_COUNT).flat();
 }

@@ -19,7 +19,8 @@ const MAX_TEXT_LENGTH = 256 * 1024;
 
 /** One assignment may also be prose, a formula, padded Base64 or a connection string. */
 function rateSingleVariable(text: string, { name, value }: NamedValue): ConfidenceLevel | null {
-  const isQuoted = /^[^=]+= *["']/.test(text);
+  // A value keeps its opening quote only if the closing one is missing.
+  const isQuoted = /^[^=]+= *["']/.test(text) && !/^["']/.test(value);
   if (name.length < 2 || value === '' || (!isQuoted && /[\s;]|^[\dA-F]{2}=/.test(value))) return null;
   const isVariable = ENVIRONMENT_NAME.test(name) || text.startsWith('export ') || isSecretEntry(name, value);
   if (isVariable) return Confidence.likely;
