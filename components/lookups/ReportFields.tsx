@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LinkButton } from '@/components/base/LinkButton';
+import { FieldRow } from '@/components/card/FieldRow';
+import { useSettings } from '@/contexts/SettingsContext';
+import { createDate } from '@/engine/shared/timeField';
+import type { ReportField } from '@/types/action';
+import type { Field } from '@/types/field';
+import { SPACING } from '@/utils/theme';
+import { formatDateTime, formatRelativeTime } from '@/utils/time';
+
+type ReportFieldsProps = { fields: ReportField[]; inspectionId: string; now: Date };
+
+const COLLAPSED_FIELD_COUNT = 12;
+
+export function ReportFields({ fields, inspectionId, now }: ReportFieldsProps): ReactElement {
+  const { tz } = useSettings().settings;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleFields = isExpanded ? fields : fields.slice(0, COLLAPSED_FIELD_COUNT);
+  const hiddenCount = fields.length - visibleFields.length;
+
+  function getDisplayField(field: ReportField): Field {
+    const date = field.isTime ? createDate(Date.parse(field.value)) : null;
+    if (date === null) return field;
+    return { ...field, displayText: `${formatDateTime(date, tz)} · ${formatRelativeTime(date, now)}` };
+  }
+
+  return (
+    <View style={styles.fields}>
+      {visibleFields.map((field, index) => (
+        <FieldRow key={index} field={getDisplayField(field)} inspectionId={inspectionId} />
+      ))}
+      {hiddenCount > 0 && (
+        <LinkButton label={`Show ${hiddenCount} more`} size="value" onPress={() => setIsExpanded(true)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { marginTop: SPACING.small },
+});
