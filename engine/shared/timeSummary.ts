@@ -7,7 +7,7 @@ export const SHORT_DATE_PATTERN = 'd MMM yyyy';
 
 /** "12 Jan 2027, 12:00 UTC", or "12 Jan 2027, 13:00 GMT+1" in local time. */
 export function formatShortDateTime(date: Date, { timeZone }: DetectOptions): string {
-  return formatTimeWithZone(date, timeZone, '${SHORT_DATE_PATTERN}, HH:mm');
+  return formatTimeWithZone(date, timeZone, `${SHORT_DATE_PATTERN}, HH:mm`);
 }
 
 /** The headline and details of a card whose main content is a point in time. */
