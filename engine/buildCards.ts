@@ -121,10 +121,13 @@ function buildValueCards(value: InputValue, scope: Scope): Card[] {
 function buildCardsWithHiddenCharacters(value: InputValue, scope: Scope): Card[] {
   if (scope.areHiddenCharactersReported) return buildValueCards(value, scope);
   const hiddenCards = applyDetectors([hiddenUnicodeDetector], value, scope);
-  return [
-    ...buildValueCards(value, { ...scope, areHiddenCharactersReported: hiddenCards.length > 0 }),
-    ...hiddenCards,
-  ];
+  const valueCards = buildValueCards(value, {
+    ...scope,
+    areHiddenCharactersReported: hiddenCards.length > 0,
+  });
+  // The card for hidden characters repeats the text, and with it any secret that the other cards found.
+  const secrets = valueCards.flatMap((card) => card.secrets);
+  return [...valueCards, ...hiddenCards.map((card) => ({ ...card, secrets: [...card.secrets, ...secrets] }))];
 }
 
 function buildNestedCards({ role, value: rawValue, expectedKind }: NestedValue, scope: Scope): Card[] {

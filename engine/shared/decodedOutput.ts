@@ -16,6 +16,7 @@ export type DecodedOutput = Required<
 /** Longer text is shown as the card's content instead of its headline. */
 const MAX_QUOTED_LENGTH = 80;
 const STRING_SEARCH_SIZE = 4096;
+const DECODED_TEXT_LABEL = 'Decoded text';
 
 /** The printable runs near the start of `bytes`, one on each line, as `strings` prints them. */
 function extractStrings(bytes: Uint8Array): string | undefined {
@@ -24,9 +25,12 @@ function extractStrings(bytes: Uint8Array): string | undefined {
     ?.join('\n');
 }
 
-/** A quotation would repeat the content of a child, or could expose its secret in encoded form. */
+/** A quotation would repeat a child's content, show only another encoding, or expose a secret in encoded form. */
 function preventsQuotation(child: Card): boolean {
-  return child.secrets.length > 0 || child.fields.some((field) => field.isContent);
+  return (
+    child.secrets.length > 0 ||
+    child.fields.some((field) => field.isContent || field.label === DECODED_TEXT_LABEL)
+  );
 }
 
 function describeOutput(output: InputValue, size: string, encoding?: string): DecodedOutput {
@@ -39,7 +43,7 @@ function describeOutput(output: InputValue, size: string, encoding?: string): De
     headline: isQuoted ? output : description,
     fields: compact([
       isText
-        ? createInspectableField('Decoded text', output, { isContent: !isQuoted })
+        ? createInspectableField(DECODED_TEXT_LABEL, output, { isContent: !isQuoted })
         : createBytesField('Decoded bytes', output, { isContent: true }),
       !isText && createInspectableField('Readable strings', extractStrings(output)),
       createField('Text encoding', encoding),

@@ -146,6 +146,12 @@ describe('secrets', () => {
     expect(card.secrets).toEqual(['correct-horse-7']);
   });
 
+  test('lists a secret on the card for hidden characters beside it', () => {
+    const card = findCard('{"password":"correct-horse-7","note":"a\u200bb"}', 'hidden-unicode');
+
+    expect(card.secrets).toEqual(['correct-horse-7']);
+  });
+
   test('masks what a secret member decodes to', () => {
     const card = findCard(`{"password":"${encodeBase64('correct horse battery')}"}`, 'base64');
 
