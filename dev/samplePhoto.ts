@@ -1,0 +1,122 @@
+/** Draws synthetic photos of barcodes for the imaging tests and the photo benchmark. It runs on Node. */
+import type { ImageSource } from '@/imaging';
+import { PNG } from 'pngjs';
+
+/** The modules of a code, row by row; true is dark. */
+export type ModuleGrid = boolean[][];
+
+export type Label = {
+  modules: ModuleGrid;
+  centerX: number;
+  centerY: number;
+  moduleSize: number;
+  degrees?: number;
+  /** Luminances of the dark and the light modules. A null `paper` is transparent. */
+  ink?: number;
+  paper?: number | null;
+};
+
+type PhotoOptions = {
+  width: number;
+  height: number;
+  background: 'white' | 'transparent' | 'textured';
+  labels: Label[];
+};
+
+const { abs, ceil, cos, floor, hypot, imul, max, min, sin, PI } = Math;
+
+const SAMPLE_OFFSETS = [1 / 6, 1 / 2, 5 / 6];
+const NOISE_AMPLITUDE = 8;
+const PAETH_FILTER = 4;
+
+/** Returns a repeatable pseudo-random number from 0 to 1. */
+function hashCoordinates(x: number, y: number): number {
+  const hash = imul(imul(x, 374761393) ^ imul(y, 668265263), 1274126177);
+  return (imul(hash ^ (hash >>> 15), 2246822519) >>> 0) / 2 ** 32;
+}
+
+/** Uneven light, wood grain and a patch of tiles, so that there are edges that belong to no code. */
+function getTextureLuminance(x: number, y: number): number {
+  const isTiled = x < 200 && y > 300;
+  const pattern = isTiled
+    ? 90 * hashCoordinates(x >> 4, y >> 4)
+    : 30 + 30 * sin(x / 5 + 6 * sin(y / 40) + 3 * sin(x / 23));
+  return 110 + 40 * sin((x + y) / 300) + pattern;
+}
+
+function drawLabel({ data, width, height }: PNG, label: Label): void {
+  const { modules, centerX, centerY, moduleSize, degrees = 0, ink = 20, paper = 240 } = label;
+  const [columnCount, rowCount] = [modules[0]?.length ?? 0, modules.length];
+  const quietZone = columnCount > 1.4 * rowCount ? 10 : 4;
+  const radius = (hypot(columnCount, rowCount) / 2 + 2 * quietZone) * moduleSize;
+  const [cosine, sine] = [cos((degrees * PI) / 180) / moduleSize, sin((degrees * PI) / 180) / moduleSize];
+
+  for (let y = max(0, floor(centerY - radius)); y < min(height, centerY + radius); y += 1) {
+    for (let x = max(0, floor(centerX - radius)); x < min(width, centerX + radius); x += 1) {
+      let inkCoverage = 0;
+      let isOnLabel = false;
+      for (const offsetY of SAMPLE_OFFSETS) {
+        for (const offsetX of SAMPLE_OFFSETS) {
+          const along = (x + offsetX - centerX) * cosine + (y + offsetY - centerY) * sine;
+          const across = (y + offsetY - centerY) * cosine - (x + offsetX - centerX) * sine;
+          isOnLabel = abs(along) < columnCount / 2 + quietZone && abs(across) < rowCount / 2 + quietZone;
+          if (modules[floor(across + rowCount / 2)]?.[floor(along + columnCount / 2)]) inkCoverage += 1 / 9;
+        }
+      }
+      if (!isOnLabel) continue;
+      const offset = (y * width + x) * 4;
+      data[offset] =
+        data[offset + 1] =
+        data[offset + 2] =
+          paper === null ? ink : paper + (ink - paper) * inkCoverage;
+      data[offset + 3] = paper === null ? min(255, 255 * inkCoverage) : 255;
+    }
+  }
+}
+
+/** A textured photo also gets sensor noise, which makes its PNG as large as a real photo's. */
+export function drawPhoto({ width, height, background, labels }: PhotoOptions): PNG {
+  const photo = new PNG({ width, height });
+  const { data } = photo;
+  if (background !== 'transparent') data.fill(255);
+  for (let index = 0; background === 'textured' && index < width * height; index += 1) {
+    const luminance = getTextureLuminance(index % width, floor(index / width));
+    data[index * 4] = data[index * 4 + 1] = data[index * 4 + 2] = luminance;
+  }
+  for (const label of labels) drawLabel(photo, label);
+  for (let offset = 0; background === 'textured' && offset < data.length; offset += 1) {
+    if (offset % 4 !== 3) data[offset] = (data[offset] ?? 0) + NOISE_AMPLITUDE * hashCoordinates(offset, 0);
+  }
+  return photo;
+}
+
+/** Encodes `photo` with the filter that is slowest to decode. An opaque photo has no alpha channel. */
+export function encodePng(photo: PNG): Uint8Array<ArrayBuffer> {
+  const colorType = photo.data[3] === 255 ? 2 : 6;
+  return new Uint8Array(PNG.sync.write(photo, { colorType, filterType: PAETH_FILTER, deflateLevel: 6 }));
+}
+
+/** Stands in for the platform's cropping and scaling, with a box filter. */
+export function createImageSource(photo: PNG): ImageSource {
+  return {
+    width: photo.width,
+    height: photo.height,
+    async renderPng(crop, outputSize) {
+      if (outputSize.width === photo.width && outputSize.height === photo.height) return encodePng(photo);
+      const output = new PNG(outputSize);
+      const step = crop.width / outputSize.width;
+      const boxSize = ceil(step);
+      for (let offset = 0; offset < output.data.length; offset += 1) {
+        const left = crop.x + floor(((offset >> 2) % outputSize.width) * step);
+        const top = crop.y + floor(floor((offset >> 2) / outputSize.width) * step);
+        let sum = 0;
+        for (let y = top; y < top + boxSize; y += 1) {
+          for (let x = left; x < left + boxSize; x += 1)
+            sum += photo.data[(y * photo.width + x) * 4 + (offset % 4)] ?? 255;
+        }
+        output.data[offset] = sum / boxSize ** 2;
+      }
+      return encodePng(output);
+    },
+  };
+}

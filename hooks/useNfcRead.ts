@@ -1,0 +1,37 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
+import type { NfcReadResult } from '@/types/inputs';
+import { goBack } from './navigation';
+
+type NfcRead = {
+  /** Null while waiting for a tag. */
+  result: NfcReadResult | null;
+  readAgain: () => void;
+};
+
+/** Waits for a tag for as long as the screen is mounted. Cancel on the iOS sheet closes the screen. */
+export function useNfcRead(): NfcRead {
+  const { nfc, haptics, subscribeToAppFocus } = useServices();
+  const [result, setResult] = useState<NfcReadResult | null>(null);
+  const readAgain = useCallback(() => setResult(null), []);
+
+  useEffect(() => {
+    if (result !== null) return undefined;
+    const controller = new AbortController();
+    void nfc.readTag(controller.signal).then((readResult) => {
+      if (controller.signal.aborted) return;
+      if (readResult.status === 'read') haptics.playSuccess();
+      if (readResult.status === 'canceled') goBack();
+      else setResult(readResult);
+    });
+    return () => controller.abort();
+  }, [nfc, haptics, result]);
+
+  // The user may have switched NFC on in Settings or in the quick settings panel.
+  useEffect(
+    () => (result?.status === 'disabled' ? subscribeToAppFocus(readAgain) : undefined),
+    [result, subscribeToAppFocus, readAgain],
+  );
+
+  return { result, readAgain };
+}
