@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { Access, Entitlement, SecureStorage } from '@/types/entitlement';
 import { getAccess } from './entitlementAccess';
+import { parseRecord } from './parseRecord';
 
 export const ENTITLEMENT_KEY = 'entitlement';
 
@@ -31,13 +32,11 @@ const ENTITLEMENT_SCHEMA = v.object({
 const INITIAL_ENTITLEMENT: Entitlement = { trialStartedAt: null, purchased: false, lastVerifiedAt: null };
 
 /** Returns null if the record is damaged or the read fails, as it does on a locked iPhone. */
-async function readEntitlement(storage: SecureStorage): Promise<Entitlement | null> {
-  try {
-    const text = await storage.getItem(ENTITLEMENT_KEY);
-    return text === null ? INITIAL_ENTITLEMENT : v.parse(ENTITLEMENT_SCHEMA, JSON.parse(text));
-  } catch {
-    return null;
-  }
+function readEntitlement(storage: SecureStorage): Promise<Entitlement | null> {
+  return storage.getItem(ENTITLEMENT_KEY).then(
+    (text) => (text === null ? INITIAL_ENTITLEMENT : parseRecord(ENTITLEMENT_SCHEMA, text)),
+    () => null,
+  );
 }
 
 /** The entitlement in memory and in `storage`. A change whose write fails holds until the app closes. */

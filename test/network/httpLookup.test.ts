@@ -1,0 +1,262 @@
+import {
+  createCertificate,
+  createLoopbackFetch,
+  startServer,
+  writeEndlessBody,
+} from './support/loopbackServer';
+import { listFields, runFakeLookup, runLookup } from './support/lookups';
+
+async function fetchFromServer(handleRequest, { path = '/', certificate, userInfo = '' } = {}) {
+  const server = await startServer(handleRequest, certificate);
+  const url = server.origin.replace('//', `//${userInfo}`) + path;
+  const outcome = await runLookup(createLoopbackFetch({ trustedCertificate: certificate }), 'httpFetch', url);
+  return { ...outcome, ...server, methods: server.requests.map(({ method }) => method) };
+}
+
+function refuseHead(handleGet) {
+  return ({ method }, response) => (method === 'HEAD' ? response.writeHead(405).end() : handleGet(response));
+}
+
+/** `/3` redirects to `/2`, and so on until `/0` answers. */
+function countDownRedirects({ url }, response) {
+  const remainingCount = Number(url.slice(1));
+  if (remainingCount > 0)
+    response.writeHead(302, { location: `/${remainingCount - 1}`, 'set-cookie': 'id=1' });
+  response.end();
+}
+
+describe('against a loopback server', () => {
+  test('sends only HEAD if the server answers it', async () => {
+    const { methods, report } = await fetchFromServer((_, response) => response.end());
+
+    expect(methods).toEqual(['HEAD']);
+    expect(report.headline).toBe('200 OK');
+  });
+
+  test('falls back to GET if the server refuses HEAD', async () => {
+    const outcome = await fetchFromServer(refuseHead((response) => response.end('Grüße')));
+
+    expect(outcome.methods).toEqual(['HEAD', 'GET']);
+    expect(listFields(outcome)).toContainEqual(['Body', 'Grüße']);
+  });
+
+  test('falls back to GET if the server closes the connection on HEAD', async () => {
+    const { report } = await fetchFromServer(({ method }, response) =>
+      method === 'HEAD' ? response.destroy() : response.end(),
+    );
+
+    expect(report.headline).toBe('200 OK');
+  });
+
+  test('sends nothing more after a 429', async () => {
+    const { methods } = await fetchFromServer((_, response) => response.writeHead(429).end());
+
+    expect(methods).toEqual(['HEAD']);
+  });
+
+  test('keeps the headers of an error response', async () => {
+    const outcome = await fetchFromServer((_, response) => response.writeHead(404, { server: 'edge' }).end());
+
+    expect(listFields(outcome)).toContainEqual(['server', 'edge']);
+  });
+
+  test('reads only the first 64 KB of an endless body', async () => {
+    const outcome = await fetchFromServer(refuseHead(writeEndlessBody));
+
+    expect(listFields(outcome)).toContainEqual(['Body · first 64 KB', 'x'.repeat(65_536)]);
+  });
+
+  test('gives the size of a body that is not text', async () => {
+    const outcome = await fetchFromServer(refuseHead((response) => response.end(Buffer.from([0, 1, 255]))));
+
+    expect(listFields(outcome)).toContainEqual(['Body', '3 bytes, not text']);
+  });
+
+  test('lists each redirect with its status and target', async () => {
+    const outcome = await fetchFromServer(countDownRedirects, { path: '/2' });
+
+    expect(listFields(outcome).slice(0, 2)).toEqual([
+      ['Redirect 1 · 302 Found', `${outcome.origin}/1`],
+      ['Redirect 2 · 302 Found', `${outcome.origin}/0`],
+    ]);
+  });
+
+  test('follows five redirects', async () => {
+    const { errorMessage } = await fetchFromServer(countDownRedirects, { path: '/5' });
+
+    expect(errorMessage).toBeNull();
+  });
+
+  test('does not follow a sixth redirect', async () => {
+    const { errorMessage, requests } = await fetchFromServer(countDownRedirects, { path: '/6' });
+
+    expect(errorMessage).toBe('Stopped after 5 redirects');
+    expect(requests).toHaveLength(6);
+  });
+
+  test('sends no cookie and no URL credentials', async () => {
+    const { requests } = await fetchFromServer(countDownRedirects, { path: '/1', userInfo: 'user:secret@' });
+
+    const expectedNames = ['accept', 'accept-encoding', 'cache-control', 'connection', 'host', 'user-agent'];
+    expect(requests.map(({ headers }) => Object.keys(headers).sort())).toEqual([
+      expectedNames,
+      expectedNames,
+    ]);
+  });
+
+  test('lists each cookie separately, despite the comma in its date', async () => {
+    const cookies = ['a=1; Expires=Wed, 21 Oct 2026 07:28:00 GMT', 'b=2'];
+
+    const outcome = await fetchFromServer((_, response) =>
+      response.writeHead(200, { 'set-cookie': cookies }).end(),
+    );
+
+    expect(listFields(outcome).filter(([label]) => label === 'set-cookie')).toEqual(
+      cookies.map((cookie) => ['set-cookie', cookie]),
+    );
+  });
+
+  test('reports an accepted certificate', async () => {
+    const outcome = await fetchFromServer((_, response) => response.end(), {
+      certificate: createCertificate(),
+    });
+
+    expect(listFields(outcome)).toContainEqual(['TLS', 'Certificate accepted by this device']);
+  });
+
+  test('reports that http has no TLS', async () => {
+    const outcome = await fetchFromServer((_, response) => response.end());
+
+    expect(listFields(outcome)).toContainEqual(['TLS', 'None: http is not encrypted']);
+  });
+});
+
+describe('over a fake transport', () => {
+  function redirectOnce(location, firstUrl = 'https://site.test/') {
+    return runFakeLookup('httpFetch', firstUrl, (url) =>
+      url.href === firstUrl ? { status: 302, headers: { location } } : {},
+    );
+  }
+
+  test.each([
+    'http://localhost:8080/',
+    'http://LOCALHOST./',
+    'http://app.localhost/',
+    'http://ｌｏｃａｌｈｏｓｔ/',
+    'http://127.0.0.1/',
+    'http://2130706433/',
+    'http://0x7f.1/',
+    'http://0.0.0.0/',
+    'http://10.0.0.1/',
+    '//192.168.1.1/admin',
+    'http://site.test@172.16.0.1/',
+    'http://169.254.1.1/',
+    'http://[::1]/',
+    'http://[fd00::1]/',
+    'http://[::ffff:127.0.0.1]/',
+  ])('does not follow a public host to %s', async (location) => {
+    const { errorMessage, urls } = await redirectOnce(location);
+
+    expect(errorMessage).toContain('Stopped: site.test redirects to the private address');
+    expect(urls).toHaveLength(1);
+  });
+
+  test('shows the redirect that it did not follow', async () => {
+    const outcome = await redirectOnce('http://10.0.0.1/admin');
+
+    expect(listFields(outcome)).toEqual([['Redirect 1 · 302 Found', 'http://10.0.0.1/admin']]);
+  });
+
+  test('follows a private host to another private host', async () => {
+    const { errorMessage } = await redirectOnce('http://192.168.1.2/', 'http://192.168.1.1/');
+
+    expect(errorMessage).toBeNull();
+  });
+
+  test.each([
+    ['file:///data/notes.txt', 'Stopped at a file: link'],
+    ['legible://inspect', 'Stopped at a legible: link'],
+    ['http://user@filesystem.local/notes.txt', 'Stopped at filesystem.local'],
+    ['http://[', 'Not a valid URL'],
+  ])('does not follow a redirect to %s', async (location, expectedMessage) => {
+    const { errorMessage, urls } = await redirectOnce(location);
+
+    expect(errorMessage).toContain(expectedMessage);
+    expect(urls).toHaveLength(1);
+  });
+
+  test.each(['file:///data/notes.txt', 'http://filesystem.local.test/'])(
+    'does not request %s',
+    async (target) => {
+      const { urls } = await runFakeLookup('httpFetch', target, () => ({}));
+
+      expect(urls).toEqual([]);
+    },
+  );
+
+  test('removes credentials and the fragment from a redirect, and converts its host to ASCII', async () => {
+    const { urls } = await redirectOnce('https://user:secret@bücher.test/a#token');
+
+    expect(urls[1].href).toBe('https://xn--bcher-kva.test/a');
+  });
+
+  test('warns about a redirect from https to http', async () => {
+    const { report } = await redirectOnce('http://site.test/');
+
+    expect(report.notices).toEqual([
+      { severity: 'warning', message: 'Redirects from https to unencrypted http' },
+    ]);
+  });
+
+  test.each([
+    ['java.net.UnknownHostException: Unable to resolve host "certificate.test"', 'Could not find site.test'],
+    ['java.net.ConnectException: Failed to connect to site.test', 'Could not connect to site.test'],
+    ['javax.net.ssl.SSLHandshakeException: java.security.cert.CertPathValidatorException', 'was rejected'],
+    ['javax.net.ssl.SSLPeerUnverifiedException: Hostname site.test not verified', 'was rejected'],
+    ['UnexpectedException: The certificate for this server is invalid.', 'was rejected'],
+    [
+      'UnexpectedException: A TLS error caused the secure connection to fail.',
+      'Could not make a secure connection',
+    ],
+    ['UnexpectedException: Netzwerkfehler (at ExpoModulesCore/Promise.swift:56)', /failed: Netzwerkfehler$/],
+  ])('explains the platform error "%s"', async (platformMessage, expectedMessage) => {
+    const fail = () => Promise.reject(new Error(`fetch failed: ${platformMessage}`));
+
+    const { errorMessage } = await runFakeLookup('httpFetch', 'https://site.test/', fail);
+
+    expect(errorMessage).toMatch(expectedMessage);
+  });
+
+  test('keeps a report with huge headers small enough to store', async () => {
+    const headers = Object.fromEntries(
+      Array.from({ length: 500 }, (_, index) => [`x-${index}`, '\u0001'.repeat(5000)]),
+    );
+
+    const { report } = await runFakeLookup('httpFetch', 'https://site.test/', () => ({ headers }));
+
+    expect(Buffer.byteLength(JSON.stringify(report))).toBeLessThan(310_000);
+    expect(report.notices[0].message).toContain('Left out');
+  });
+
+  describe('with fake timers', () => {
+    beforeEach(() => jest.useFakeTimers());
+    afterEach(() => jest.useRealTimers());
+
+    test('times out 10 s after the first request, even if the transport ignores the abort', async () => {
+      const redirectAfterSixSeconds = (url) =>
+        new Promise((resolve) =>
+          setTimeout(resolve, 6000, { status: 302, headers: { location: `//a.${url.host}` } }),
+        );
+      const onOutcome = jest.fn();
+      void runFakeLookup('httpFetch', 'https://site.test/', redirectAfterSixSeconds).then(onOutcome);
+
+      await jest.advanceTimersByTimeAsync(9999);
+      expect(onOutcome).not.toHaveBeenCalled();
+      await jest.advanceTimersByTimeAsync(1);
+
+      expect(onOutcome).toHaveBeenCalledWith(
+        expect.objectContaining({ errorMessage: 'No response from a.site.test' }),
+      );
+    });
+  });
+});
