@@ -40,9 +40,14 @@ type History = {
 
 const HistoryContext = createContext<History | null>(null);
 
-/** Every query about an inspection has the inspection's id in its key. */
-function removeCachedQueries(queryClient: QueryClient, ids: ReadonlySet<unknown>): void {
-  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.some((part) => ids.has(part)) });
+/** Every query and mutation about an inspection has the inspection's id in its key. */
+function removeCachedCopies(queryClient: QueryClient, ids: ReadonlySet<unknown>): void {
+  const hasDeletedId = (key: readonly unknown[] = []): boolean => key.some((part) => ids.has(part));
+  queryClient.removeQueries({ predicate: ({ queryKey }) => hasDeletedId(queryKey) });
+  const mutationCache = queryClient.getMutationCache();
+  for (const mutation of mutationCache.getAll()) {
+    if (hasDeletedId(mutation.options.mutationKey)) mutationCache.remove(mutation);
+  }
 }
 
 /** A parent is on screen while its child is created, so its cards are in the query cache. */
@@ -54,7 +59,7 @@ function getParentCards(queryClient: QueryClient, { parentId }: Inspection): Car
 }
 
 function createHistory(storage: KeyValueStore, policy: RetentionPolicy, queryClient: QueryClient): History {
-  const store = new HistoryStore(storage, policy, (ids) => removeCachedQueries(queryClient, ids));
+  const store = new HistoryStore(storage, policy, (ids) => removeCachedCopies(queryClient, ids));
   return {
     addInspection(inspection, cards) {
       const parentCards = getParentCards(queryClient, inspection);

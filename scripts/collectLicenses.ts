@@ -13,8 +13,15 @@ const DATA_DIRECTORY = join(PROJECT_ROOT, 'assets/data');
 const UNSHIPPED_PACKAGE =
   /^(@types\/|@testing-library\/|@radix-ui\/|@expo\/(config|plist|schema-utils|metro-runtime|log-box)|(expo-build-properties|expo-dev-client|expo-server|react-dom|vaul|xml2js)$)/;
 
-/** The dependencies of these packages are their command-line and build tools. */
-const PACKAGES_WITH_TOOLING = ['expo', 'expo-splash-screen', 'react-native', 'react-native-worklets'];
+/** The dependencies of these packages are build tools or run only on Node. */
+const PACKAGES_WITH_TOOLING = [
+  'axios',
+  'expo',
+  'expo-constants',
+  'expo-splash-screen',
+  'react-native',
+  'react-native-worklets',
+];
 
 function readJson<Value>(path: string): Value {
   return JSON.parse(readFileSync(path, 'utf8')) as Value;
@@ -28,9 +35,10 @@ function findPackageDirectory(name: string, directory: string): string {
   return findPackageDirectory(name, dirname(directory));
 }
 
-/** Joins the lines of each paragraph, so that the text wraps at the width of a phone. */
+/** Removes horizontal rules and joins the lines of each paragraph, so that the text wraps at the width of a phone. */
 function unwrapParagraphs(text: string): string {
   return text
+    .replace(/^[\t ]*[-=]{3,}[\t\r ]*$/gm, '')
     .trim()
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.trim().replace(/\s+/g, ' '))

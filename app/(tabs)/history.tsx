@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { TouchTarget } from '@/components/base/TouchTarget';
 import { EmptyHistory } from '@/components/history/EmptyHistory';
@@ -27,9 +27,9 @@ export default function HistoryScreen(): ReactElement {
         )
       }
     >
-      <View style={styles.notice}>
+      <ScrollView style={styles.notice} alwaysBounceVertical={false}>
         <SaveFailureNotice />
-      </View>
+      </ScrollView>
       {entries.length > 0 ? <HistoryList entries={entries} /> : <EmptyHistory />}
     </ScreenLayout>
   );
@@ -37,5 +37,6 @@ export default function HistoryScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   clearButton: { paddingRight: SPACING.screenMargin / 2 },
-  notice: { paddingHorizontal: SPACING.screenMargin },
+  // At a large font scale the notice scrolls, so that the list keeps most of the screen.
+  notice: { flexGrow: 0, flexShrink: 0, maxHeight: '40%', paddingHorizontal: SPACING.screenMargin },
 });

@@ -25,8 +25,9 @@ export const HistoryRow = memo(function HistoryRow({
   }
 
   function handlePress(): void {
+    if (isSwiped) return;
     setSwipedId(null);
-    if (!isSwiped) openInspection(entry.id);
+    openInspection(entry.id);
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LinkButton } from '@/components/base/LinkButton';
@@ -36,7 +37,10 @@ function ErrorWithAction({
 export function SaveFailureNotice(): ReactElement | null {
   const { loadEntries, dismissFailure } = useHistory();
   const { status, failure } = useHistoryState();
+  const isFocused = useIsFocused();
 
+  // Several screens are mounted at once, and each would announce the same error.
+  if (!isFocused) return null;
   if (status === 'newerFormat') return <NoticeLine severity="warning" message={MESSAGES.newerFormat} />;
   // The message for an unreadable history already says that saving fails.
   if (failure === 'delete' || (failure === 'save' && status !== 'unreadable')) {

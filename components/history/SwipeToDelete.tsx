@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '@/components/base/AppText';
 import { TouchTarget } from '@/components/base/TouchTarget';
@@ -22,7 +22,7 @@ const ACTIVATION_DISTANCE = 14;
 /** A swipe across this fraction of the screen deletes without a press. */
 const FULL_SWIPE_FRACTION = 0.6;
 
-/** A short swipe to the left uncovers a Delete button, and a long one deletes. */
+/** A short swipe to the left uncovers a Delete button, and a long one deletes. A tap closes an open row. */
 export function SwipeToDelete({
   testID,
   isOpen,
@@ -63,14 +63,15 @@ export function SwipeToDelete({
             </AppText>
           </TouchTarget>
         )}
-        <View
-          style={{
-            backgroundColor: colors.background,
-            transform: [{ translateX: -distance }],
-            pointerEvents: dragDistance === null ? 'auto' : 'none',
-          }}
-        >
+        <View style={{ backgroundColor: colors.background, transform: [{ translateX: -distance }] }}>
           {children}
+          {isOpen && (
+            <Pressable
+              accessible={false}
+              onPress={() => onOpenChange(false)}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
         </View>
       </View>
     </GestureDetector>

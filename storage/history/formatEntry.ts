@@ -48,7 +48,7 @@ export function groupEntriesByDay(entries: readonly HistoryEntry[], now: Date): 
   const sectionsByDay = new Map<string, DaySection>();
   for (const entry of entries) {
     const date = new Date(entry.createdAt);
-    const key = date.toDateString();
+    const key = `${date.getFullYear()}-${date.getMonth()}-${date.getDate()}`;
     const section = sectionsByDay.get(key) ?? { key, title: formatDay(date, now, 'EEE d MMMM'), data: [] };
     section.data.push(entry);
     sectionsByDay.set(key, section);

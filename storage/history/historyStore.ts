@@ -106,6 +106,7 @@ export class HistoryStore {
       const { entries } = this.state;
       this.releaseInspections(entries.map(({ id }) => id));
       await removeAllRecords(this.storage, entries);
+      this.setState({ entries: [], failure: null });
       await this.reloadIndex();
     });
   }

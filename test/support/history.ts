@@ -1,0 +1,29 @@
+import { act, screen } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { advanceTime, press, renderApp } from './renderApp';
+
+/** Drags the History row of the inspection `id` to the left by `distance`. */
+export async function swipeRow(id: string, distance: number) {
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId(`swipe-${id}`), [
+      { state: State.BEGAN, translationX: 0 },
+      { state: State.ACTIVE, translationX: -20 },
+      { state: State.ACTIVE, translationX: -distance },
+      { state: State.END, translationX: -distance },
+    ]),
+  );
+  await advanceTime();
+}
+
+/** Unmounts the app and renders it again over the same `services`, on the tab `tabName`. */
+export async function restartApp(services, tabName: string) {
+  screen.unmount();
+  await renderApp(services);
+  await press(tabName, 'tab');
+}
+
+/** Returns the previews of the visible rows whose input is an IPv4 address. */
+export function listAddressRows() {
+  return screen.queryAllByText(/^\d+\.\d+\.\d+\.\d+$/).map((text) => text.props.children.join(''));
+}
