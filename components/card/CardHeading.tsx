@@ -3,6 +3,7 @@ import { AppText } from '@/components/base/AppText';
 import { NoticeLine } from '@/components/base/NoticeLine';
 import type { Card } from '@/engine';
 import { escapeInvisibleCharacters } from '@/utils/escape';
+import { joinPhrases } from '@/utils/phrases';
 
 /** A longer headline is set in a smaller size. */
 const MAX_LARGE_HEADLINE_LENGTH = 40;
@@ -11,7 +12,7 @@ const MAX_LARGE_HEADLINE_LENGTH = 40;
 export function CardHeading({ card }: { card: Card }): ReactElement {
   const { verdict, headline, details, notices } = card;
   const largeText = verdict?.message ?? headline;
-  const smallText = (verdict ? [headline, ...details] : details).join(' · ');
+  const smallText = joinPhrases(verdict ? [headline, ...details] : details);
   return (
     <>
       <AppText

@@ -7,6 +7,7 @@ import { TouchTarget } from '@/components/base/TouchTarget';
 import { type Card, getKindLabel } from '@/engine';
 import { escapeInvisibleCharacters } from '@/utils/escape';
 import { createExcerpt } from '@/utils/excerpt';
+import { joinPhrases } from '@/utils/phrases';
 import { SPACING } from '@/utils/theme';
 import { NetworkBadge } from './NetworkBadge';
 
@@ -59,7 +60,7 @@ export function CardRow({ card, isTopLevel, caption, onPress }: CardRowProps): R
             {' · '}
           </>
         )}
-        {escapeInvisibleCharacters([headline, ...details].join(' · '))}
+        {escapeInvisibleCharacters(joinPhrases([headline, ...details]))}
       </AppText>
       {card.notices.map((notice, index) => notice !== verdict && <NoticeLine key={index} {...notice} />)}
       <CardContent card={card} isTopLevel={isTopLevel} />

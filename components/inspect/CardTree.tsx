@@ -33,7 +33,7 @@ function countInitialChildren(children: Card[]): number {
 function createCaption({ card, depth, parent }: CardTreeProps): string {
   return compact([
     parent && depth > MAX_INDENTED_DEPTH && `in ${getKindLabel(parent.kind)}`,
-    card.origin,
+    card.origin?.toLowerCase() !== getKindLabel(card.kind).toLowerCase() && card.origin,
     card.occurrenceCount > 1 && `${card.occurrenceCount} times`,
   ]).join(' · ');
 }

@@ -1,6 +1,14 @@
+import { TEXT_SIZES } from '@/utils/theme';
 import type { Scenarios } from './scenario';
 
 export const CORE_SCENARIOS: Scenarios = {
+  // A browser has no system font scale, so this applies each size's largest scale to the tokens.
+  'large-text': () => {
+    for (const size of Object.values(TEXT_SIZES)) {
+      size.fontSize *= size.maxScale;
+      size.lineHeight *= size.maxScale;
+    }
+  },
   'clipboard-refused': (services) => {
     services.clipboard = {
       ...services.clipboard,
