@@ -7,7 +7,7 @@ type TimelineLayout = {
 };
 
 /** The middle mark keeps this distance from both ends, so that the three labels never overlap. */
-const MIN_MARK_DISTANCE = 0.3;
+const MIN_MARK_DISTANCE = 0.35;
 
 function getMiddlePosition(first: number | null, middle: number, last: number): number {
   const position = first === null || last <= first ? 0.5 : (middle - first) / (last - first);

@@ -9,6 +9,7 @@ import { useCreateInspection } from '@/hooks/useCreateInspection';
 import type { Field } from '@/types/field';
 import { escapeInvisibleCharacters } from '@/utils/escape';
 import { truncateText } from '@/utils/format';
+import { SPACING } from '@/utils/theme';
 import { FieldValue } from './FieldValue';
 
 type FieldRowProps = {
@@ -38,14 +39,16 @@ export function FieldRow({ field, inspectionId, secrets = [], onOpen }: FieldRow
         <AppText size="label" color="secondary" style={styles.label}>
           {label}
         </AppText>
-        {field.inspectable && (
-          <LinkButton
-            label="Inspect this"
-            accessibilityLabel={`Inspect this: ${label}`}
-            onPress={inspectField}
-          />
-        )}
-        <CopyButton label={`Copy ${label}`} getText={() => field.value} size="small" color="secondary" />
+        <View style={styles.actions}>
+          {field.inspectable && (
+            <LinkButton
+              label="Inspect this"
+              accessibilityLabel={`Inspect this: ${label}`}
+              onPress={inspectField}
+            />
+          )}
+          <CopyButton label={`Copy ${label}`} getText={() => field.value} size="small" color="secondary" />
+        </View>
       </View>
       <FieldValue field={field} label={label} secrets={secrets} onOpen={onOpen} />
       {errorMessage !== null && <ErrorLine message={errorMessage} />}
@@ -55,14 +58,8 @@ export function FieldRow({ field, inspectionId, secrets = [], onOpen }: FieldRow
 
 const styles = StyleSheet.create({
   row: { paddingBottom: 14 },
-  // The 48-point buttons extend past the margins, so that the icon lines up with the edge and the label sits close to its value.
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-    marginRight: -14,
-    marginTop: -2,
-    marginBottom: -10,
-  },
-  label: { flex: 1, paddingVertical: 12 },
+  // The 48-point buttons reach past the row, so that the icon lines up with the margin and the label with its value.
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -14, marginTop: -2, marginBottom: -10 },
+  label: { flex: 1, minWidth: 0, paddingVertical: 12, paddingRight: SPACING.small },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
 });

@@ -68,7 +68,7 @@ export function ValidityTimeline({ start, end, now }: Extract<Preview, { type: '
 
 function MarkLabel({ text }: { text?: string }): ReactElement {
   return (
-    <AppText size="label" color="secondary" maxFontSizeMultiplier={1.2}>
+    <AppText size="label" color="secondary" allowFontScaling={false} style={styles.label}>
       {text}
     </AppText>
   );
@@ -81,5 +81,7 @@ const styles = StyleSheet.create({
   period: { position: 'absolute', height: 4 },
   dot: { position: 'absolute', width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
   labels: { flexDirection: 'row', marginTop: SPACING.tiny },
+  // The labels are part of the picture and would overlap if they grew. The fields below give the same times.
+  label: { fontSize: 13, lineHeight: 19 },
   lastLabel: { alignItems: 'flex-end' },
 });

@@ -2,7 +2,8 @@ import { renderApp, renderInspection } from '@/test/support/renderApp';
 
 /** Tables and libraries that are large or slow to initialize. */
 const HEAVY_MODULES = [
-  '@/assets/data/ipCountries.json',
+  '@/assets/data/ipv4Countries.json',
+  '@/assets/data/ipv6Countries.json',
   '@/assets/data/macVendors.json',
   '@/assets/data/rdapBootstrap.json',
   '@bwip-js/react-native',
