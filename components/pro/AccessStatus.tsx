@@ -30,7 +30,7 @@ function describeAccess(access: Access, timeZone: TimeZone): StatusDescription {
     case 'expired':
       return {
         headline: 'Trial ended',
-        caption: `Lookups have been locked since ${formatInTimeZone(access.endsAt, timeZone, 'd MMMM y')}`,
+        caption: `Lookups locked since ${formatInTimeZone(access.endsAt, timeZone, 'd MMMM y')}`,
         remainingDayCount: 0,
       };
     case 'purchased':

@@ -26,6 +26,7 @@ export function PurchaseControls({ purchase }: { purchase: Purchase }): ReactEle
   const { listPrice } = useServices().billing;
   const { runningOperation, startOperation } = purchase;
   const isBusy = runningOperation !== null;
+  const isBuying = runningOperation === 'buy';
   const notice = findNotice(purchase, useEntitlement().unsettledPurchaseStartedAt !== null);
   useAnnouncement(isBusy ? 'Waiting for the store' : (notice?.message ?? null));
 
@@ -39,12 +40,14 @@ export function PurchaseControls({ purchase }: { purchase: Purchase }): ReactEle
         <NoticeLine {...notice} />
       )}
       <BlockButton
-        label={runningOperation === 'buy' ? 'Buying…' : 'Buy'}
+        label={isBuying ? 'Buying…' : 'Buy'}
         size="headline"
         accessory={
-          <AppText size="headline" color="background">
-            {listPrice}
-          </AppText>
+          !isBuying && (
+            <AppText size="headline" color="background">
+              {listPrice}
+            </AppText>
+          )
         }
         disabled={isBusy}
         onPress={() => startOperation('buy')}

@@ -1,11 +1,11 @@
 import { once } from 'node:events';
+import { listFields, runLookup } from './support/lookups';
 import {
   createCertificate,
   createLoopbackFetch,
   startServer,
   writeEndlessBody,
 } from './support/loopbackServer';
-import { listFields, runLookup } from './support/lookups';
 
 const SHORT_TIMEOUT = { timeoutMilliseconds: 300 };
 

@@ -1,6 +1,6 @@
 import { RECORD_TYPE_CODES } from '@/network/dnsQuery';
-import { createCertificate, createLoopbackFetch, startServer } from './support/loopbackServer';
 import { listFields, runFakeLookup, runLookup } from './support/lookups';
+import { createCertificate, createLoopbackFetch, startServer } from './support/loopbackServer';
 
 const NO_DATA = { Status: 0 };
 const SERVFAIL = { Status: 2 };

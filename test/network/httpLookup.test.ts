@@ -1,10 +1,10 @@
+import { listFields, runFakeLookup, runLookup } from './support/lookups';
 import {
   createCertificate,
   createLoopbackFetch,
   startServer,
   writeEndlessBody,
 } from './support/loopbackServer';
-import { listFields, runFakeLookup, runLookup } from './support/lookups';
 
 async function fetchFromServer(handleRequest, { path = '/', certificate, userInfo = '' } = {}) {
   const server = await startServer(handleRequest, certificate);

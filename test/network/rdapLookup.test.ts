@@ -1,8 +1,8 @@
 import { findRdapUrl } from '@/network/rdapServer';
 import { SAMPLE_DOMAIN_RECORD, SAMPLE_NETWORK_RECORD } from '@/test/fakes/sampleResponses';
 import { getTimeDaysAgo } from '@/test/fakes/secureStorage';
-import { createLoopbackFetch, startServer } from './support/loopbackServer';
 import { listFields, runFakeLookup, runLookup } from './support/lookups';
+import { createLoopbackFetch, startServer } from './support/loopbackServer';
 
 function lookUpDomain(members) {
   return runFakeLookup('rdap', 'example.com', () => ({ body: { objectClassName: 'domain', ...members } }));
