@@ -7,7 +7,7 @@ import { UnderlinedInput } from '@/components/base/UnderlinedInput';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useHistorySearch } from '@/hooks/useHistorySearch';
 import type { HistoryEntry } from '@/storage/history/entry';
-import { groupEntriesByDay } from '@/storage/history/formatEntry';
+import { formatDayTitle, groupEntriesByDay } from '@/storage/history/formatEntry';
 import { SPACING } from '@/utils/theme';
 import { HistoryRow } from './HistoryRow';
 
@@ -18,7 +18,7 @@ const INITIAL_ITEM_COUNT = 20;
 export function HistoryList({ entries }: { entries: readonly HistoryEntry[] }): ReactElement {
   const { query, setQuery, matches } = useHistorySearch(entries);
   const now = useCurrentTime();
-  const sections = useMemo(() => groupEntriesByDay(matches, now), [matches, now]);
+  const sections = useMemo(() => groupEntriesByDay(matches), [matches]);
   const [swipedId, setSwipedId] = useState<string | null>(null);
 
   return (
@@ -40,7 +40,7 @@ export function HistoryList({ entries }: { entries: readonly HistoryEntry[] }): 
         )}
         renderSectionHeader={({ section }) => (
           <AppText role="heading" size="label" color="secondary" style={styles.day}>
-            {section.title}
+            {formatDayTitle(section, now)}
           </AppText>
         )}
         ListEmptyComponent={

@@ -1,4 +1,5 @@
 import type { Services } from '@/services';
+import { deviceCoreServices } from '@/services/core';
 import type { KeyValueStore } from '@/storage/keyValueStore';
 import { saveSettings } from '@/storage/settings';
 import { listAddressInspections, listSampleInspections, seedHistory } from '@/dev/sampleHistory';
@@ -12,7 +13,8 @@ function breakStorageMethod(services: Services, method: keyof KeyValueStore): vo
 }
 
 export const HISTORY_SCENARIOS: Scenarios = {
-  light: ({ storage }) => saveSettings(storage, { appearance: 'light' }),
+  // Writes to the underlying storage, so that it also works after `storage-full`.
+  light: () => saveSettings(deviceCoreServices.storage, { appearance: 'light' }),
   history: ({ storage }) => seedHistory(storage, listSampleInspections()),
   'history-full': ({ storage }) => seedHistory(storage, listAddressInspections(200)),
   'history-off': ({ storage }) => saveSettings(storage, { historyEnabled: false }),

@@ -61,7 +61,7 @@ export const HISTORY_STATES: ScreenState[] = [
     },
   },
   createSettingsState('main', []),
-  createSettingsState('save-failure', ['storage-full'], ['Read clipboard on open', 'switch']),
+  createSettingsState('save-failure', ['storage-full'], ['Keep history', 'switch']),
   createSettingsState('history-limit', [], [/^History limit/]),
   createSettingsState('confirm-limit', ['history-full'], [/^History limit/], [/^50 /, 'radio']),
   createSettingsState('confirm-history-off', ['history'], ['Keep history', 'switch']),

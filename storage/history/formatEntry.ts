@@ -9,7 +9,8 @@ const PREVIEW_LENGTH = 80;
 const MINUTES_PER_HOUR = 60;
 const DAY_NAMES = ['Today', 'Yesterday'];
 
-type DaySection = { key: string; title: string; data: HistoryEntry[] };
+/** `dayStart` is local midnight in Unix milliseconds. */
+type DaySection = { key: string; dayStart: number; data: HistoryEntry[] };
 
 /** "Base64 › Gzip › JSON". */
 export function formatEntryTitle({ layerKinds }: HistoryEntry): string {
@@ -43,15 +44,19 @@ export function formatEntryAge({ createdAt }: HistoryEntry, now: Date): string {
   return formatDay(date, now, 'd MMM');
 }
 
+/** "Today", "Yesterday" or "Wed 13 January". */
+export function formatDayTitle({ dayStart }: DaySection, now: Date): string {
+  return formatDay(new Date(dayStart), now, 'EEE d MMMM');
+}
+
 /** Groups `entries` by their local day, keeping their order. */
-export function groupEntriesByDay(entries: readonly HistoryEntry[], now: Date): DaySection[] {
-  const sectionsByDay = new Map<string, DaySection>();
+export function groupEntriesByDay(entries: readonly HistoryEntry[]): DaySection[] {
+  const sectionsByDayStart = new Map<number, DaySection>();
   for (const entry of entries) {
-    const date = new Date(entry.createdAt);
-    const key = `${date.getFullYear()}-${date.getMonth()}-${date.getDate()}`;
-    const section = sectionsByDay.get(key) ?? { key, title: formatDay(date, now, 'EEE d MMMM'), data: [] };
+    const dayStart = new Date(entry.createdAt).setHours(0, 0, 0, 0);
+    const section = sectionsByDayStart.get(dayStart) ?? { key: String(dayStart), dayStart, data: [] };
     section.data.push(entry);
-    sectionsByDay.set(key, section);
+    sectionsByDayStart.set(dayStart, section);
   }
-  return [...sectionsByDay.values()];
+  return [...sectionsByDayStart.values()];
 }
