@@ -7,63 +7,17 @@ import { createTimeField } from '@/engine/shared/timeField';
 import type { Notice } from '@/types/notice';
 import { compact } from '@/utils/compact';
 import { formatRelativeTime } from '@/utils/time';
-import { type CronExpression, findMalformedField, parseCronLine } from './cronSyntax';
+import { describeSchedule, findNextRuns } from './cronSchedule';
+import { type CronExpression, parseCronLine } from './cronSyntax';
 
 const MAX_LENGTH = 1000;
 const RUN_LABELS = ['Next run', '2nd run', '3rd run', '4th run', '5th run'];
-const START_PATTERN = /^(?:[\d*@]|cron\()/;
+const START_PATTERN = /^(?:[\d*@]|H[ /(]|cron\(|(?:CRON_)?TZ=)/;
 /** `2 * 3 * 4` is a valid schedule, but more often arithmetic. */
 const PRODUCT_PATTERN = /^\d+ \* \d+ \* \d+(?: |$)/;
 const REBOOT_PATTERN = /^@reboot(?:[ \t]+(\S.*))?$/;
-
-function hasOneBasedWeekdays({ dialect }: CronExpression): boolean {
-  return dialect === 'Quartz' || dialect === 'Amazon EventBridge';
-}
-
-/** Vixie cron requires both day fields to match if either starts with an asterisk; otherwise one suffices. */
-function requiresBothDayFields({ dialect, fields }: CronExpression): boolean {
-  const [, , dayOfMonth = '', , dayOfWeek = ''] = fields;
-  return dialect === 'Unix' && (dayOfMonth.startsWith('*') || dayOfWeek.startsWith('*'));
-}
-
-function describeSchedule(expression: CronExpression): { description: string } | { fault: string } {
-  // cronstrue checks ranges but not syntax, and would describe a malformed field as "undefined".
-  const malformedField = findMalformedField(expression);
-  if (malformedField !== undefined) return { fault: `“${malformedField}” is not a valid field` };
-
-  const { default: cronstrue } = require('cronstrue') as typeof import('cronstrue');
-  try {
-    // The concise mode builds a `\p{L}` expression at run time, which older Hermes versions reject.
-    const verboseDescription = cronstrue.toString(expression.fields.join(' '), {
-      verbose: true,
-      use24HourTimeFormat: true,
-      dayOfWeekStartIndexZero: !hasOneBasedWeekdays(expression),
-      logicalAndDayFields: requiresBothDayFields(expression),
-    });
-    const isSingleTime = /^At \d\d:/.test(verboseDescription);
-    const redundantPhrases = isSingleTime ? /, every day(?=,)/ : /, every (?:minute|hour|day)(?=,|$)/g;
-    return { description: verboseDescription.replace(redundantPhrases, '') };
-  } catch (error) {
-    // cronstrue throws a string such as "Error: minutes part must be >= 0 and <= 59".
-    const message = String(error).replace(/^Error: /, '');
-    return { fault: message.charAt(0).toUpperCase() + message.slice(1) };
-  }
-}
-
-/** Null if croner does not support the expression, such as Quartz's `L-2` or a descending range. */
-function findNextRuns(expression: CronExpression, { now, timeZone }: DetectOptions): Date[] | null {
-  const { Cron } = require('croner') as typeof import('croner');
-  try {
-    return new Cron(expression.fields.join(' '), {
-      utcOffset: timeZone === 'utc' ? 0 : undefined,
-      alternativeWeekdays: hasOneBasedWeekdays(expression),
-      domAndDow: requiresBothDayFields(expression),
-      sloppyRanges: true,
-    }).nextRuns(RUN_LABELS.length, now);
-  } catch {
-    return null;
-  }
-}
+/** The fixed interval of Go's cron libraries and Kubernetes. */
+const INTERVAL_PATTERN = /^@every ((?:\d{1,6}(?:\.\d{1,6})?[hms]){1,3})$/;
 
 function createRunsVerdict(runs: Date[] | null): Notice | undefined {
   if (runs === null) return createWarning('Next runs unknown');
@@ -77,21 +31,45 @@ function describeCommand(command: string): Pick<Detection, 'fields' | 'nestedVal
   };
 }
 
+/** Describes the macros that have no calendar schedule. */
+function describeEventMacro(text: string): Detection | null {
+  const interval = INTERVAL_PATTERN.exec(text)?.[1];
+  if (interval !== undefined) {
+    const fields = compact([createField('Interval', interval)]);
+    return { confidence: Confidence.likely, headline: `Every ${interval}`, fields };
+  }
+  const match = REBOOT_PATTERN.exec(text);
+  return (
+    match && { confidence: Confidence.likely, headline: 'At startup', ...describeCommand(match[1] ?? '') }
+  );
+}
+
+function describeRuns(
+  expression: CronExpression,
+  options: DetectOptions,
+): Pick<Detection, 'verdict' | 'details' | 'fields'> {
+  if (expression.dialect === 'Jenkins') {
+    const note = 'Jenkins picks each H from the job’s name. The earliest choice is shown.';
+    return { details: ['offset by Jenkins'], fields: compact([createField('Run times', note)]) };
+  }
+  const runs = findNextRuns(expression, RUN_LABELS.length, options);
+  return {
+    verdict: createRunsVerdict(runs),
+    details: runs?.[0] ? [`next ${formatRelativeTime(runs[0], options.now)}`] : [],
+    fields: compact([
+      ...RUN_LABELS.map((label, index) => createTimeField(label, runs?.[index], options)),
+      createField('Read in', expression.zoneName ?? (options.timeZone === 'utc' ? 'UTC' : 'Local time')),
+    ]),
+  };
+}
+
 function detectCron(value: InputValue, options: DetectOptions): Detection | null {
   if (typeof value !== 'string' || value.length > MAX_LENGTH) return null;
-  if (!START_PATTERN.test(value) || value.includes('\n')) return null;
-  const rebootMatch = REBOOT_PATTERN.exec(value);
-  if (rebootMatch) {
-    return {
-      confidence: Confidence.likely,
-      headline: 'At startup',
-      ...describeCommand(rebootMatch[1] ?? ''),
-    };
-  }
-
+  if (!START_PATTERN.test(value)) return null;
   const expression = parseCronLine(value);
+  if (expression === null) return describeEventMacro(value);
   // A list of plain numbers is no evidence for a schedule.
-  if (expression === null || !/[*?]|\w[/-]\w/.test(expression.fields.join(' '))) return null;
+  if (!/[*?]|\w[/-]\w/.test(expression.fields.join(' '))) return null;
   const isProduct = PRODUCT_PATTERN.test(value);
   if (isProduct && expression.command !== '') return null;
 
@@ -107,20 +85,14 @@ function detectCron(value: InputValue, options: DetectOptions): Detection | null
     };
   }
 
-  const runs = findNextRuns(expression, options);
+  const runs = describeRuns(expression, options);
   const { fields, nestedValues } = describeCommand(expression.command);
   return {
-    confidence: runs === null || isProduct ? Confidence.possible : Confidence.certain,
-    verdict: createRunsVerdict(runs),
+    confidence: isProduct ? Confidence.possible : Confidence.certain,
+    verdict: runs.verdict,
     headline: schedule.description,
-    details: runs?.[0] ? [`next ${formatRelativeTime(runs[0], options.now)}`] : [],
-    fields: compact([
-      createField('Schedule', schedule.description),
-      ...RUN_LABELS.map((label, index) => createTimeField(label, runs?.[index], options)),
-      createField('Read in', options.timeZone === 'utc' ? 'UTC' : 'Local time'),
-      formatField,
-      ...fields,
-    ]),
+    details: runs.details,
+    fields: compact([createField('Schedule', schedule.description), ...runs.fields, formatField, ...fields]),
     nestedValues,
   };
 }

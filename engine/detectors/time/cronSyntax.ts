@@ -1,5 +1,6 @@
 /** Quartz and EventBridge number the weekdays from 1 for Sunday; the others from 0. */
-type CronDialect = 'Unix' | 'Unix with seconds' | 'Quartz' | 'Amazon EventBridge';
+type CronDialect =
+  'Unix' | 'Unix with seconds' | 'Unix with year' | 'Jenkins' | 'Quartz' | 'Amazon EventBridge';
 
 export type CronExpression = {
   dialect: CronDialect;
@@ -7,6 +8,8 @@ export type CronExpression = {
   fields: string[];
   /** What follows the schedule in a crontab line. */
   command: string;
+  /** The IANA time zone in a `CRON_TZ=` or `TZ=` prefix. */
+  zoneName?: string;
 };
 
 const UNIX_FIELD_COUNT = 5;
@@ -20,6 +23,10 @@ const ITEM_PATTERN = new RegExp(
   'i',
 );
 const EVENTBRIDGE_WRAPPER = /^cron\((.+)\)$/;
+const ZONE_PREFIX = /^(?:CRON_)?TZ=([\w/+-]{1,40})\s+/;
+/** Jenkins replaces `H`, `H(0-29)` or `H/15` with a hash of the job's name. */
+const HASH_PATTERN = /^H(?:\((\d\d?)-(\d\d?)\))?(\/\d\d?)?$/;
+const FIRST_VALUES_BY_FIELD_INDEX = ['0', '0', '1', '1', '0'];
 
 const EXPANSIONS_BY_MACRO: Record<string, string> = {
   '@yearly': '0 0 1 1 *',
@@ -35,6 +42,7 @@ const EXPANSIONS_BY_MACRO: Record<string, string> = {
 function identifyDialect(fields: string[]): CronDialect {
   if (fields.length === UNIX_FIELD_COUNT) return 'Unix';
   if (fields.length === 6 && (fields[2] === '?' || fields[4] === '?')) return 'Amazon EventBridge';
+  if (fields.length === 6 && /^\d{4}/.test(fields[5] ?? '')) return 'Unix with year';
   const hasWeekdayZero = /\b0/.test(fields[5] ?? '');
   return fields.includes('?') && !hasWeekdayZero ? 'Quartz' : 'Unix with seconds';
 }
@@ -43,13 +51,27 @@ export function findMalformedField({ fields }: CronExpression): string | undefin
   return fields.find((field) => !field.split(',').every((item) => ITEM_PATTERN.test(item)));
 }
 
-/** Splits one line into its schedule and command. Null unless it starts with five fields in cron syntax. */
-export function parseCronLine(line: string): CronExpression | null {
+/** Replaces a Jenkins hash with the earliest value that it can take. */
+function resolveHash(field: string, fieldIndex: number): string {
+  const match = HASH_PATTERN.exec(field);
+  if (match === null) return field;
+  const [, first, last, step] = match;
+  if (step === undefined) return first ?? FIRST_VALUES_BY_FIELD_INDEX[fieldIndex] ?? field;
+  return first === undefined ? `*${step}` : `${first}-${last}${step}`;
+}
+
+function parseSchedule(line: string): CronExpression | null {
   const text = line
     .replace(EVENTBRIDGE_WRAPPER, '$1')
     .replace(/^@[a-z]+/, (macro) => EXPANSIONS_BY_MACRO[macro] ?? macro);
   const words = text.split(/[ \t]+/, MAX_FIELD_COUNT + 1);
   if (words.length < UNIX_FIELD_COUNT) return null;
+  if (words.length === UNIX_FIELD_COUNT && words.some((word) => HASH_PATTERN.test(word))) {
+    const fields = words.map(resolveHash);
+    return fields.every((field) => FIELD_PATTERN.test(field))
+      ? { dialect: 'Jenkins', fields, command: '' }
+      : null;
+  }
   const commandIndex = words.findIndex((word) => !FIELD_PATTERN.test(word));
 
   if (commandIndex === UNIX_FIELD_COUNT) {
@@ -58,5 +80,14 @@ export function parseCronLine(line: string): CronExpression | null {
   }
   if (commandIndex !== -1 || words.length > MAX_FIELD_COUNT) return null;
   const dialect = identifyDialect(words);
-  return { dialect, fields: dialect === 'Amazon EventBridge' ? ['0', ...words] : words, command: '' };
+  const endsWithYear = dialect === 'Amazon EventBridge' || dialect === 'Unix with year';
+  return { dialect, fields: endsWithYear ? ['0', ...words] : words, command: '' };
+}
+
+/** Splits `text` into its zone, schedule and command. Null unless it is one schedule in cron syntax. */
+export function parseCronLine(text: string): CronExpression | null {
+  const [prefix = '', zoneName] = ZONE_PREFIX.exec(text) ?? [];
+  const line = text.slice(prefix.length);
+  const expression = line.includes('\n') ? null : parseSchedule(line);
+  return expression && { ...expression, zoneName };
 }

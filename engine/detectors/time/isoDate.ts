@@ -2,12 +2,13 @@ import { parseISO } from 'date-fns/parseISO';
 import { Confidence, type ConfidenceLevel } from '@/engine/confidence';
 import type { DetectOptions, Detection, Detector, InputValue } from '@/engine/detector';
 import { formatInTimeZone } from '@/utils/time';
+import { describeCalendarTime } from './calendarDescription';
 import {
   type CalendarDate,
   type CalendarTime,
-  describeCalendarTime,
   findCalendarFault,
   getCalendarDate,
+  WEEKDAY_PATTERN,
 } from './calendarTime';
 import { parseClockTime } from './clockTime';
 
@@ -56,7 +57,9 @@ function rateDate(text: string, time: CalendarTime): ConfidenceLevel | null {
 
 function detectIsoDate(value: InputValue, options: DetectOptions): Detection | null {
   if (typeof value !== 'string' || value.length > MAX_LENGTH) return null;
-  const [, dateText, clockText] = DATE_PATTERN.exec(value.replace(HOUR_ONLY_PATTERN, '$&:00')) ?? [];
+  const text = value.replace(WEEKDAY_PATTERN, '');
+  if (!/^\d{4}/.test(text)) return null;
+  const [, dateText, clockText] = DATE_PATTERN.exec(text.replace(HOUR_ONLY_PATTERN, '$&:00')) ?? [];
   if (dateText === undefined) return null;
   const clock = clockText === undefined ? null : parseClockTime(insertColons(clockText));
   if (clockText !== undefined && clock === null) return null;
@@ -64,7 +67,7 @@ function detectIsoDate(value: InputValue, options: DetectOptions): Detection | n
   if (date === null) return null;
 
   const time = { ...date, clock };
-  const confidence = rateDate(value, time);
+  const confidence = rateDate(text, time);
   return confidence === null ? null : { confidence, ...describeCalendarTime(time, options) };
 }
 

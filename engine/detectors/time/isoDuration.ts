@@ -17,9 +17,10 @@ const UNITS = [
   { name: 'second', seconds: 1, isExact: true },
 ];
 
-const AMOUNT = String.raw`(\d{1,12}(?:[.,]\d{1,9})?)`;
+/** Java prints a negative duration with a sign on each amount. */
+const AMOUNT = String.raw`(-?\d{1,12}(?:[.,]\d{1,9})?)`;
 const DATE_PART = `(?:${AMOUNT}Y)?(?:${AMOUNT}M)?(?:${AMOUNT}W)?(?:${AMOUNT}D)?`;
-const TIME_PART = String.raw`(?:T(?=\d)(?:${AMOUNT}H)?(?:${AMOUNT}M)?(?:${AMOUNT}S)?)?`;
+const TIME_PART = String.raw`(?:T(?=-?\d)(?:${AMOUNT}H)?(?:${AMOUNT}M)?(?:${AMOUNT}S)?)?`;
 const DURATION_PATTERN = new RegExp(`^(-?)P(?!$)${DATE_PART}${TIME_PART}$`);
 
 function detectIsoDuration(value: InputValue): Detection | null {
@@ -29,9 +30,11 @@ function detectIsoDuration(value: InputValue): Detection | null {
   const components = UNITS.map((unit, index) => ({
     ...unit,
     amount: Number(amounts[index]?.replace(',', '.') ?? 0),
-  })).filter(({ amount }) => amount > 0);
+  })).filter(({ amount }) => amount !== 0);
 
-  const phrases = components.map(({ name, amount }) => `${amount} ${name}${amount === 1 ? '' : 's'}`);
+  const phrases = components.map(
+    ({ name, amount }) => `${amount} ${name}${Math.abs(amount) === 1 ? '' : 's'}`,
+  );
   const words = (sign ? 'Minus ' : '') + (phrases.join(' ') || '0 seconds');
   const totalSeconds = components.reduce((sum, { amount, seconds }) => sum + amount * seconds, 0);
   // Fifteen significant digits drop the binary rounding error of the sum.

@@ -5,6 +5,7 @@ import { summarizeTime } from '@/engine/shared/timeSummary';
 import { compact } from '@/utils/compact';
 import { createInstant, createInstantFields, isPlausibleTime } from './instant';
 
+const MAX_LENGTH = 40;
 const SECONDS_DIGIT_COUNT = 10;
 const MILLISECONDS_DIGIT_COUNT = 13;
 const UNITS_BY_DIGIT_COUNT: Record<number, string> = {
@@ -14,10 +15,12 @@ const UNITS_BY_DIGIT_COUNT: Record<number, string> = {
   19: 'Nanoseconds',
 };
 
-/** Also with GNU date's `@`, Java's `L` suffix or the offset that Git appends. */
-const NUMBER_PATTERN = /^@?([1-9]\d{9,18})(?:\.(\d{1,9}))?(?:L| [+-]\d{4})?$/;
+/** Also with GNU date's `@`, the suffix of a Java long or a BigInt, or the offset that Git appends. */
+const NUMBER_PATTERN = /^@?([1-9]\d{9,18})(?:\.(\d{1,9}))?(?:[Ln]| [+-]\d{4})?$/;
 /** The JSON date of ASP.NET. Its number is in UTC whatever the offset. */
 const DOTNET_PATTERN = /^\\?\/Date\((\d{13})(?:[+-]\d{4})?\)\\?\/$/;
+/** The time and serial number of a Linux audit record. */
+const AUDIT_PATTERN = /^audit\((\d{10})\.(\d{3}):\d+\):?$/;
 /** Seconds as Prometheus and Go print a float: 1.6957262e+09. */
 const EXPONENT_PATTERN = /^([1-9])\.(\d{5,18})e\+?0?9$/i;
 
@@ -29,9 +32,11 @@ function expandExponent(text: string): string {
 }
 
 function detectUnixTimestamp(value: InputValue, options: DetectOptions): Detection | null {
-  if (typeof value !== 'string' || value.length < SECONDS_DIGIT_COUNT || value.length > 40) return null;
+  if (typeof value !== 'string' || value.length < SECONDS_DIGIT_COUNT || value.length > MAX_LENGTH)
+    return null;
+  const text = expandExponent(value);
   const [, digits = '', decimals = ''] =
-    NUMBER_PATTERN.exec(expandExponent(value)) ?? DOTNET_PATTERN.exec(value) ?? [];
+    NUMBER_PATTERN.exec(text) ?? DOTNET_PATTERN.exec(text) ?? AUDIT_PATTERN.exec(text) ?? [];
   const unit = UNITS_BY_DIGIT_COUNT[digits.length];
   if (unit === undefined) return null;
 

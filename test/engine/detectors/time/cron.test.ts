@@ -88,3 +88,33 @@ test.each(['*0', '*/0', '1-'])('names the malformed field %s', (field) => {
 
   expect(card.summary).toBe(`Invalid schedule · “${field}” is not a valid field`);
 });
+
+test.each(['CRON_TZ=Asia/Tokyo 0 9 * * *', 'TZ=Asia/Tokyo\n0 9 * * *'])(
+  'reads %j in its own zone',
+  (input) => {
+    expect(getFieldValues(findCard(input, 'cron'))['Next run']).toBe('2027-01-16T00:00:00Z');
+  },
+);
+
+test('gives no runs for an unknown zone', () => {
+  const [card] = inspect('CRON_TZ=Mars/Olympus 0 9 * * *');
+
+  expect(card.verdict?.message).toBe('Next runs unknown');
+});
+
+test.each([
+  ['H/15 * * * *', 'Every 15 minutes'],
+  ['H H(2-5) * * *', 'At 02:00, every day'],
+])('describes the Jenkins schedule %s without run times', (input, description) => {
+  expect(findCard(input, 'cron').summary).toBe(`${description} · offset by Jenkins`);
+});
+
+test('describes a fixed interval', () => {
+  expect(findCard('@every 1h30m', 'cron').summary).toBe('Every 1h30m');
+});
+
+test('reads a sixth field of four digits as the year', () => {
+  const card = findCard('0 0 1 1 * 2030', 'cron');
+
+  expect(getFieldValues(card)).toMatchObject({ 'Next run': '2030-01-01T00:00:00Z' });
+});

@@ -9,6 +9,9 @@ test.each([
   '[14/Nov/2023:23:13:20 +0100]',
   'Nov 14 22:13:20 2023 GMT',
   'Tue Nov 14 23:13:20 2023 +0100',
+  'notAfter=Nov 14 22:13:20 2023 GMT',
+  'Not After : Nov 14 22:13:20 2023 GMT',
+  'Date:   Tue Nov 14 23:13:20 2023 +0100',
   'Tue Nov 14 10:13:20 PM UTC 2023',
   'Tue Nov 14 2023 23:13:20 GMT+0100 (Central European Standard Time)',
 ])('reads the notation %s', (input) => {

@@ -17,6 +17,7 @@ test.each([
   '2023-11-14 23:13:20 +0100 CET m=+0.001',
   '2023-11-14T23:13:20+01:00[Europe/Paris]',
   '2023-W46-2T22:13:20Z',
+  'Tue 2023-11-14 22:13:20 UTC',
   '2023-318T22:13:20Z',
 ])('reads the notation %s', (input) => {
   expect(getFieldValues(findCard(input, 'iso-date')).Time).toBe('2023-11-14T22:13:20Z');

@@ -11,6 +11,7 @@ test.each([
   ['PT1,5H', '5400'],
   ['PT0.1S', '0.1'],
   ['-PT15M', '-900'],
+  ['PT-1H-30M', '-5400'],
   ['PT0S', '0'],
 ])('converts %s to %s seconds', (input, expected) => {
   expect(getFieldValues(findCard(input, 'iso-duration')).Seconds).toBe(expected);

@@ -26,12 +26,17 @@ test('keeps the leading zero of a fractional second', () => {
   expect(getFieldValues(card)).toMatchObject({ Time: '2023-11-14T22:13:20.050Z' });
 });
 
-test.each(['@1700000000', '1700000000 +0100', '/Date(1700000000000)/', '1700000000000L', '1.7000000e+09'])(
-  'reads the notation %s',
-  (input) => {
-    expect(getFieldValues(findCard(input, 'unix-timestamp')).Time).toBe('2023-11-14T22:13:20Z');
-  },
-);
+test.each([
+  '@1700000000',
+  '1700000000 +0100',
+  '/Date(1700000000000)/',
+  '1700000000000L',
+  '1700000000000n',
+  'audit(1700000000.000:42):',
+  '1.7000000e+09',
+])('reads the notation %s', (input) => {
+  expect(getFieldValues(findCard(input, 'unix-timestamp')).Time).toBe('2023-11-14T22:13:20Z');
+});
 
 test('reads ten digits outside the plausible years as seconds', () => {
   const card = findCard('4102444800', 'unix-timestamp');
