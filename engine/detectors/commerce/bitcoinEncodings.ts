@@ -1,6 +1,8 @@
+import { fromBase58 } from '@exodus/bytes/base58.js';
 import { toHex } from '@exodus/bytes/hex.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import { base58, bech32, bech32m } from '@scure/base';
+// The Bech32 decoder of @exodus/bytes returns only bytes, and a witness version is a 5-bit word.
+import { bech32, bech32m } from '@scure/base';
 
 /** `payloadHex` is the hash or witness program. It is absent if the checksum is wrong. */
 type BitcoinAddress = { type: string; network: string; encoding: string; payloadHex?: string };
@@ -18,7 +20,7 @@ const NETWORKS_BY_PREFIX: Record<string, string> = { bc: 'mainnet', tb: 'testnet
 
 /** Decodes `text`, which must use the Base58 alphabet. Null if its length or version is not Bitcoin's. */
 export function decodeLegacyAddress(text: string): BitcoinAddress | null {
-  const bytes = base58.decode(text);
+  const bytes = fromBase58(text);
   const version = LEGACY_VERSIONS[bytes[0] ?? -1];
   if (version === undefined || bytes.length !== BASE58_BYTE_COUNT) return null;
   const data = bytes.subarray(0, -CHECKSUM_BYTE_COUNT);

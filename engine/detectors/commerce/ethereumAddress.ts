@@ -6,8 +6,8 @@ import { createField } from '@/engine/shared/fields';
 import { createChecksumVerdict } from '@/engine/shared/notices';
 import { compact } from '@/utils/compact';
 
-/** Also as an EIP-681 URI without a function call or parameters. */
-const ADDRESS_PATTERN = /^(?:ethereum:)?0x([\da-f]{40})(?:@(\d{1,12}))?$/i;
+/** Also as a CAIP-10 account, or an EIP-681 URI without a function call or parameters. */
+const ADDRESS_PATTERN = /^(?:ethereum:|eip155:(\d{1,12}):)?0x([\da-f]{40})(?:@(\d{1,12}))?$/i;
 
 /** EIP-55: a letter is upper case if the same digit of the lower-case address's hash is 8 or more. */
 function applyChecksumCase(hex: string): string {
@@ -21,8 +21,10 @@ function applyChecksumCase(hex: string): string {
 }
 
 function detectEthereumAddress(value: InputValue): Detection | null {
-  const [, hex, chainId] = (typeof value === 'string' && ADDRESS_PATTERN.exec(value)) || [];
+  const [, accountChainId, hex, uriChainId] =
+    (typeof value === 'string' && ADDRESS_PATTERN.exec(value)) || [];
   if (hex === undefined) return null;
+  const chainId = accountChainId ?? uriChainId;
   const hasChecksum = /[a-f]/.test(hex) && /[A-F]/.test(hex);
   const checksummedHex = applyChecksumCase(hex);
   const isMistyped = hasChecksum && hex !== checksummedHex;

@@ -13,7 +13,7 @@ import { type Gs1Element, parseGs1Message } from './gs1Syntax';
 
 /** An element has at least three characters, which bounds the count of fields. */
 const MAX_LENGTH = 400;
-const START_PATTERN = /^(?:\(\d{2,4}\)|\][CdQe]\d|\x1d|0[0-2]\d{14})/;
+const START_PATTERN = /^(?:\(\d{2,4}\)|\][CdQe]\d|\x1d|0[0-2]\d{14}|(?:http|HTTP)\S*\/01\/\d{14})/;
 const EXPIRY_CODE = '17';
 
 /** YYMMDD, from 49 years before `now` to 50 after it. Day 00 means the last day of the month. */

@@ -1,3 +1,6 @@
+import { decodePercentEncoding } from '@/engine/shared/percentEncoding';
+import { parseQueryParameters } from '@/engine/shared/queryParameters';
+import { compact } from '@/utils/compact';
 import { hasValidGs1CheckDigit } from './checkDigits';
 import { type ApplicationIdentifier, readApplicationIdentifier } from './gs1Identifiers';
 
@@ -14,14 +17,32 @@ const MARKER_PATTERN = /^(?:\](?:C1|d2|Q3|e0)\x1d?|\x1d)/;
 /** Without a marker, the message must start with a GTIN and go on, or with an SSCC. */
 const LEADING_KEY_PATTERN = /^(?:0[12](\d{14})\x1d?\d\d[!-z]|00(\d{18}))/;
 const PARENTHESIZED_ELEMENT_START = /(?=\(\d{2,4}\))/;
+/** A GS1 Digital Link: the path from the GTIN onward, and the query. */
+const DIGITAL_LINK_PATTERN =
+  /^https?:\/\/[^\s?#]+?\/(01\/\d{14}(?:\/\d{2,3}\/[^\s/?#]+){0,3})\/?(\?[^\s#]*)?$/i;
+
+function createElement(code: string, data: string): Gs1Element | null {
+  const identifier = readApplicationIdentifier(code);
+  return identifier?.code === code ? { identifier, data } : null;
+}
+
+function parseDigitalLink(text: string): Gs1Message | null {
+  const [, path, query = ''] = DIGITAL_LINK_PATTERN.exec(text) ?? [];
+  if (path === undefined) return null;
+  const pathElements = [...path.matchAll(/(\d{2,3})\/([^/]+)/g)].map(([, code = '', data = '']) =>
+    createElement(code, decodePercentEncoding(data)),
+  );
+  const queryElements = parseQueryParameters(query).map(({ name, value }) => createElement(name, value));
+  return { elements: compact([...pathElements, ...queryElements]), unparsedText: '', isMarked: true };
+}
 
 function parseParenthesized(text: string): Gs1Message | null {
   const elements: Gs1Element[] = [];
   for (const part of text.split(PARENTHESIZED_ELEMENT_START)) {
     const [, code = '', data = ''] = /^\((\d{2,4})\)(.*)$/.exec(part.replace(/[\s\x1d]/g, '')) ?? [];
-    const identifier = readApplicationIdentifier(code);
-    if (identifier?.code !== code) return null;
-    elements.push({ identifier, data });
+    const element = createElement(code, data);
+    if (element === null) return null;
+    elements.push(element);
   }
   // Numbered lists and area codes are also parenthesized, so a key or a date must vouch for the rest.
   const hasEvidence = elements.some(
@@ -36,21 +57,20 @@ function parseParenthesized(text: string): Gs1Message | null {
 function parseConcatenated(text: string): Omit<Gs1Message, 'isMarked'> {
   const elements: Gs1Element[] = [];
   let unparsedText = text;
-  for (
-    let identifier = readApplicationIdentifier(text);
-    identifier;
-    identifier = readApplicationIdentifier(unparsedText)
-  ) {
+  let identifier = readApplicationIdentifier(unparsedText);
+  while (identifier !== null) {
     const [segment = ''] = unparsedText.slice(identifier.code.length).split(GROUP_SEPARATOR, 1);
     const data = segment.slice(0, identifier.length);
     elements.push({ identifier, data });
     unparsedText = unparsedText.slice(identifier.code.length + data.length).replace(/^\x1d/, '');
+    identifier = readApplicationIdentifier(unparsedText);
   }
   return { elements, unparsedText };
 }
 
-/** Parses a GS1 element string in its printed or scanned form. The caller bounds the length of `text`. */
+/** Parses a GS1 element string as printed, scanned or linked. The caller bounds the length of `text`. */
 export function parseGs1Message(text: string): Gs1Message | null {
+  if (/^http/i.test(text)) return parseDigitalLink(text);
   const unmarkedText = text.replace(VISIBLE_SEPARATORS, GROUP_SEPARATOR).replace(MARKER_PATTERN, '');
   if (unmarkedText.startsWith('(')) return parseParenthesized(unmarkedText);
 

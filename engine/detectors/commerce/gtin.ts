@@ -18,6 +18,8 @@ type Barcode = {
 const GTIN_PATTERN = /^(?:(?:EAN|UPC|GTIN|JAN)(?:-?(?:8|1[234]|[AE]))?:? |\]E[04])?(\d[\d -]{6,16}\d)$/i;
 /** The groups that are printed under each symbology. Others belong to dates and phone numbers. */
 const PRINTED_GROUP_SIZES = ['1,6,6', '7,6', '1,5,5,1', '6,6', '4,4', '1,6,1', '1,2,5,5,1'];
+/** Such as the years `2020-2024`. */
+const NUMBER_RANGE_PATTERN = /^\d{4}-\d{4}$/;
 
 const FORMATS_BY_LENGTH: Record<number, Omit<Barcode, 'digits'>> = {
   8: { name: 'EAN-8', symbology: 'ean8' },
@@ -53,17 +55,23 @@ function getGs1Prefix(digits: string): string {
   return digits.length === 8 ? digits.slice(0, 3) : digits.padStart(14, '0').slice(1, 4);
 }
 
+/** Returns the digits of `text`, or null if they are not grouped as under a barcode. */
+function extractDigits(text: string): string | null {
+  const groups = GTIN_PATTERN.exec(text)?.[1]?.split(/[ -]/);
+  if (groups === undefined || NUMBER_RANGE_PATTERN.test(text)) return null;
+  const groupSizes = groups.map((group) => group.length).join();
+  return groups.length === 1 || PRINTED_GROUP_SIZES.includes(groupSizes) ? groups.join('') : null;
+}
+
 function detectGtin(value: InputValue): Detection | null {
-  const groups = typeof value === 'string' ? GTIN_PATTERN.exec(value)?.[1]?.split(/[ -]/) : undefined;
-  if (groups === undefined) return null;
-  if (groups.length > 1 && !PRINTED_GROUP_SIZES.includes(groups.map((group) => group.length).join()))
-    return null;
-  const number = groups.join('');
+  const number = typeof value === 'string' ? extractDigits(value) : null;
+  if (number === null) return null;
   const barcode = identifyBarcode(number);
   if (barcode === null || Number(number) === 0) return null;
 
   const { name, symbology, digits } = barcode;
-  const isValid = hasValidGs1CheckDigit(digits);
+  const expectedCheckDigit = calculateGs1CheckDigit(digits.slice(0, -1));
+  const isValid = digits.endsWith(expectedCheckDigit);
   const prefix = getGs1Prefix(digits);
   const isRestrictedEan8 = symbology === 'ean8' && digits.startsWith('0');
   return {
@@ -72,7 +80,7 @@ function detectGtin(value: InputValue): Detection | null {
     headline: name,
     details: isValid
       ? compact([isRestrictedEan8 ? 'company-internal number' : describeGs1Prefix(Number(prefix))])
-      : [`last digit should be ${calculateGs1CheckDigit(digits.slice(0, -1))}`],
+      : [`last digit should be ${expectedCheckDigit}`],
     preview: isValid ? { type: 'barcode', symbology, digits } : undefined,
     fields: compact([
       createField('Number', number),
@@ -82,7 +90,7 @@ function detectGtin(value: InputValue): Detection | null {
       createField('Check digit', digits.slice(-1)),
       isValid
         ? createField('GTIN-14', digits.padStart(14, '0'))
-        : createField('Expected check digit', calculateGs1CheckDigit(digits.slice(0, -1))),
+        : createField('Expected check digit', expectedCheckDigit),
     ]),
   };
 }

@@ -3,21 +3,49 @@ import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { findCountry, formatCountry } from '@/engine/shared/countries';
 import { createField } from '@/engine/shared/fields';
 import { createChecksumVerdict, createError } from '@/engine/shared/notices';
+import type { Field } from '@/types/field';
 import { compact } from '@/utils/compact';
+
+type CountrySpecification = (typeof import('ibantools').countrySpecs)[string];
 
 /** ISO 13616: a country code, two check digits and up to 30 letters or digits, optionally in groups. */
 const IBAN_PATTERN = /^(?:IBAN:? ?)?([A-Z]{2} ?\d{2}(?:[\s.-]{0,2}[A-Z\d]){10,31})$/i;
+
+/** Converts an inclusive range such as "0-3" to slice indexes. An absent range is empty. */
+function parseRange(range: string | undefined): { start: number; end: number } {
+  const [start = 0, lastIndex = -1] = range?.split('-').map(Number) ?? [];
+  return { start, end: lastIndex + 1 };
+}
+
+/**
+ * Splits `bban` at the bank and branch codes. The account part is the rest, with any national check digits.
+ * `extractIBAN` is unsuitable: its account numbers are wrong for Belgium, Finland, Italy and other countries.
+ */
+function createBbanFields(bban: string, specification: CountrySpecification): Field[] {
+  const bankRange = parseRange(specification.bank_identifier);
+  const branchRange = parseRange(specification.branch_indentifier);
+  const accountIndex = Math.max(bankRange.end, branchRange.end);
+  // The table gives Jordan's branch range for its bank code too.
+  const hasBankCode = bankRange.end !== branchRange.end;
+  return compact([
+    hasBankCode && createField('Bank code', bban.slice(bankRange.start, bankRange.end)),
+    createField('Branch code', bban.slice(branchRange.start, branchRange.end)),
+    accountIndex > 0 && createField('Account part', bban.slice(accountIndex)),
+    createField('Domestic account (BBAN)', bban),
+  ]);
+}
 
 function detectIban(value: InputValue): Detection | null {
   const groupedIban = typeof value === 'string' ? IBAN_PATTERN.exec(value)?.[1] : undefined;
   if (groupedIban === undefined) return null;
 
-  const { countrySpecs, extractIBAN, friendlyFormatIBAN, validateIBAN, ValidationErrorsIBAN } =
+  const { countrySpecs, friendlyFormatIBAN, validateIBAN, ValidationErrorsIBAN } =
     require('ibantools') as typeof import('ibantools');
   const iban = groupedIban.replace(/[\s.-]/g, '').toUpperCase();
   const countryCode = iban.slice(0, 2);
   const country = findCountry(countryCode);
-  const { chars: expectedLength, bban_regexp: accountPattern } = countrySpecs[countryCode] ?? {};
+  const specification = countrySpecs[countryCode] ?? {};
+  const { chars: expectedLength, bban_regexp: accountPattern } = specification;
   if (!country || !expectedLength || !accountPattern) return null;
 
   const countryField = createField('Country', country.name);
@@ -36,7 +64,6 @@ function detectIban(value: InputValue): Detection | null {
 
   const isValid =
     hasAccountFormat && !validateIBAN(iban).errorCodes.includes(ValidationErrorsIBAN.WrongIBANChecksum);
-  const { bankIdentifier, branchIdentifier, accountNumber } = extractIBAN(iban);
   return {
     confidence: isValid ? Confidence.certain : Confidence.likely,
     verdict: createChecksumVerdict(isValid),
@@ -46,10 +73,7 @@ function detectIban(value: InputValue): Detection | null {
       createField('Grouped', friendlyFormatIBAN(iban)),
       countryField,
       createField('Check digits', iban.slice(2, 4)),
-      createField('Bank code', bankIdentifier),
-      createField('Branch code', branchIdentifier),
-      createField('Account number', accountNumber),
-      createField('Domestic account (BBAN)', iban.slice(4)),
+      ...createBbanFields(iban.slice(4), specification),
     ]),
   };
 }

@@ -5,31 +5,41 @@ import { createChecksumVerdict } from '@/engine/shared/notices';
 import { compact } from '@/utils/compact';
 import { calculateGs1CheckDigit, calculateIsbn10CheckDigit } from './checkDigits';
 
-const ISBN_PATTERN = /^((?:urn:)?ISBN(?:[ -]?1[03](?=[: ]))?:? ?)?(\d[\d ‐‑–-]{8,15}[\dX])$/i;
+const ISBN_PATTERN = /^((?:urn:)?ISBN(?:[ -]?1[03](?=[: ]))?(?: ?:)? {0,2})?(\d[\d ‐‑–-]{8,15}[\dX])$/i;
 /** 979-0 is reserved for printed music. */
 const DIGITS_PATTERN = /^(?:\d{9}[\dX]|(?:978\d|979[1-9])\d{9})$/;
 /** An ISBN-10 has four parts, and the last is the check digit. */
 const GROUPED_ISBN10_PATTERN = /^\d{1,5}\D\d{1,7}\D\d{1,6}\D[\dX]$/;
 
+/** The groups of one or two digits. */
 const REGISTRATION_GROUPS: [prefix: string, area: string][] = [
   ['9780', 'English-language area'],
   ['9781', 'English-language area'],
   ['9782', 'French-language area'],
   ['9783', 'German-language area'],
   ['9784', 'Japan'],
-  ['9785', 'Russia and former USSR'],
+  ['9785', 'Former USSR'],
+  ['97865', 'Brazil'],
   ['9787', 'China'],
+  ['97880', 'Former Czechoslovakia'],
   ['97881', 'India'],
+  ['97882', 'Norway'],
   ['97883', 'Poland'],
   ['97884', 'Spain'],
   ['97885', 'Brazil'],
+  ['97886', 'Former Yugoslavia'],
+  ['97887', 'Denmark'],
   ['97888', 'Italy'],
   ['97889', 'South Korea'],
   ['97890', 'Netherlands'],
   ['97891', 'Sweden'],
+  ['97892', 'International organisations'],
+  ['97893', 'India'],
+  ['97894', 'Netherlands'],
   ['97910', 'France'],
   ['97911', 'South Korea'],
   ['97912', 'Italy'],
+  ['97913', 'Spain'],
   ['9798', 'United States'],
 ];
 

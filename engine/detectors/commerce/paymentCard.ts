@@ -8,7 +8,8 @@ import { hasValidGs1CheckDigit, hasValidLuhnCheckDigit } from './checkDigits';
 
 /** Numbers of 17 or 18 digits are far more often Snowflake IDs, and of 14, except Diners Club's, GTINs. */
 const BARE_PATTERN = /^(?:[2-69]\d{14,15}|[2-6]\d{18}|3\d{13})$/;
-const GROUPED_PATTERN = /^[2-69]\d{3}[ -](?:\d{6}[ -]\d{4,5}|\d{4}[ -]\d{4}[ -]\d{2,4}(?:[ -]\d{1,3})?)$/;
+const GROUPED_PATTERN =
+  /^[2-69]\d{3}[\s.-]{1,3}(?:\d{6}[\s.-]{1,3}\d{4,5}|\d{4}[\s.-]{1,3}\d{4}[\s.-]{1,3}\d{2,4}(?:[\s.-]{1,3}\d{1,3})?)$/;
 const GTIN_LENGTH = 14;
 const COMMON_LENGTHS = [15, 16];
 
@@ -24,7 +25,7 @@ function detectPaymentCard(value: InputValue): Detection | null {
   if (value.length === GTIN_LENGTH && hasValidGs1CheckDigit(value)) return null;
 
   const findBrands = require('credit-card-type') as typeof import('credit-card-type');
-  const digits = value.replace(/[ -]/g, '');
+  const digits = value.replace(/\D/g, '');
   const brand = findBrands(digits).find(({ lengths }) => lengths.includes(digits.length));
   const isValid = hasValidLuhnCheckDigit(digits);
   if (brand === undefined || !(isValid || isGrouped || COMMON_LENGTHS.includes(digits.length))) return null;

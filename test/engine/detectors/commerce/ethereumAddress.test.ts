@@ -44,3 +44,9 @@ test.each(['0x5aAeb6053F3E94C9b9A09f33669435E7Ef1BeAe', '5aAeb6053F3E94C9b9A09f3
     expect(getTopLevelKinds(input)).not.toContain('ethereum-address');
   },
 );
+
+test('reads the chain ID of a CAIP-10 account', () => {
+  const card = findCard('eip155:10:0x5aAeb6053F3E94C9b9A09f33669435E7Ef1BeAed', 'ethereum-address');
+
+  expect(getFieldValues(card)).toMatchObject({ Network: 'Chain ID 10' });
+});

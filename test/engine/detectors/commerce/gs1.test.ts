@@ -5,6 +5,7 @@ test.each([
   ['a symbology identifier', ']d2010950600013435210AB1\x1d2177'],
   ['a leading FNC1', '\x1d010950600013435210AB1\x1d2177'],
   ['a visible separator', '010950600013435210AB1<GS>2177'],
+  ['a Digital Link', 'https://id.example.com/01/09506000134352/10/AB1?21=77&lang=en'],
 ])('splits a message with %s', (_notation, input) => {
   expect(getFieldValues(findCard(input, 'gs1'))).toEqual({
     'GTIN (01)': '09506000134352',
@@ -73,3 +74,7 @@ test.each(['(10) apples (11) pears', '(020) 7946 0930', '01095060001343531012'])
     expect(getTopLevelKinds(input)).not.toContain('gs1');
   },
 );
+
+test('keeps the URL card of a Digital Link', () => {
+  expect(getTopLevelKinds('https://id.example.com/01/09506000134352')).toContain('url');
+});

@@ -55,6 +55,6 @@ test('omits an invalid GTIN inside a container', () => {
   expect(card.children).toEqual([]);
 });
 
-test.each(['40063813339', '73-51-3537', '00000000'])('does not read %s as a GTIN', (input) => {
+test.each(['40063813339', '73-51-3537', '00000000', '2020-2024'])('does not read %s as a GTIN', (input) => {
   expect(getTopLevelKinds(input)).not.toContain('gtin');
 });

@@ -47,3 +47,18 @@ test('marks a letter typed for a digit as invalid', () => {
 
   expect(card.verdict?.message).toEqual('Invalid checksum');
 });
+
+test.each([
+  ['GB29NWBK60161331926819', '31926819'],
+  ['FI2112345600000785', '45600000785'],
+  ['IT60X0542811101000000123456', '000000123456'],
+  ['PL61109010140000071219812874', '0000071219812874'],
+])('reads the account part of %s as %s', (input, expected) => {
+  expect(getFieldValues(findCard(input, 'iban'))['Account part']).toBe(expected);
+});
+
+test('does not repeat the branch code of a Jordanian IBAN as its bank code', () => {
+  const card = findCard('JO94CBJO0010000000000131000302', 'iban');
+
+  expect(getFieldValues(card)['Bank code']).not.toBe('0010');
+});

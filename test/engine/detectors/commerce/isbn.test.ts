@@ -30,3 +30,13 @@ test('names the expected check digit', () => {
 test.each(['0306406153', '9790260000438', '4006381333931'])('does not read %s as an ISBN', (input) => {
   expect(getTopLevelKinds(input)).not.toContain('isbn');
 });
+
+test('reads a label with spaces around its colon', () => {
+  expect(getTopLevelKinds('ISBN-13 : 978-0306406157')).toEqual(['isbn']);
+});
+
+test('names the registration group', () => {
+  const card = findCard('978-3-16-148410-0', 'isbn');
+
+  expect(getFieldValues(card)).toMatchObject({ 'Registration group': 'German-language area' });
+});

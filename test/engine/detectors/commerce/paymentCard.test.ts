@@ -41,3 +41,10 @@ test.each(['1234 5678 9012 3456', '4006381333931', '411111111111111118'])(
 test('leaves a valid GTIN-14 that also passes the Luhn test to the GTIN detector', () => {
   expect(getTopLevelKinds('30012345670078')).toEqual(['gtin']);
 });
+
+test.each(['4111.1111.1111.1111', '4111  1111 1111 1111', '4111 - 1111 - 1111 - 1111'])(
+  'reads the separators in %s',
+  (input) => {
+    expect(getTopLevelKinds(input)).toEqual(['payment-card']);
+  },
+);
