@@ -4,15 +4,20 @@ import { createField } from '@/engine/shared/fields';
 import { createError } from '@/engine/shared/notices';
 import { compact } from '@/utils/compact';
 
-const ARN_PATTERN =
-  /^arn:(aws[a-z-]{0,12}|\*):([a-z\d*-]{1,40}):([a-z\d*-]{0,30}):([a-z\d*-]{0,40}):(\S{1,2048})$/;
+/** A CloudFormation, Terraform or policy variable, such as `${AWS::Region}`. */
+const VARIABLE = /\$\{[\w:./-]{1,80}\}/.source;
+const PARTITION = String.raw`(aws[a-z-]{0,12}|\*|${VARIABLE})`;
+const SEGMENT = String.raw`([a-z\d*-]{0,40}|${VARIABLE})`;
+const ARN_PATTERN = new RegExp(
+  String.raw`^arn:${PARTITION}:([a-z\d*-]{1,40}):${SEGMENT}:${SEGMENT}:(\S{1,2048})$`,
+);
 const ACCOUNT_ID_LENGTH = 12;
 
 type Resource = { type?: string; name: string; objectKey?: string };
 
 /** The resource is `name`, `type/name` or `type:name`, except that a global S3 ARN is `bucket/key`. */
 function parseResource(resource: string, isBucket: boolean): Resource {
-  const [, head, tail] = /^([^:/]+)[:/](.+)$/.exec(resource) ?? [];
+  const [, head, tail] = /^([^:/{]+|\$\{[^}]+\}[^:/{]*)[:/](.+)$/.exec(resource) ?? [];
   if (isBucket) return { type: 'bucket', name: head ?? resource, objectKey: tail };
   return { type: head, name: tail ?? resource };
 }

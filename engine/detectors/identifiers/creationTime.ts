@@ -1,5 +1,3 @@
-import { createDate } from '@/engine/shared/timeField';
-
 /** Allows for a generator, or a phone, whose clock is wrong. */
 const MAX_CLOCK_SKEW_MILLISECONDS = 30 * 24 * 60 * 60 * 1000;
 
@@ -8,5 +6,5 @@ export function findCreationTime(unixMilliseconds: number, firstYear: number, no
   const isPlausible =
     unixMilliseconds >= Date.UTC(firstYear, 0) &&
     unixMilliseconds <= now.getTime() + MAX_CLOCK_SKEW_MILLISECONDS;
-  return isPlausible ? createDate(unixMilliseconds) : null;
+  return isPlausible ? new Date(unixMilliseconds) : null;
 }

@@ -6,10 +6,11 @@ import { compact } from '@/utils/compact';
 
 type ParsedMode = { mode: number; typeSymbol?: string; confidence: ConfidenceLevel };
 
-/** `ls -l` appends `+`, `@` or `.` for an ACL, extended attributes or a security context. */
-const SYMBOLIC_PATTERN = /^([dlbcps-])?((?:[r-][w-][xsS-]){2}[r-][w-][xtT-])[+@.]?$/;
+/** `ls -l` appends `+`, `@` or `.` for an ACL, extended attributes or a security context, then the link count. */
+const SYMBOLIC_PATTERN = /^([dlbcps-])?((?:[r-][w-][xsS-]){2}[r-][w-][xtT-])[+@.]?( +\d+ .{1,500})?$/;
+const CHMOD_PATTERN = /^(?:sudo )?chmod (?:-R )?0?([0-7]{3,4})(?: .{1,500})?$/;
 /** The last group is the mode. Before it may come an octal prefix or the file type, as `stat` and Git print it. */
-const OCTAL_PATTERN = /^(chmod (?:-R )?)?(0?(?:4|1[02])(?=[0-7]{4})|0o?)?([0-7]{3,4})$/;
+const OCTAL_PATTERN = /^(0?(?:4|1[02])(?=[0-7]{4})|0o?)?([0-7]{3,4})$/;
 const COMMON_MODE = /^(?:[124]?7[157][0157]|700|6[046][046]|44[04]|555)$/;
 
 const TYPE_NAMES: Record<string, string> = {
@@ -30,24 +31,27 @@ const USER_CLASSES = [
 ];
 
 function parseSymbolicMode(text: string): ParsedMode | null {
-  const [, typeSymbol, symbols] = SYMBOLIC_PATTERN.exec(text) ?? [];
+  const [, typeSymbol, symbols, listingColumns] = SYMBOLIC_PATTERN.exec(text) ?? [];
   if (symbols === undefined || !/[rwx]/.test(symbols)) return null;
   const permissionBits = parseInt(symbols.replace(/[ST-]/g, '0').replace(/[a-z]/g, '1'), 2);
   const specialBits = USER_CLASSES.filter((_, index) => /[st]/i.test(symbols.charAt(index * 3 + 2)));
   const mode = specialBits.reduce((bits, { specialBit }) => bits | specialBit, permissionBits);
-  return { mode, typeSymbol, confidence: Confidence.certain };
+  return { mode, typeSymbol, confidence: listingColumns ? Confidence.likely : Confidence.certain };
 }
 
-/** Without `chmod`, a number must be a mode in common use, or be marked as octal and let the owner read. */
+function parseChmodCommand(text: string): ParsedMode | null {
+  const digits = CHMOD_PATTERN.exec(text)?.[1];
+  return digits === undefined ? null : { mode: parseInt(digits, 8), confidence: Confidence.likely };
+}
+
+/** A number must be a mode in common use, or be marked as octal and let the owner read. */
 function parseOctalMode(text: string): ParsedMode | null {
-  const [, command, prefix, digits] = OCTAL_PATTERN.exec(text) ?? [];
+  const [, prefix, digits] = OCTAL_PATTERN.exec(text) ?? [];
   if (digits === undefined) return null;
   const mode = parseInt(digits, 8);
   const typeSymbol = TYPE_SYMBOLS_BY_OCTAL[Number(prefix)];
   const isCommon = COMMON_MODE.test(mode.toString(8));
-  if (command !== undefined || (isCommon && prefix !== undefined)) {
-    return { mode, typeSymbol, confidence: Confidence.likely };
-  }
+  if (isCommon && prefix !== undefined) return { mode, typeSymbol, confidence: Confidence.likely };
   const isPlausible = isCommon || /^0o?[4-7][0-7]{2}$/.test(text);
   return isPlausible ? { mode, confidence: Confidence.possible } : null;
 }
@@ -66,7 +70,8 @@ function listPermissions(bits: number): string {
 }
 
 function detectFileMode(value: InputValue): Detection | null {
-  const parsedMode = typeof value === 'string' ? (parseSymbolicMode(value) ?? parseOctalMode(value)) : null;
+  if (typeof value !== 'string') return null;
+  const parsedMode = parseSymbolicMode(value) ?? parseChmodCommand(value) ?? parseOctalMode(value);
   if (parsedMode === null) return null;
   const { mode, typeSymbol = '', confidence } = parsedMode;
   const symbolic = formatSymbolicMode(mode);

@@ -18,12 +18,8 @@ function detectObjectId(value: InputValue, options: DetectOptions): Detection | 
   const hex = (isBare ? value : CONSTRUCTOR_PATTERN.exec(value)?.[1])?.toLowerCase();
   if (hex === undefined) return null;
   const date = new Date(parseInt(hex.slice(0, 8), 16) * 1000);
-  if (
-    isBare &&
-    (PRINTABLE_ASCII_PATTERN.test(hex) || !findCreationTime(date.getTime(), FIRST_YEAR, options.now))
-  ) {
-    return null;
-  }
+  if (isBare && PRINTABLE_ASCII_PATTERN.test(hex)) return null;
+  if (isBare && findCreationTime(date.getTime(), FIRST_YEAR, options.now) === null) return null;
 
   return {
     confidence: isBare ? Confidence.likely : Confidence.certain,

@@ -4,7 +4,9 @@ import { createField } from '@/engine/shared/fields';
 import { createError } from '@/engine/shared/notices';
 import { compact } from '@/utils/compact';
 
-const TRACEPARENT_PATTERN = /^(?:traceparent: ?)?([\da-f]{2})-([\da-f]{32})-([\da-f]{16})-([\da-f]{2})$/i;
+/** Versions after 00 may append fields. */
+const TRACEPARENT_PATTERN =
+  /^(?:traceparent: ?)?([\da-f]{2})-([\da-f]{32})-([\da-f]{16})-([\da-f]{2})(-[\w-]{1,200})?$/i;
 const SAMPLED_FLAG = 0x01;
 const RANDOM_TRACE_ID_FLAG = 0x02;
 
@@ -19,7 +21,8 @@ function findFault(version: string, traceId: string, parentId: string): string |
 function detectTraceparent(value: InputValue): Detection | null {
   const match = typeof value === 'string' ? TRACEPARENT_PATTERN.exec(value) : null;
   if (match === null) return null;
-  const [, version = '', traceId = '', parentId = '', flagsHex = ''] = match;
+  const [, version = '', traceId = '', parentId = '', flagsHex = '', extraFields] = match;
+  if (version === '00' && extraFields !== undefined) return null;
   const flags = parseInt(flagsHex, 16);
   const sampling = flags & SAMPLED_FLAG ? 'Sampled' : 'Not sampled';
   const fault = findFault(version, traceId, parentId);

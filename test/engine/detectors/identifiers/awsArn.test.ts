@@ -39,3 +39,15 @@ test('reports an account ID of the wrong length', () => {
 test.each(['arn:aws:s3', 'arn:other:s3:::reports'])('does not read %s as an ARN', (input) => {
   expect(getTopLevelKinds(input)).not.toContain('aws-arn');
 });
+
+test('keeps template variables whole', () => {
+  const card = findCard(
+    'arn:${AWS::Partition}:sqs:${AWS::Region}:${AWS::AccountId}:${AWS::StackName}',
+    'aws-arn',
+  );
+
+  expect(getFieldValues(card)).toMatchObject({
+    Region: '${AWS::Region}',
+    'Resource name': '${AWS::StackName}',
+  });
+});

@@ -2,6 +2,7 @@ import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engi
 
 test.each([
   ['-rwxr-x---', '0750'],
+  ['-rw-r--r--  1 ann staff 1234 Jul  1 14:12 notes', '0644'],
   ['rw-r-----', '0640'],
   ['drwxrwxrwt', '1777'],
   ['-rwSr--r--@', '4644'],
@@ -14,6 +15,7 @@ test.each([
   ['0400', 'r--------'],
   ['0o600', 'rw-------'],
   ['chmod 2750', 'rwxr-s---'],
+  ['sudo chmod -R 0640 /srv/data', 'rw-r-----'],
   ['4755', 'rwsr-xr-x'],
   ['100644', '-rw-r--r--'],
   ['040755', 'drwxr-xr-x'],

@@ -24,3 +24,13 @@ test('shows both readings of digits that are also a time in nanoseconds', () => 
 test.each(['9223372036854775807', '1234567890123456'])('does not read %s as a Snowflake ID', (input) => {
   expect(getTopLevelKinds(input)).not.toContain('snowflake');
 });
+
+test('reads a Discord mention with the Discord epoch only', () => {
+  const card = findCard('<@175928847299117063>', 'snowflake');
+
+  expect(card.summary).toBe('Discord: 30 Apr 2016');
+});
+
+test('leaves a rounded clock reading to the time detectors', () => {
+  expect(getTopLevelKinds('133444736000000000')).toEqual(['filetime']);
+});

@@ -39,3 +39,9 @@ test.each([
 ])('does not read %s as a traceparent', (input) => {
   expect(getTopLevelKinds(input)).not.toContain('traceparent');
 });
+
+test('accepts the extra fields of a later version', () => {
+  const card = findCard('01-4bf92f3577b34da6a3ce929d0e0e4736-00f067aa0ba902b7-01-extra', 'traceparent');
+
+  expect(getFieldValues(card)).toMatchObject({ Version: '01' });
+});
