@@ -21,22 +21,34 @@ function hasChannelOverflow(text: string): boolean {
   return /^rgb/i.test(text) && (text.match(/[\d.]+/g) ?? []).some((part) => Number(part) > MAX_CHANNEL_VALUE);
 }
 
+/** Lab and LCH also describe colors outside sRGB, which conversion clips to a channel's limit. */
+function mayBeClipped(text: string, color: Colord): boolean {
+  const { r, g, b } = color.toRgb();
+  return (
+    /^(?:ok)?l/i.test(text) && [r, g, b].some((channel) => channel === 0 || channel === MAX_CHANNEL_VALUE)
+  );
+}
+
 function detectColor(value: InputValue): Detection | null {
   if (typeof value !== 'string' || !(HEX_PATTERN.test(value) || FUNCTION_PATTERN.test(value))) return null;
-  const { parseColor } = require('./colorParser') as typeof import('./colorParser');
+  const { calculateContrast, parseColor } = require('./colorParser') as typeof import('./colorParser');
   const color = parseColor(value);
   if (color === null) return null;
 
   const hex = formatHex(value, color);
   const opaqueColor = color.alpha(1);
   const exactName = opaqueColor.toName();
-  const contrastWithBlack = opaqueColor.contrast('#000000');
-  const contrastWithWhite = opaqueColor.contrast('#ffffff');
+  const contrastWithBlack = calculateContrast(color, 'black');
+  const contrastWithWhite = calculateContrast(color, 'white');
   return {
     confidence: ISSUE_NUMBER_PATTERN.test(value) ? Confidence.possible : Confidence.certain,
     headline: hex.toUpperCase(),
-    details: compact([exactName, color.alpha() < 1 && `${Math.round(color.alpha() * 100)}% opaque`]),
-    preview: { type: 'color', hex: opaqueColor.toHex(), contrastWithBlack, contrastWithWhite },
+    details: compact([
+      exactName,
+      color.alpha() < 1 && `${Math.round(color.alpha() * 100)}% opaque`,
+      mayBeClipped(value, color) && 'nearest in sRGB',
+    ]),
+    preview: { type: 'color', hex, contrastWithBlack, contrastWithWhite },
     fields: compact([
       createField('Hex', hex),
       createField('RGB', color.toRgbString()),

@@ -9,6 +9,20 @@ import oklchPlugin from 'colord/plugins/oklch';
 
 extend([a11yPlugin, hwbPlugin, labPlugin, lchPlugin, namesPlugin, oklabPlugin, oklchPlugin]);
 
+const GRAY_LEVELS = { black: 0, white: 255 };
+
+/** The WCAG contrast ratio between `background` and `color` composited over it. */
+export function calculateContrast(color: Colord, background: keyof typeof GRAY_LEVELS): number {
+  const { r, g, b, a: alpha } = color.toRgb();
+  const backgroundShare = GRAY_LEVELS[background] * (1 - alpha);
+  const compositeColor = colord({
+    r: r * alpha + backgroundShare,
+    g: g * alpha + backgroundShare,
+    b: b * alpha + backgroundShare,
+  });
+  return compositeColor.contrast(background);
+}
+
 /** Parses a CSS color. Null if `text` is not one. */
 export function parseColor(text: string): Colord | null {
   const color = colord(text);

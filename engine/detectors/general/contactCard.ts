@@ -1,5 +1,5 @@
 import { Confidence } from '@/engine/confidence';
-import type { Detection, Detector, InputValue } from '@/engine/detector';
+import type { Detection, Detector, InputValue, NestedValue } from '@/engine/detector';
 import { describeNamedValues, type NamedValue } from '@/engine/shared/namedValues';
 import { createWarning } from '@/engine/shared/notices';
 import { compact } from '@/utils/compact';
@@ -14,6 +14,7 @@ const MAX_MECARD_LENGTH = 2953;
 /** Bounds the time spent on an exported address book. */
 const MAX_PARSED_LENGTH = 32 * 1024;
 
+const PHONE_LABEL = 'Phone';
 const LABELS_BY_PROPERTY: Record<string, string> = {
   FN: 'Name',
   N: 'Name',
@@ -21,7 +22,7 @@ const LABELS_BY_PROPERTY: Record<string, string> = {
   ORG: 'Organisation',
   TITLE: 'Job title',
   ROLE: 'Role',
-  TEL: 'Phone',
+  TEL: PHONE_LABEL,
   EMAIL: 'Email',
   URL: 'Website',
   ADR: 'Address',
@@ -33,7 +34,7 @@ const LABELS_BY_PROPERTY: Record<string, string> = {
   UID: 'ID',
 };
 
-function toNamedValue({ name, types, value }: ContactProperty): NamedValue | null {
+function createNamedValue({ name, types, value }: ContactProperty): NamedValue | null {
   const label = LABELS_BY_PROPERTY[name];
   if (label === undefined || value === '') return null;
   return { name: types.length > 0 ? `${label} (${types.join(', ')})` : label, value };
@@ -41,6 +42,11 @@ function toNamedValue({ name, types, value }: ContactProperty): NamedValue | nul
 
 function findValue(properties: ContactProperty[], name: string): string | undefined {
   return properties.find((property) => property.name === name && property.value !== '')?.value;
+}
+
+/** The digits of a national number would be read as a timestamp or a GTIN. */
+function isBarePhoneNumber({ origin = '', value }: NestedValue): boolean {
+  return origin.startsWith(PHONE_LABEL) && typeof value === 'string' && /^\d+$/.test(value);
 }
 
 function detectContactCard(value: InputValue): Detection | null {
@@ -56,16 +62,20 @@ function detectContactCard(value: InputValue): Detection | null {
   const shownProperties = properties.filter(
     (property) => property.name !== 'N' || formattedName === undefined,
   );
-  const { notices, ...parts } = describeNamedValues(compact(shownProperties.map(toNamedValue)), 'entries');
+  const { fields, nestedValues, notices } = describeNamedValues(
+    compact(shownProperties.map(createNamedValue)),
+    'entries',
+  );
   const contactCount = value.match(/^BEGIN:VCARD/gim)?.length ?? 1;
   const isTruncated = isVcard && value.slice(-VCARD_END.length).toUpperCase() !== VCARD_END;
   return {
-    ...parts,
     confidence: Confidence.certain,
     headline: name ?? organization ?? 'No name',
     details: compact([
       contactCount > 1 ? `and ${formatCount(contactCount - 1, 'other')}` : name !== undefined && organization,
     ]),
+    fields,
+    nestedValues: nestedValues.filter((member) => !isBarePhoneNumber(member)),
     notices: compact([
       ...notices,
       text.length > MAX_PARSED_LENGTH && createWarning('Only the first 32 KB were read'),

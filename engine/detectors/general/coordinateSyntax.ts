@@ -28,6 +28,8 @@ const LABELED_PATTERN = new RegExp(
 );
 /** Also with the `@` and zoom level of a Google Maps address. */
 const DECIMAL_PAIR_PATTERN = new RegExp(String.raw`^@?${DECIMAL}[,;\s]{1,4}${DECIMAL}(?:,[\d.]{1,5}z)?$`);
+/** Decimal commas, which need four decimals to differ from thousands separators. */
+const DECIMAL_COMMA_PAIR_PATTERN = /^(-?\d{1,2}),(\d{4,20})[,;]? (-?\d{1,3}),(\d{4,20})$/;
 
 const ANGLE = String.raw`([\d.°'": ]{1,40})`;
 const HEMISPHERE_SUFFIX_PATTERN = new RegExp(`^${ANGLE}([NSEW])[,;/]?${ANGLE}([NSEW])$`);
@@ -39,7 +41,8 @@ function normalizeSymbols(text: string): string {
     .replace(/[º˚]| ?deg/g, '°')
     .replace(/[″”“]|''|′′/g, '"')
     .replace(/[′’‘]/g, "'")
-    .replaceAll('−', '-');
+    .replaceAll('−', '-')
+    .replace(DECIMAL_COMMA_PAIR_PATTERN, '$1.$2 $3.$4');
 }
 
 /** Reads degrees with optional minutes and seconds. NaN if `text` is malformed. */

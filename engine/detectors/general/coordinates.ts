@@ -6,7 +6,7 @@ import { compact } from '@/utils/compact';
 import { parsePosition, type Position } from './coordinateSyntax';
 
 const MAX_LENGTH = 300;
-const START_PATTERN = /^(?:[@+−-]?\d{1,3}[.°º˚: NSEW+-]|@-|[NSEW] ?\d|geo:|lat|point)/i;
+const START_PATTERN = /^(?:[@+−-]?\d{1,3}[.,°º˚: NSEW+-]|@-|[NSEW] ?\d|geo:|lat|point)/i;
 const TENTHS_OF_SECOND_PER_DEGREE = 36_000;
 
 /** Seven decimals resolve about one centimeter. */
@@ -41,6 +41,15 @@ function detectCoordinates(value: InputValue): Detection | null {
   if (position === null) return null;
 
   const { confidence, altitude, uncertainty, query } = position;
+  // Android writes a search for a place at the position 0,0.
+  if (query && position.latitude === 0 && position.longitude === 0) {
+    return {
+      confidence,
+      headline: query,
+      details: ['place search'],
+      fields: compact([createInspectableField('Place', query)]),
+    };
+  }
   const latitude = formatDecimal(position.latitude);
   const longitude = formatDecimal(position.longitude);
   const axisFields = compact([createField('Latitude', latitude), createField('Longitude', longitude)]);

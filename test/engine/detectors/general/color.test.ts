@@ -62,3 +62,17 @@ test('omits an issue number inside a container', () => {
 test.each(['#12345', '#release', 'ffffff', 'rgb(a, b, c)', 'red'])('does not read %s as a color', (input) => {
   expect(getTopLevelKinds(input)).not.toContain('color');
 });
+
+test('previews a translucent color with its alpha', () => {
+  expect(findCard('#f008', 'color').preview).toMatchObject({ hex: '#ff000088' });
+});
+
+test('composites a translucent color over the background before measuring contrast', () => {
+  const card = findCard('rgba(0, 0, 0, 0.6)', 'color');
+
+  expect(getFieldValues(card)).toMatchObject({ 'Contrast with white': '5.74:1' });
+});
+
+test('says that a color outside sRGB was approximated', () => {
+  expect(findCard('oklch(70% 0.4 150)', 'color').details).toContain('nearest in sRGB');
+});

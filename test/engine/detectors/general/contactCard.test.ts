@@ -75,3 +75,9 @@ test('says when an address book is read only in part', () => {
 
   expect(card.notices).toContainEqual({ severity: 'warning', message: 'Only the first 32 KB were read' });
 });
+
+test('does not read a national phone number as a timestamp', () => {
+  const card = findCard('MECARD:N:Lee,Ann;TEL:2025550100;;', 'contact-card');
+
+  expect(card.children).toEqual([]);
+});

@@ -8,6 +8,7 @@ test('summarizes a position with its hemispheres', () => {
 
 test.each([
   '40.5125 -79.2625',
+  '40,5125; -79,2625',
   '40°30\'45"N 79°15\'45"W',
   '40° 30′ 45″ N, 79° 15′ 45″ W',
   "N 40° 30.75' W 079° 15.75'",
@@ -71,4 +72,10 @@ test.each([
   '40.5N 41.5S',
 ])('does not read %s as coordinates', (input) => {
   expect(getTopLevelKinds(input)).not.toContain('coordinates');
+});
+
+test('gives no position for a geo URI that only searches for a place', () => {
+  const [card] = inspect('geo:0,0?q=Main+Street');
+
+  expect(card.summary).toBe('Main Street · place search');
 });

@@ -56,6 +56,6 @@ test('reports a truncated code instead of calling the network open', () => {
   ]);
 });
 
-test.each(['wifi: ask at the desk'])('does not read %s as a Wi-Fi code', (input) => {
-  expect(getTopLevelKinds(input)).not.toContain('wifi');
+test('does not read a sentence as a Wi-Fi code', () => {
+  expect(getTopLevelKinds('wifi: ask at the desk')).not.toContain('wifi');
 });
