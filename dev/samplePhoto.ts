@@ -1,6 +1,6 @@
 /** Draws synthetic photos of barcodes for the imaging tests and the photo benchmark. It runs on Node. */
 import type { ImageSource } from '@/imaging';
-import { PNG } from 'pngjs';
+import { type PackerOptions, PNG } from 'pngjs';
 
 /** The modules of a code, row by row; true is dark. */
 export type ModuleGrid = boolean[][];
@@ -26,8 +26,10 @@ type PhotoOptions = {
 const { abs, ceil, cos, floor, hypot, imul, max, min, sin, PI } = Math;
 
 const SAMPLE_OFFSETS = [1 / 6, 1 / 2, 5 / 6];
+const RGB_COLOR_TYPE = 2;
+const RGBA_COLOR_TYPE = 6;
 const NOISE_AMPLITUDE = 8;
-const PAETH_FILTER = 4;
+const UNCOMPRESSED: PackerOptions = { filterType: 0, deflateLevel: 0 };
 
 /** Returns a repeatable pseudo-random number from 0 to 1. */
 function hashCoordinates(x: number, y: number): number {
@@ -90,14 +92,11 @@ export function drawPhoto({ width, height, background, labels }: PhotoOptions): 
   return photo;
 }
 
-/** Encodes `photo` with the filter that is slowest to decode. An opaque photo has no alpha channel. */
-export function encodePng(photo: PNG): Uint8Array<ArrayBuffer> {
-  const colorType = photo.data[3] === 255 ? 2 : 6;
-  return new Uint8Array(PNG.sync.write(photo, { colorType, filterType: PAETH_FILTER, deflateLevel: 6 }));
-}
-
 /** Stands in for the platform's cropping and scaling, with a box filter. */
-export function createImageSource(photo: PNG): ImageSource {
+export function createImageSource(photo: PNG, pngOptions = UNCOMPRESSED): ImageSource {
+  const colorType = photo.data[3] === 255 ? RGB_COLOR_TYPE : RGBA_COLOR_TYPE;
+  const encodePng = (image: PNG): Uint8Array<ArrayBuffer> =>
+    new Uint8Array(PNG.sync.write(image, { ...pngOptions, colorType }));
   return {
     width: photo.width,
     height: photo.height,

@@ -9,14 +9,17 @@ type NfcRead = {
   readAgain: () => void;
 };
 
-/** Waits for a tag for as long as the screen is mounted. Cancel on the iOS sheet closes the screen. */
+/** Reads a tag, and releases NFC when the screen closes. Cancel on the iOS sheet closes the screen. */
 export function useNfcRead(): NfcRead {
   const { nfc, haptics, subscribeToAppFocus } = useServices();
   const [result, setResult] = useState<NfcReadResult | null>(null);
-  const readAgain = useCallback(() => setResult(null), []);
+  const [attemptNumber, setAttemptNumber] = useState(1);
+  const readAgain = useCallback(() => {
+    setResult(null);
+    setAttemptNumber((number) => number + 1);
+  }, []);
 
   useEffect(() => {
-    if (result !== null) return undefined;
     const controller = new AbortController();
     void nfc.readTag(controller.signal).then((readResult) => {
       if (controller.signal.aborted) return;
@@ -25,7 +28,7 @@ export function useNfcRead(): NfcRead {
       else setResult(readResult);
     });
     return () => controller.abort();
-  }, [nfc, haptics, result]);
+  }, [nfc, haptics, attemptNumber]);
 
   // The user may have switched NFC on in Settings or in the quick settings panel.
   useEffect(

@@ -1,8 +1,7 @@
 import { decodePng } from './decodePng';
 import { findRegions } from './findRegions';
 import type { GrayImage, Rectangle } from './grayImage';
-import { readQrCode } from './readQrCode';
-import { readRegions } from './readRegions';
+import { readRegions, readWholeImage } from './readRegions';
 import { addMargin, getBounds } from './region';
 
 export type Size = { width: number; height: number };
@@ -48,7 +47,6 @@ export async function findCodes(source: ImageSource): Promise<string[]> {
   }
   if (texts.length > 0) return [...new Set(texts)];
 
-  // jsQR finds a code that touches its surroundings and so forms no region of its own.
-  const qrText = readQrCode(overview);
-  return qrText === null ? [] : [qrText];
+  const text = readWholeImage(overview);
+  return text === null ? [] : [text];
 }

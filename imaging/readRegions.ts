@@ -2,10 +2,11 @@ import type { GrayImage } from './grayImage';
 import { readLinearCode } from './readLinearCode';
 import { readQrCode } from './readQrCode';
 import { addMargin, containsCenter, extractRegion, type Region, type RegionImages } from './region';
-import { readCenteredCode, readPdf417 } from './zxing';
+import { readCenteredCode, readPdf417, readUprightCode } from './zxing';
 
-const SCAN_LINE_COUNT = 9;
-/** Sampling between pixels measures narrow bars more precisely. */
+const SCAN_LINE_COUNT = 13;
+/** Sampling between pixels measures narrow bars and small modules more precisely. */
+const SCAN_LINE_ENLARGEMENT = 4;
 const MAX_ENLARGEMENT = 2;
 const MAX_SCAN_LINE_WIDTH = 1600;
 const MAX_PDF417_SIZE = { width: 800, height: 160 };
@@ -30,7 +31,7 @@ function listAttempts({ width, height, hasBars }: Region): Attempt[] {
   if (hasBars) {
     return [
       {
-        width: Math.min(width * MAX_ENLARGEMENT, MAX_SCAN_LINE_WIDTH),
+        width: Math.min(width * SCAN_LINE_ENLARGEMENT, MAX_SCAN_LINE_WIDTH),
         height: SCAN_LINE_COUNT,
         read: readEitherPolarity(readLinearCode),
       },
@@ -67,4 +68,18 @@ export function readRegions(image: GrayImage, regions: Region[]): string[] {
   }
   codes.sort((first, second) => first.region.centerY - second.region.centerY);
   return [...new Set(codes.map(({ text }) => text))];
+}
+
+/** Reads `image` as it is, for a code that touches its surroundings or is too dense to survive resampling. */
+export function readWholeImage(image: GrayImage): string | null {
+  const { width, height } = image;
+  const center = { centerX: width / 2, centerY: height / 2, hasBars: true };
+  const readScanLines = (region: Region): string | null =>
+    readLinearCode(extractRegion(image, region, MAX_SCAN_LINE_WIDTH, 2 * SCAN_LINE_COUNT)[0]);
+  return (
+    readQrCode(image) ??
+    readUprightCode(image) ??
+    readScanLines({ ...center, width, height, angle: 0 }) ??
+    readScanLines({ ...center, width: height, height: width, angle: Math.PI / 2 })
+  );
 }

@@ -11,7 +11,7 @@ export type Region = {
   hasBars: boolean;
 };
 
-/** The two readings of a region, each with white wherever the region extends beyond the image. */
+/** The two readings of a region. Beyond the image, each has its own lightest shade as a quiet zone. */
 export type RegionImages = [normal: GrayImage, inverted: GrayImage];
 
 const MIN_MARGIN = 12;
@@ -56,8 +56,10 @@ export function extractRegion(
 ): RegionImages {
   const normal = createGrayImage(outputWidth, outputHeight);
   const inverted = createGrayImage(outputWidth, outputHeight);
-  const normalPixels = normal.pixels.fill(WHITE);
-  const invertedPixels = inverted.pixels.fill(WHITE);
+  const normalPixels = normal.pixels;
+  const invertedPixels = inverted.pixels;
+  const outsideIndexes: number[] = [];
+  let [darkest, lightest] = [WHITE, 0];
   const [cos, sin] = [Math.cos(region.angle), Math.sin(region.angle)];
   const step = region.width / outputWidth;
   const startAlong = (step - region.width) / 2;
@@ -68,7 +70,10 @@ export function extractRegion(
     let x = region.centerX + startAlong * cos - across * sin - 0.5;
     let y = region.centerY + startAlong * sin + across * cos - 0.5;
     for (let column = 0; column < outputWidth; column += 1, x += step * cos, y += step * sin) {
-      if (x <= -0.5 || y <= -0.5 || x >= width - 0.5 || y >= height - 0.5) continue;
+      if (x <= -0.5 || y <= -0.5 || x >= width - 0.5 || y >= height - 0.5) {
+        outsideIndexes.push(row * outputWidth + column);
+        continue;
+      }
       const left = x | 0;
       const top = y | 0;
       const index = top * width + left;
@@ -81,7 +86,13 @@ export function extractRegion(
       const luminance = upper + (lower - upper) * (y - top);
       normalPixels[row * outputWidth + column] = luminance;
       invertedPixels[row * outputWidth + column] = WHITE - luminance;
+      if (luminance < darkest) darkest = luminance;
+      if (luminance > lightest) lightest = luminance;
     }
+  }
+  for (const index of outsideIndexes) {
+    normalPixels[index] = lightest;
+    invertedPixels[index] = WHITE - darkest;
   }
   return [normal, inverted];
 }

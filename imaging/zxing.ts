@@ -6,6 +6,8 @@ import { reinterpretAsUtf8 } from './payloadText';
 
 type Zxing = typeof import('@zxing/library');
 
+type ReaderName = 'AztecCodeReader' | 'DataMatrixReader' | 'PDF417Reader';
+
 function decodeBytes(bytes: Uint8Array, encodingName: string): string {
   return /^ISO.?8859.1$/.test(encodingName) ? latin1toString(bytes) : legacyHookDecode(bytes, encodingName);
 }
@@ -17,7 +19,7 @@ export function loadZxing(): Zxing {
   return zxing;
 }
 
-export function createBitmap({ width, height, pixels }: GrayImage): BinaryBitmap {
+function createBitmap({ width, height, pixels }: GrayImage): BinaryBitmap {
   const { BinaryBitmap, HybridBinarizer, RGBLuminanceSource } = loadZxing();
   return new BinaryBitmap(new HybridBinarizer(new RGBLuminanceSource(pixels, width, height)));
 }
@@ -31,22 +33,27 @@ export function attemptRead<Result>(read: () => Result): Result | null {
   }
 }
 
-function readWith(
-  readerName: 'AztecCodeReader' | 'DataMatrixReader' | 'PDF417Reader',
-  bitmap: BinaryBitmap,
-): string | null {
-  const reader = new (loadZxing()[readerName])();
-  const text = attemptRead(() => reader.decode(bitmap).getText());
-  return text ? reinterpretAsUtf8(text) : null;
+/** Returns the first text that one of the named readers finds in `image`. */
+function readWith(readerNames: ReaderName[], image: GrayImage): string | null {
+  const bitmap = createBitmap(image);
+  for (const readerName of readerNames) {
+    const text = attemptRead(() => new (loadZxing()[readerName])().decode(bitmap).getText());
+    if (text) return reinterpretAsUtf8(text);
+  }
+  return null;
 }
 
 /** Reads a Data Matrix or Aztec code. ZXing finds these only at the center of `image`. */
 export function readCenteredCode(image: GrayImage): string | null {
-  const bitmap = createBitmap(image);
-  return readWith('DataMatrixReader', bitmap) ?? readWith('AztecCodeReader', bitmap);
+  return readWith(['DataMatrixReader', 'AztecCodeReader'], image);
 }
 
 /** Reads a PDF417 code whose rows are horizontal. */
 export function readPdf417(image: GrayImage): string | null {
-  return readWith('PDF417Reader', createBitmap(image));
+  return readWith(['PDF417Reader'], image);
+}
+
+/** Reads a code of any of the three kinds, and converts `image` to black and white only once. */
+export function readUprightCode(image: GrayImage): string | null {
+  return readWith(['DataMatrixReader', 'AztecCodeReader', 'PDF417Reader'], image);
 }

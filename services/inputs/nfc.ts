@@ -1,10 +1,14 @@
+import { Platform } from 'react-native';
 import NfcManager, { NfcAdapter, NfcError, NfcTech } from 'react-native-nfc-manager';
 import type { NfcReadResult } from '@/types/inputs';
 import { decodeNdefRecords } from './ndef';
 
 export type Nfc = {
   isSupported(): Promise<boolean>;
-  /** Waits for one tag, until `signal` aborts or a minute has passed. It never rejects. */
+  /**
+   * Waits for one tag, for at most a minute, and never rejects. The caller must abort `signal` when it is
+   * done with NFC, also after a result.
+   */
   readTag(signal: AbortSignal): Promise<NfcReadResult>;
   /** Opens the NFC switch in the system settings. Only Android has one. */
   openSettings(): Promise<void>;
@@ -24,8 +28,12 @@ const REQUEST_OPTIONS = {
     NfcAdapter.FLAG_READER_NFC_V,
 };
 
-/** Resolves once the latest session is released. That takes a second on Android, and blocks a new session. */
-let pendingRelease: Promise<unknown> = Promise.resolve();
+/** Keeps tags away from Android until `signal` aborts. It would open the link on a tag still held to the phone. */
+function holdReaderMode(signal: AbortSignal): Promise<void> {
+  // Unregistering fails only if the activity is gone, which ends reader mode too.
+  signal.addEventListener('abort', () => void NfcManager.unregisterTagEvent().catch(() => {}));
+  return NfcManager.registerTagEvent(REQUEST_OPTIONS);
+}
 
 async function requestTag(): Promise<NfcReadResult> {
   const technology = await NfcManager.requestTechnology(NfcTech.Ndef, REQUEST_OPTIONS);
@@ -44,7 +52,7 @@ async function runSession(signal: AbortSignal): Promise<NfcReadResult> {
     return await Promise.race([requestTag(), interruption]);
   } finally {
     clearTimeout(timer);
-    pendingRelease = NfcManager.cancelTechnologyRequest();
+    await NfcManager.cancelTechnologyRequest();
   }
 }
 
@@ -54,7 +62,7 @@ export const deviceNfc: Nfc = {
     try {
       await NfcManager.start();
       if (!(await NfcManager.isEnabled())) return { status: 'disabled' };
-      await pendingRelease;
+      if (Platform.OS === 'android' && !signal.aborted) await holdReaderMode(signal);
       return signal.aborted ? { status: 'canceled' } : await runSession(signal);
     } catch (error) {
       if (error instanceof NfcError.UserCancel) return { status: 'canceled' };
