@@ -8,7 +8,14 @@ function createWordSet(words: string): Set<string> {
 const FILE_EXTENSIONS = createWordSet('py md sh rs so tf zip mov java mk pm ps pub');
 
 /** Top-level domains that are file extensions too, but rarely in a name with three labels. */
-const OCCASIONAL_FILE_EXTENSIONS = createWordSet('pl cc in ac am ml mm sc sv gd cr mo cab');
+const OCCASIONAL_FILE_EXTENSIONS = createWordSet('cc ml mm sc sv gd cr mo cab');
+
+/** Top-level domains that are file extensions only after one of `FILE_STEMS`, as in `configure.ac`. */
+const RARE_FILE_EXTENSIONS = createWordSet('pl in ac am');
+const FILE_STEMS = createWordSet(`
+  backup build config configure constraints data dev index input install main manifest parse requirements run
+  script setup test tests util utils
+`);
 
 /** Top-level domains that are common property, method or placeholder names. */
 const PROPERTY_NAMES = createWordSet(`
@@ -19,8 +26,8 @@ const PROPERTY_NAMES = createWordSet(`
   total watch web work world
 `);
 
-/** First labels of reverse-DNS package names and of member expressions, which no host name starts with. */
-const NAMESPACE_ROOTS = createWordSet('com org java javax self this');
+/** First labels of package names, member expressions and build files, which no host name starts with. */
+const NON_HOST_ROOTS = createWordSet('com org java javax self this dockerfile makefile');
 
 /** First labels of member expressions and configuration files, which are also ordinary subdomains. */
 const IDENTIFIER_ROOTS = createWordSet(`
@@ -48,8 +55,9 @@ export function isAmbiguousName(text: string, name: HostName): boolean {
   if (FILE_EXTENSIONS.has(suffix)) return true;
   if (firstLabel === 'example') return false;
   if (OCCASIONAL_FILE_EXTENSIONS.has(suffix) && labels.length === 2) return true;
+  if (RARE_FILE_EXTENSIONS.has(suffix) && labels.length === 2 && FILE_STEMS.has(firstLabel)) return true;
   if (ascii.includes('-')) return false;
-  if (NAMESPACE_ROOTS.has(firstLabel) || PROPERTY_NAMES.has(suffix) || hasIdentifierCase(text)) return true;
+  if (NON_HOST_ROOTS.has(firstLabel) || PROPERTY_NAMES.has(suffix) || hasIdentifierCase(text)) return true;
   const isCountrySubdomain = labels.length > 2 && suffix.length === 2;
   return IDENTIFIER_ROOTS.has(firstLabel) && !isCountrySubdomain;
 }

@@ -5,8 +5,8 @@ import type { Field } from '@/types/field';
 import { compact } from '@/utils/compact';
 import { formatInteger } from '@/utils/format';
 import { type IpAddress, loadIpaddr, parseIpAddress, parseIpv4 } from './ipAddress';
-import { locateAddress } from './ipLocation';
-import { findSpecialRange } from './specialRanges';
+import { locateRange } from './ipLocation';
+import { containsSpecialRange, findSpecialRange } from './specialRanges';
 
 type Subnet = { first: IpAddress; last: IpAddress; mask: IpAddress; hostBitCount: number };
 
@@ -49,16 +49,19 @@ function createIpv4Fields({ mask, hostBitCount }: Subnet): Field[] {
   ]);
 }
 
-/** Describes what the first and last address have in common: a special-purpose range or a country. */
-function describeScope({ first, last }: Subnet): Pick<Detection, 'details' | 'fields' | 'lookups'> {
+/** Describes what all addresses of a subnet have in common: a special-purpose range or a country. */
+function describeScope(
+  { first, last }: Subnet,
+  prefixLength: number,
+): Pick<Detection, 'details' | 'fields' | 'lookups'> {
   const range = findSpecialRange(first);
   if (range !== findSpecialRange(last)) return { fields: [] };
   if (range) return { details: [range.name], fields: [] };
-  const location = locateAddress(first);
-  const isOneCountry = location !== null && location.headline === locateAddress(last)?.headline;
+  if (containsSpecialRange(first, prefixLength)) return { fields: [] };
+  const location = locateRange(first, last);
   return {
-    details: [isOneCountry ? location.headline : 'Public'],
-    fields: isOneCountry ? location.fields : [],
+    details: [location?.headline ?? 'Public'],
+    fields: location?.fields ?? [],
     lookups: [{ action: 'rdap', target: first.toString() }],
   };
 }
@@ -74,7 +77,7 @@ function detectCidr(value: InputValue): Detection | null {
 
   const { first, last, hostBitCount } = subnet;
   const network = `${first.toString()}/${prefixLength}`;
-  const { details = [], fields: scopeFields, lookups } = describeScope(subnet);
+  const { details = [], fields: scopeFields, lookups } = describeScope(subnet, prefixLength);
   return {
     confidence: Confidence.certain,
     headline: network,

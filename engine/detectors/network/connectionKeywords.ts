@@ -11,7 +11,7 @@ const SPACE_PAIR = /(?:^| )([a-z_]{1,40})=('(?:[^'\\]|\\.)*'|\S*)/g;
 const HOST_KEY =
   /^(?:server|data source|host|hostname|hostaddr|address|addr|network address|(?:account)?endpoint)$/i;
 const DATABASE_EVIDENCE =
-  /^(?:database|dbname|initial catalog|user id|username|uid|pwd|integrated security|trusted_connection|driver|provider|version|(?:account|sharedaccess)key|accesskey)$/i;
+  /^(?:database|dbname|initial catalog|user id|username|uid|pwd|integrated security|trusted_connection|driver|provider|version|(?:account|sharedaccess)key|accesskey|secret)$/i;
 /** StackExchange.Redis: `host:port,host:port,name=value`. */
 const REDIS_HOSTS = /^(?:[\w.-]{1,253}:\d{1,5},){1,20}(?=(?:password|ssl|abortConnect|user)=)/i;
 const PDO_PREFIX = /^([a-z]{3,10}):(?=\w+=)/;
@@ -21,6 +21,7 @@ const ENGINE_HINTS: [hint: RegExp, name: string][] = [
   [/AccountEndpoint=/i, 'Azure Cosmos DB'],
   [/AccountName=|BlobEndpoint=/i, 'Azure Storage'],
   [/Endpoint=sb:/i, 'Azure Service Bus'],
+  [/\.azconfig\.io/i, 'Azure App Configuration'],
   [/\.azure-devices\.net/i, 'Azure IoT Hub'],
   [/Driver=\{?PostgreSQL|Port=5432\b/i, 'PostgreSQL'],
   [/Driver=\{?MySQL|Port=3306\b/i, 'MySQL'],

@@ -1,5 +1,5 @@
 import { Confidence } from '@/engine/confidence';
-import type { Detection, Detector, InputValue } from '@/engine/detector';
+import type { Detection, Detector, InputValue, NestedValue } from '@/engine/detector';
 import { createField, createInspectableField } from '@/engine/shared/fields';
 import type { Lookup } from '@/types/action';
 import { compact } from '@/utils/compact';
@@ -29,6 +29,11 @@ function createLookups(name: HostName): Lookup[] {
     : nameLookups;
 }
 
+function listReversedAddress({ ascii, suffix }: HostName): NestedValue[] {
+  if (suffix !== 'in-addr.arpa') return [];
+  return [{ role: 'member', origin: 'address', value: ascii.split('.').slice(0, -2).reverse().join('.') }];
+}
+
 function detectDomain(value: InputValue): Detection | null {
   if (typeof value !== 'string' || !DOTTED_NAME_START.test(value)) return null;
   // A cookie domain or a `no_proxy` entry has a leading dot.
@@ -54,6 +59,7 @@ function detectDomain(value: InputValue): Detection | null {
     ]),
     notices,
     lookups: createLookups(name),
+    nestedValues: listReversedAddress(name),
   };
 }
 

@@ -8,7 +8,7 @@ import { findSpecialRange } from './specialRanges';
 
 type AddressDescription = Required<Pick<Detection, 'headline' | 'details' | 'fields' | 'lookups'>>;
 
-/** The licence of the country table requires this credit wherever a result is shown. */
+/** The license of the country table requires this credit wherever a result is shown. */
 const DATA_CREDIT = 'IP geolocation by DB-IP (DB-IP.com, CC BY 4.0)';
 
 function loadCountryTable(address: IpAddress): PackedTable {
@@ -17,11 +17,15 @@ function loadCountryTable(address: IpAddress): PackedTable {
     : (require('@/assets/data/ipv6Countries.json') as PackedTable);
 }
 
-/** Looks up the country of a public `address` in the bundled table. Null if the table has none. */
-export function locateAddress(address: IpAddress): Pick<Detection, 'headline' | 'fields'> | null {
-  const [, countryCode = ''] = findFloorRow(loadCountryTable(address), formatAddressAsHex(address)) ?? [];
+/** Looks up the country of the public addresses from `first` to `last`. Null unless one table row covers all. */
+export function locateRange(
+  first: IpAddress,
+  last: IpAddress,
+): Pick<Detection, 'headline' | 'fields'> | null {
+  const [rowStart = '', countryCode = ''] =
+    findFloorRow(loadCountryTable(last), formatAddressAsHex(last)) ?? [];
   const country = findCountry(countryCode);
-  if (!country) return null;
+  if (!country || rowStart > formatAddressAsHex(first)) return null;
   return {
     headline: formatCountry(country),
     fields: compact([
@@ -44,10 +48,10 @@ export function describeAddress(address: IpAddress): AddressDescription {
       lookups: [{ action: 'reverseDns', target }],
     };
   }
-  const location = locateAddress(address);
+  const location = locateRange(address, address);
   return {
     headline: location?.headline ?? 'Unknown country',
-    details: ['public', target],
+    details: ['Public address', target],
     fields: location?.fields ?? [],
     lookups: [
       { action: 'reverseDns', target },

@@ -51,8 +51,3 @@ export function readRawAuthority({ text }: Link): { userInfo: string; hostAndPor
   const atIndex = authority.lastIndexOf('@');
   return { userInfo: authority.slice(0, Math.max(0, atIndex)), hostAndPort: authority.slice(atIndex + 1) };
 }
-
-/** Returns the password of `link` as its text spells it, for masking, or an empty string. */
-export function readRawPassword(link: Link): string {
-  return link.url.password && splitAtFirst(readRawAuthority(link).userInfo, ':')[1];
-}

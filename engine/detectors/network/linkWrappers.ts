@@ -2,6 +2,7 @@ import { decodeBase64 } from '@/engine/shared/base64';
 import { decodePercentEncoding } from '@/engine/shared/percentEncoding';
 import { parseQueryParameters } from '@/engine/shared/queryParameters';
 import { decodeReadableText } from '@/engine/shared/readableText';
+import { GOOGLE_HOST_PATTERN } from './googleHosts';
 import type { Link } from './link';
 import { decodeProofpointV2, decodeProofpointV3 } from './proofpoint';
 
@@ -10,10 +11,20 @@ type DestinationReader = (link: Link) => string | null;
 /** `location` matches the host name followed by the path. It names the whole host, so no other site passes. */
 type LinkWrapper = { service: string; location: RegExp; readDestination: DestinationReader };
 
-/** Returns the value of the first of `names` in the query of `link`. A `+` stays a `+`. */
+/** A search term may accompany the destination, as in Google's `q`. */
+const SCHEME_PREFIX = /^[a-z]+:\S/i;
+
+/**
+ * Returns the value of one of `names` in the query of `link`, with a `+` left as it is. Returns null if there
+ * are several candidates, because one may be a decoy and only the service knows which it follows.
+ */
 export function findParameter(link: Link, ...names: string[]): string | null {
-  const parameter = parseQueryParameters(link.query).find(({ name }) => names.includes(name));
-  return parameter ? decodePercentEncoding(parameter.rawValue) : null;
+  const values = parseQueryParameters(link.query)
+    .filter(({ name, rawValue }) => names.includes(name) && rawValue !== '')
+    .map(({ rawValue }) => decodePercentEncoding(rawValue));
+  const urls = values.filter((value) => SCHEME_PREFIX.test(value));
+  const [value = null, ...otherValues] = new Set(urls.length > 0 ? urls : values);
+  return otherValues.length === 0 ? value : null;
 }
 
 function createParameterReader(...names: string[]): DestinationReader {
@@ -45,7 +56,8 @@ const LINK_WRAPPERS: LinkWrapper[] = [
   },
   {
     service: 'Microsoft Safe Links',
-    location: /^statics\.teams\.cdn\.office\.net\/evergreen-assets\/safelinks\//,
+    location:
+      /^(?:statics\.teams\.cdn\.office\.net|teams\.public\.onecdn\.static\.microsoft)\/evergreen-assets\/safelinks\//,
     readDestination: readUrlParameter,
   },
   {
@@ -65,12 +77,12 @@ const LINK_WRAPPERS: LinkWrapper[] = [
   },
   {
     service: 'Google',
-    location: /^(?:\w+\.)?google\.(?:com|(?:com?\.)?[a-z]{2})\/url$/,
-    readDestination: (link) => findParameter(link, 'url') || findParameter(link, 'q'),
+    location: new RegExp(`^${GOOGLE_HOST_PATTERN}/url$`),
+    readDestination: createParameterReader('url', 'q'),
   },
   {
     service: 'Google AMP',
-    location: /^(?:www\.)?google\.(?:com|(?:com?\.)?[a-z]{2})\/amp\//,
+    location: new RegExp(`^${GOOGLE_HOST_PATTERN}/amp/`),
     readDestination: readAmpDestination,
   },
   { service: 'Bing', location: /^(?:www\.)?bing\.com\/ck\/a$/, readDestination: readBingDestination },
@@ -81,12 +93,12 @@ const LINK_WRAPPERS: LinkWrapper[] = [
   },
   {
     service: 'YouTube',
-    location: /^(?:\w+\.)?youtube\.com\/redirect$/,
+    location: /^(?:www\.|m\.)?youtube\.com\/redirect$/,
     readDestination: createParameterReader('q'),
   },
   {
     service: 'Facebook',
-    location: /^\w+\.(?:facebook|messenger)\.com\/l\.php$/,
+    location: /^(?:l|lm|m|www)\.(?:facebook|messenger)\.com\/l\.php$/,
     readDestination: createParameterReader('u'),
   },
   { service: 'Instagram', location: /^l\.instagram\.com\//, readDestination: createParameterReader('u') },

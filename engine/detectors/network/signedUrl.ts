@@ -8,7 +8,8 @@ import { createTimeField } from '@/engine/shared/timeField';
 import { describeValidity } from '@/engine/shared/validity';
 import { compact } from '@/utils/compact';
 import { readAzureSignature } from './azureSignature';
-import { createLinkLookups, type Link, parseLink, readRawPassword } from './link';
+import { createLinkLookups, type Link, parseLink } from './link';
+import { listLinkSecrets } from './linkSecrets';
 import { rateOpenEndedValue } from './pastedText';
 import { readExpiresSignature, readV4Signature } from './storageSignatures';
 import { readUrlForm } from './urlForms';
@@ -50,7 +51,7 @@ function detectSignedUrl(value: InputValue, options: DetectOptions): Detection |
     ...describeValidity(period, options.now),
     confidence: rateOpenEndedValue(value),
     headline: provider,
-    details: [period.expiresAt ? 'signature unverified' : 'no expiry in the link'],
+    details: [period.expiresAt ? 'unverified' : 'No expiry in the link'],
     fields: compact([
       createTimeField('Expires', period.expiresAt, options),
       createTimeField('Valid from', period.notBefore, options),
@@ -70,7 +71,7 @@ function detectSignedUrl(value: InputValue, options: DetectOptions): Detection |
     ]),
     lookups: link ? createLinkLookups(link) : [],
     nestedValues: link ? listPartValues(link) : [],
-    secrets: compact([link && readRawPassword(link), ...parameterParts.secrets]),
+    secrets: [...(link ? listLinkSecrets(link) : []), ...parameterParts.secrets],
   };
 }
 

@@ -44,13 +44,21 @@ const SPECIAL_RANGES: SpecialRange[] = [
   { cidr: '8000::/1', name: 'Reserved', rfc: 4291 },
 ];
 
-let parsedRanges: { range: SpecialRange; subnet: [IpAddress, number] }[] | undefined;
+type ParsedRange = { range: SpecialRange; subnet: [IpAddress, number] };
+
+let parsedRanges: ParsedRange[] | undefined;
+
+function listRangesOfFamily(address: IpAddress): ParsedRange[] {
+  parsedRanges ??= SPECIAL_RANGES.map((range) => ({ range, subnet: loadIpaddr().parseCIDR(range.cidr) }));
+  return parsedRanges.filter(({ subnet: [start] }) => start.kind() === address.kind());
+}
 
 /** Returns the special-purpose range that contains `address`, or null if the address is public. */
 export function findSpecialRange(address: IpAddress): SpecialRange | null {
-  parsedRanges ??= SPECIAL_RANGES.map((range) => ({ range, subnet: loadIpaddr().parseCIDR(range.cidr) }));
-  const match = parsedRanges.find(
-    ({ subnet }) => subnet[0].kind() === address.kind() && address.match(subnet),
-  );
-  return match?.range ?? null;
+  return listRangesOfFamily(address).find(({ subnet }) => address.match(subnet))?.range ?? null;
+}
+
+/** Whether a special-purpose range starts inside the subnet `network`/`prefixLength`. */
+export function containsSpecialRange(network: IpAddress, prefixLength: number): boolean {
+  return listRangesOfFamily(network).some(({ subnet: [start] }) => start.match(network, prefixLength));
 }

@@ -63,6 +63,14 @@ function createNotices(terms: SpfTerm[], lookupCount: number): Notice[] {
   ]);
 }
 
+/** Evaluation ends at `all`, which also disables `redirect` (RFC 7208, section 5.1). */
+function countLookups(terms: SpfTerm[]): number {
+  const allIndex = terms.findIndex(({ name }) => name === 'all');
+  const evaluatedTerms =
+    allIndex === -1 ? terms : terms.slice(0, allIndex).filter(({ name }) => name !== 'redirect');
+  return evaluatedTerms.filter(({ name }) => LOOKUP_TERMS.includes(name)).length;
+}
+
 function listHosts(terms: SpfTerm[]): NestedValue[] {
   return terms
     .filter(({ name, argument }) => TERMS_WITH_HOST.includes(name) && !argument.includes('%'))
@@ -78,7 +86,7 @@ function detectSpf(value: InputValue): Detection | null {
   if (record === null) return null;
 
   const terms = record.trim().split(/\s+/).slice(1).map(parseTerm);
-  const lookupCount = terms.filter(({ name }) => LOOKUP_TERMS.includes(name)).length;
+  const lookupCount = countLookups(terms);
   return {
     ...describePolicy(terms),
     confidence: rateOpenEndedValue(record),

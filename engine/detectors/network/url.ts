@@ -6,19 +6,16 @@ import { decodePercentEncoding } from '@/engine/shared/percentEncoding';
 import { describeQueryParameters } from '@/engine/shared/queryParameters';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
-import {
-  createLinkLookups,
-  hasNetworkHost,
-  type Link,
-  parseLink,
-  readRawPassword,
-  splitAtFirst,
-} from './link';
+import { createLinkLookups, hasNetworkHost, type Link, parseLink, splitAtFirst } from './link';
+import { listLinkSecrets } from './linkSecrets';
 import { describeScriptUrl } from './scriptUrl';
 import { removeTrackingParameters } from './trackingParameters';
 import { readUrlForm, type UrlForm } from './urlForms';
 import { createPartFields, listParameters, listPartValues } from './urlParts';
 import { createUrlWarnings } from './urlWarnings';
+
+/** An unescaped `#`, `/` or `?` in a password is a common reason for a URL to be invalid. */
+const UNESCAPED_PASSWORD = /^[^:]+:\/\/[^:/]*:(.+)@/;
 
 function describeMalformedUrl({ absoluteUrl, hasScheme }: UrlForm): Detection | null {
   if (!hasScheme) return null;
@@ -28,6 +25,7 @@ function describeMalformedUrl({ absoluteUrl, hasScheme }: UrlForm): Detection | 
     verdict: createError('Invalid host, port or length'),
     headline: scheme,
     fields: compact([createField('Scheme', scheme)]),
+    secrets: compact([UNESCAPED_PASSWORD.exec(absoluteUrl)?.[1]]),
   };
 }
 
@@ -54,7 +52,7 @@ function describeLink(text: string, link: Link, { confidence, hasScheme }: UrlFo
     notices: [...createUrlWarnings(link), ...parameterParts.notices],
     lookups: createLinkLookups(link),
     nestedValues: [...listPartValues(link), ...parameterParts.nestedValues],
-    secrets: [readRawPassword(link), ...parameterParts.secrets],
+    secrets: [...listLinkSecrets(link), ...parameterParts.secrets],
   };
 }
 

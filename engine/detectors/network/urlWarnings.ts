@@ -5,6 +5,7 @@ import { compact } from '@/utils/compact';
 import { parseHostName } from './hostName';
 import { parseIpAddress } from './ipAddress';
 import { isWebLink, type Link, readRawAuthority } from './link';
+import { findWebhookToken } from './linkSecrets';
 import { findSpecialRange } from './specialRanges';
 
 /** Windows handlers that have been used to run code or open remote files from a link. */
@@ -14,7 +15,8 @@ function createUserInfoWarning(link: Link): Notice | null {
   const { username, password, hostname } = link.url;
   if (username === '' && password === '') return null;
   const [decoyHost = ''] = decodePercentEncoding(username).split(/[/?#]/);
-  if (isWebLink(link) && parseHostName(decoyHost)?.hasKnownSuffix && password === '') {
+  // A numeric password poses as the port of the decoy host.
+  if (isWebLink(link) && parseHostName(decoyHost)?.hasKnownSuffix && /^\d{0,5}$/.test(password)) {
     return createWarning(`Goes to ${hostname}, not ${decoyHost}: the part before @ is only a user name`);
   }
   if (password !== '') return createWarning(`Contains a password, and goes to ${hostname}`);
@@ -36,6 +38,8 @@ export function createUrlWarnings(link: Link): Notice[] {
   return compact([
     createUserInfoWarning(link),
     createNumericHostWarning(link),
+    findWebhookToken(link) !== undefined &&
+      createWarning('This webhook is a secret. Anyone who has it can post.'),
     RISKY_SCHEME.test(link.scheme) && createWarning('Starts a Windows tool that attackers use to run code'),
   ]);
 }

@@ -64,7 +64,7 @@ function detectUserAgent(value: InputValue): Detection | null {
   return {
     confidence: Confidence.certain,
     headline: joinWords(client.name, isBrowser ? client.version?.split('.')[0] : client.version),
-    details: compact([!isBrowser && client.type.toLowerCase(), system !== '' && system]),
+    details: compact([!isBrowser && client.type, system !== '' && system]),
     fields: compact([
       createField(client.type, client.name),
       createField('Version', client.version),

@@ -2,7 +2,7 @@ import type { Card } from '@/engine/card';
 import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { createField, createInspectableField } from '@/engine/shared/fields';
 import { compact } from '@/utils/compact';
-import { isWebLink, type Link, parseLink } from './link';
+import { isWebLink, type Link, parseLink, readRawAuthority } from './link';
 import { findParameter, unwrapLink } from './linkWrappers';
 import { describeScriptUrl } from './scriptUrl';
 import { readUrlForm } from './urlForms';
@@ -20,6 +20,15 @@ function isLink(text: string): boolean {
   return readUrlForm(text.replaceAll(' ', '%20')) !== null || describeScriptUrl(text) !== null;
 }
 
+/** A user name or a look-alike letter would make the headline name the wrong site, so it gets the parsed host. */
+function formatDestination(destination: string): string {
+  const link = parseLink(destination);
+  if (!link || !isWebLink(link)) return destination;
+  const { userInfo, hostAndPort } = readRawAuthority(link);
+  const isHostPlain = userInfo === '' && hostAndPort.toLowerCase() === link.url.host;
+  return isHostPlain ? destination : link.url.origin + link.url.pathname;
+}
+
 /** A link that was wrapped twice has the real destination in its child. */
 function getFinalDestination(destination: string, children: Card[]): string {
   return children.find((child) => child.kind === 'wrapped-url')?.headline ?? destination;
@@ -32,9 +41,10 @@ function detectWrappedUrl(value: InputValue): Detection | null {
   if (!form || !link || !unwrapped || !isLink(unwrapped.destination)) return null;
 
   const { service, destination } = unwrapped;
+  const headline = formatDestination(destination);
   return {
     confidence: form.confidence,
-    headline: destination,
+    headline,
     details: [`via ${service}`],
     fields: compact([
       createInspectableField('Destination', destination),
@@ -44,7 +54,7 @@ function detectWrappedUrl(value: InputValue): Detection | null {
     ]),
     // As a member, the destination does not lend its confidence to a variant with trailing punctuation.
     nestedValues: [{ role: 'member', origin: 'destination', value: destination.replaceAll(' ', '%20') }],
-    describeChildren: (children) => getFinalDestination(destination, children),
+    describeChildren: (children) => getFinalDestination(headline, children),
   };
 }
 

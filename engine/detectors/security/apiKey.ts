@@ -10,7 +10,8 @@ import { formatCount } from '@/utils/format';
 import { maskMiddle } from '@/utils/secrets';
 import type { ApiKeyFormat } from './apiKeyFormats';
 
-const KEY_PATTERN = /^[A-Za-z][\w+/=.~-]{19,2047}$/;
+/** Only a Telegram token starts with digits: the bot's ID. */
+const KEY_PATTERN = /^(?:[A-Za-z]|\d{8,10}:)[\w+/=.~-]{19,2047}$/;
 const AWS_KEY_ID_LENGTH = 20;
 const VISIBLE_SUFFIX_LENGTH = 4;
 

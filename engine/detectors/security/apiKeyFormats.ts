@@ -107,7 +107,7 @@ const ROWS_BY_PROVIDER: Record<string, FormatRow[]> = {
     ['sk.', 'secret token', /^eyJ[\w-]{30,}\.[\w-]{22}$/],
     ['pk.', 'public token', /^eyJ[\w-]{30,}\.[\w-]{22}$/, 'public'],
   ],
-  Netlify: [['nfp_', 'personal access token', /^[A-Za-z\d]{36}$/]],
+  Netlify: [['nfp_', 'personal access token', /^\w{36}$/]],
   'New Relic': [['NRAK-', 'user key', /^[A-Z\d]{27}$/]],
   Notion: [
     ['ntn_', 'integration token', /^[A-Za-z\d]{46}$/],
@@ -131,7 +131,7 @@ const ROWS_BY_PROVIDER: Record<string, FormatRow[]> = {
   Prefect: [['pnu_', 'API key', /^[A-Za-z\d]{36}$/]],
   Pulumi: [['pul-', 'access token', HEX_40]],
   PyPI: [['pypi-', 'upload token', /^AgE[\w-]{50,}$/]],
-  Replicate: [['r8_', 'API token', /^[A-Za-z\d]{37}$/]],
+  Replicate: [['r8_', 'API token', /^[\w-]{37}$/]],
   RubyGems: [['rubygems_', 'API key', /^[\da-f]{48}$/]],
   SendGrid: [['SG.', 'API key', /^[\w-]{22}\.[\w-]{43}$/]],
   Sentry: [
@@ -154,7 +154,7 @@ const ROWS_BY_PROVIDER: Record<string, FormatRow[]> = {
   ],
   Square: [
     ['sq0atp-', 'access token', /^[\w-]{22,60}$/],
-    ['sq0csp-', 'application secret', /^[\w-]{43}$/],
+    ['sq0csp-', 'application secret', /^[\w-]{40,50}$/],
   ],
   Stripe: [
     ['sk_live_', 'live secret key', STRIPE_KEY],
@@ -171,6 +171,7 @@ const ROWS_BY_PROVIDER: Record<string, FormatRow[]> = {
     ['sb_publishable_', 'publishable key', /^[\w-]{31}$/, 'public'],
   ],
   Tailscale: [['tskey-', 'key', /^[a-z]{3,7}-[A-Za-z\d]{6,20}-[A-Za-z\d]{20,64}$/]],
+  Telegram: [['', 'bot token', /^\d{8,10}:A[\w-]{34}$/]],
   Twilio: [
     ['SK', 'API key SID', HEX_32],
     ['AC', 'account SID', /^[\da-f]{32}$/, 'public'],
@@ -179,7 +180,7 @@ const ROWS_BY_PROVIDER: Record<string, FormatRow[]> = {
     ['hvs.', 'service token', /^[\w-]{24,}$/],
     ['hvb.', 'batch token', LONG_BASE64URL],
   ],
-  xAI: [['xai-', 'API key', /^[A-Za-z\d]{80}$/]],
+  xAI: [['xai-', 'API key', /^\w{80}$/]],
 };
 
 export const API_KEY_FORMATS: ApiKeyFormat[] = Object.entries(ROWS_BY_PROVIDER).flatMap(([provider, rows]) =>

@@ -1,20 +1,30 @@
+import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { Confidence } from '@/engine/confidence';
 import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { decodeBase64 } from '@/engine/shared/base64';
 import { createField, createInspectableField, createSecretField } from '@/engine/shared/fields';
-import { decodeReadableText } from '@/engine/shared/readableText';
+import { decodeReadableText, hasControlCharacter } from '@/engine/shared/readableText';
 import { compact } from '@/utils/compact';
 
 const BASIC_AUTH_PATTERN = /^(?:(?:proxy-)?authorization: ?)?basic {1,4}([\w+/-]{3,8192}={0,2})$/i;
+const WORD_PATTERN = /^[A-Z]?[a-z]+$/;
 
 /** APIs that take a key as the user name ask for no password, or for one of these. */
 const DUMMY_PASSWORD = /^(?:x|x-oauth-basic|api_token)?$/i;
 
+/** RFC 7617 leaves the character set open. Python's requests and older browsers send Latin-1. */
+function decodeCredentials(token: string): string | null {
+  const bytes = decodeBase64(token);
+  const text = bytes && (decodeReadableText(bytes)?.text ?? latin1toString(bytes));
+  return text === null || hasControlCharacter(text) ? null : text;
+}
+
 function detectBasicAuth(value: InputValue): Detection | null {
   const token = typeof value === 'string' ? BASIC_AUTH_PATTERN.exec(value)?.[1] : undefined;
-  const bytes = token === undefined ? null : decodeBase64(token);
-  const credentials = bytes && decodeReadableText(bytes)?.text;
-  if (token === undefined || !credentials?.includes(':')) return null;
+  // A word after "Basic" can decode to Latin-1 by chance.
+  if (token === undefined || WORD_PATTERN.test(token)) return null;
+  const credentials = decodeCredentials(token);
+  if (!credentials?.includes(':')) return null;
 
   // RFC 7617: the first colon separates the two, so only the password can contain one.
   const user = credentials.slice(0, credentials.indexOf(':'));
@@ -23,7 +33,7 @@ function detectBasicAuth(value: InputValue): Detection | null {
   return {
     confidence: Confidence.certain,
     headline: user || 'No user name',
-    details: [isUserSecret ? 'key as user name' : 'with password'],
+    details: [isUserSecret ? 'Key as user name' : 'User name and password'],
     fields: compact([
       createInspectableField('User', user, { isSecret: isUserSecret }),
       isUserSecret ? createField('Password', password) : createSecretField('Password', password),

@@ -69,10 +69,7 @@ function detectCvss(value: InputValue): Detection | null {
   return {
     confidence: Confidence.certain,
     headline: baseScore?.text ?? '',
-    details: [
-      ...adjustedScores.map(({ name, text }) => `${name.toLowerCase()} ${text}`),
-      `version ${version}`,
-    ],
+    details: [...adjustedScores.map(({ name, text }) => `${name} ${text}`), `Version ${version}`],
     fields: [...compact(scores.map(({ name, text }) => createField(`${name} score`, text))), ...metricFields],
   };
 }

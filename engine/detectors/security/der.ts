@@ -16,7 +16,7 @@ export const DerTag = {
 } as const;
 
 /** More than any certificate or key structure has. */
-const MAX_CHILD_COUNT = 16;
+const MAX_CHILD_COUNT = 64;
 const MAX_OID_SIZE = 32;
 
 /** Reads the element at the start of `bytes`. Unlike a schema parser, it tolerates truncation. */

@@ -41,7 +41,7 @@ function normalizeName(name: string): string {
 }
 
 /** Without a named algorithm, only bytes that look random are taken for a digest. */
-function looksRandom(bytes: Uint8Array): boolean {
+function isRandomLooking(bytes: Uint8Array): boolean {
   const hex = toHex(bytes);
   return /[a-f]/.test(hex) && calculateEntropy(hex) >= MIN_ENTROPY && decodeReadableText(bytes) === null;
 }
@@ -49,7 +49,7 @@ function looksRandom(bytes: Uint8Array): boolean {
 /** Returns the algorithms that could have produced `digest`, most common first. */
 function findCandidates({ bytes, algorithm }: Digest): string[] {
   const candidates = ALGORITHMS_BY_SIZE[bytes.length] ?? [];
-  if (algorithm === undefined) return looksRandom(bytes) ? candidates : [];
+  if (algorithm === undefined) return isRandomLooking(bytes) ? candidates : [];
   return candidates.filter((name) => normalizeName(name) === normalizeName(algorithm));
 }
 
@@ -62,7 +62,10 @@ function describeDigest(digest: Digest, [algorithm = '', ...alternatives]: strin
   return {
     confidence: isGuess && fileName === undefined ? Confidence.likely : Confidence.certain,
     headline: isGuess ? `Probably ${algorithm}` : algorithm,
-    details: compact([isEmptyInput ? 'of empty input' : size, fileName !== STANDARD_INPUT_NAME && fileName]),
+    details: compact([
+      isEmptyInput ? 'Hash of empty input' : size,
+      fileName !== STANDARD_INPUT_NAME && fileName,
+    ]),
     fields: compact([
       createField(isGuess ? 'Most likely algorithm' : 'Algorithm', algorithm),
       isGuess && createField('Same length', alternatives.join(', ')),

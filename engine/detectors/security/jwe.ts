@@ -7,7 +7,7 @@ import { formatCount } from '@/utils/format';
 import { readJoseHeader } from './joseHeader';
 
 /** RFC 7516, section 7.1: header, encrypted key, initialization vector, ciphertext and tag. */
-const JWE_PATTERN = /^e[wy][\w-]{10,65536}={0,2}(?:\.[\w=-]*){1,4}$/;
+const JWE_PATTERN = /^(?:e[wy]|[CDI])[\w-]{10,65536}={0,2}(?:\.[\w=-]*){1,4}$/;
 const SEGMENT_COUNT = 5;
 
 function formatDecodedSize(segment: string | undefined): string | null {

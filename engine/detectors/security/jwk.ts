@@ -25,6 +25,7 @@ const REQUIRED_MEMBERS = new Map([
 ]);
 
 const PRIVATE_MEMBERS = ['d', 'p', 'q', 'dp', 'dq', 'qi', 'k'];
+const PRIVATE_MEMBER_NAME = new RegExp(`"(?:${PRIVATE_MEMBERS.join('|')})"\\s*:`);
 const USE_NAMES = new Map([
   ['sig', 'Signing'],
   ['enc', 'Encryption'],
@@ -57,18 +58,22 @@ function describeKey(text: string): Description | null {
   );
   const keyType = jwk.get('kty') ?? '';
   const requiredMembers = REQUIRED_MEMBERS.get(keyType);
-  if (error || !requiredMembers) return null;
+  if (!requiredMembers) return null;
 
   const key = readKeyInfo(jwk, keyType);
   const missingMembers = requiredMembers.filter((name) => !jwk.has(name));
   const secrets = compact(PRIVATE_MEMBERS.map((name) => jwk.get(name)));
-  const isSecret = secrets.length > 0;
+  // The scanner omits a member whose value is truncated, so the name in `text` decides.
+  const isSecret = PRIVATE_MEMBER_NAME.test(text);
+  // Faulty JSON gets a JSON card, unless that would show private material.
+  if (error && !isSecret) return null;
   const use = jwk.get('use') ?? '';
   return {
     headline: formatKey(key),
-    details: compact([isSecret ? 'private' : 'public', jwk.get('kid')]),
+    details: compact([isSecret ? 'Private key' : 'Public key', jwk.get('kid')]),
     notices: compact([
       isSecret && createWarning('Contains private key material. Never publish it.'),
+      error && createError(`Not valid JSON. ${error.cause}`),
       missingMembers.length > 0 && createError(`Incomplete key: no ${missingMembers.join(', ')}`),
       checkKeySize(key),
     ]),
@@ -79,7 +84,7 @@ function describeKey(text: string): Description | null {
       createField('Use', USE_NAMES.get(use) ?? use),
       missingMembers.length === 0 &&
         createField('SHA-256 thumbprint', calculateThumbprint(jwk, requiredMembers)),
-      createField('Key', prettyText, { format: 'json', isSecret }),
+      createField('Key', error ? text : prettyText, { format: 'json', isSecret }),
     ]),
     nestedValues: createJsonMembers({ leaves: leaves.filter(({ path }) => /^x5[cu]\b/.test(path)) }),
     secrets,

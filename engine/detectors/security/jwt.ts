@@ -10,10 +10,11 @@ import { readJoseHeader } from './joseHeader';
 import { readJwtPayload } from './jwtPayload';
 
 /**
- * Base64 of `{` starts with `ey` or `ew`. Some issuers pad, logs truncate a token with an ellipsis, and an
- * SD-JWT appends its disclosures after tildes.
+ * Base64 of `{` starts with `ey` or `ew`, and that of leading white space with `C`, `D` or `I`. Some issuers
+ * pad, logs truncate a token with an ellipsis, and an SD-JWT appends its disclosures after tildes.
  */
-const JWT_PATTERN = /^(e[wy][\w+/=-]{10,65536})\.([\w+/=-]*)(?:\.([\w+/=-]*))?(?:~([\w~.-]*)|\.{3}|…)?$/;
+const JWT_PATTERN =
+  /^((?:e[wy]|[CDI])[\w+/=-]{10,65536})\.([\w+/=-]*)(?:\.([\w+/=-]*))?(?:~([\w~.-]*)|\.{3}|…)?$/;
 
 /** The unpadded Base64 length of the signature, for each algorithm that fixes it (RFC 7518). */
 const SIGNATURE_LENGTHS = new Map([
@@ -51,11 +52,12 @@ function detectJwt(value: InputValue, options: DetectOptions): Detection | null 
 
   const { algorithm } = header;
   const payload = readJwtPayload(payloadSegment, header.isDeflated, options);
+  const validity = describeValidity(payload.period, options.now);
   return {
     confidence: Confidence.certain,
-    ...describeValidity(payload.period, options.now),
+    ...validity,
     headline: isUnsigned(algorithm) ? 'No signature' : algorithm,
-    details: [isUnsigned(algorithm) ? 'unverified' : 'signature unverified'],
+    details: [validity.verdict || isUnsigned(algorithm) ? 'unverified' : 'Signature unverified'],
     notices: compact([...payload.notices, checkSignature(algorithm, signature)]),
     fields: compact([
       createField('Algorithm (alg)', algorithm),

@@ -1,5 +1,6 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import type { DetectOptions } from '@/engine/detector';
+import { decodeTruncatedBase64 } from '@/engine/shared/base64';
 import { describeDecodedBytes } from '@/engine/shared/decodedOutput';
 import { decompress } from '@/engine/shared/decompress';
 import { createInspectableField } from '@/engine/shared/fields';
@@ -13,7 +14,6 @@ import type { ValidityPeriod } from '@/engine/shared/validity';
 import type { Field } from '@/types/field';
 import type { Notice } from '@/types/notice';
 import { compact } from '@/utils/compact';
-import { decodeBase64Prefix } from './base64Prefix';
 import { CLAIM_NAMES, formatJoseLabel, TIME_CLAIM_NAMES } from './joseNames';
 import { decodeJoseSegment } from './joseSegment';
 
@@ -24,6 +24,8 @@ type JwtPayload = Omit<NamedValueParts, 'secrets'> & { contentFields: Field[]; p
 const NUMERIC_DATE = /^-?\d+(?:\.\d+)?(?:e\+?\d+)?$/i;
 /** The year 2001 in milliseconds, or the year 33658 in seconds. */
 const MIN_MILLISECOND_TIME = 1e12;
+/** Far more than fits in a header or cookie. A longer payload can take over a second to read on Hermes. */
+const MAX_SEGMENT_LENGTH = 256 * 1024;
 const VALIDITY_CLAIMS = ['exp', 'nbf', 'iat'];
 
 const EMPTY_PAYLOAD: JwtPayload = {
@@ -54,7 +56,10 @@ function createClaimField(field: Field, options: DetectOptions): Field {
 }
 
 function describeClaims(segment: string, document: JsonDocument, options: DetectOptions): JwtPayload {
-  const { members, leaves, prettyText, error } = document;
+  const { leaves, prettyText, error } = document;
+  // A truncated number is still a number, and would give a wrong expiry.
+  const endsInNumber = error !== null && /\d$/.test(prettyText) && document.members.at(-1)?.type === 'number';
+  const members = endsInNumber ? document.members.slice(0, -1) : document.members;
   const entries = members.map(({ key, value }) => ({ name: key, value }));
   const { fields, notices } = describeNamedValues(entries, 'claims');
   const valuesByKey = new Map(members.map(({ key, value }) => [key, value]));
@@ -83,7 +88,14 @@ function describeClaims(segment: string, document: JsonDocument, options: Detect
 /** Reads the second `segment` of a token: a set of claims or, as JWS allows, any other content. */
 export function readJwtPayload(segment: string, isDeflated: boolean, options: DetectOptions): JwtPayload {
   if (segment === '') return EMPTY_PAYLOAD;
-  const encodedBytes = decodeBase64Prefix(segment);
+  if (segment.length > MAX_SEGMENT_LENGTH) {
+    return {
+      ...EMPTY_PAYLOAD,
+      contentFields: compact([createInspectableField('Encoded payload', segment)]),
+      notices: [createWarning('The payload is over 256 KB. Use “Inspect this” on it to read the claims.')],
+    };
+  }
+  const encodedBytes = decodeTruncatedBase64(segment);
   if (!encodedBytes) return { ...EMPTY_PAYLOAD, notices: [createError('Payload is not valid Base64')] };
 
   const bytes = isDeflated ? decompress(encodedBytes, 'deflate', options.maxOutputBytes).bytes : encodedBytes;

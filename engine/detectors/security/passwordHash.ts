@@ -18,7 +18,7 @@ const MIN_BCRYPT_COST = 10;
 
 /** The parameters that the summary mentions, with the phrase for each. */
 const PARAMETER_FORMATTERS: Record<string, (count: string) => string> = {
-  Cost: (count) => `cost ${count}`,
+  Cost: (count) => `Cost ${count}`,
   'Memory (KiB)': (count) => `${count} KiB`,
   Iterations: (count) => `${count} ${count === '1' ? 'iteration' : 'iterations'}`,
   Rounds: (count) => `${count} rounds`,

@@ -11,6 +11,7 @@ import { CORRUPT_NOTICE, TRUNCATED_NOTICE } from './faults';
 import { checkKeySize, createKeyFields, formatKey } from './keyInfo';
 import { detectPemBlocks, splitPemBody } from './pem';
 import { PEM_SUPERSEDED_KINDS } from './pemOrDer';
+import { readPrivateKeyDump } from './privateKeyDump';
 import { type PrivateKeyInfo, readDerKey, readPemKey, readPuttyKey } from './privateKeyFormats';
 
 const PEM_TYPE = { kind: 'private-key', name: 'Key', labelPattern: /PRIVATE KEY(?: BLOCK)?$/ } as const;
@@ -18,16 +19,19 @@ const PEM_TYPE = { kind: 'private-key', name: 'Key', labelPattern: /PRIVATE KEY(
 const PUTTY_HEADER = 'PuTTY-User-Key-File-';
 const SECRET_NOTICE = createWarning('This is a secret. Replace it if it has been shared.');
 
-/** An 8192-bit RSA key has about 100 lines. */
-const MAX_SECRET_LINE_COUNT = 250;
+/** An 8192-bit RSA key has about 100 lines in PEM, and about 320 in OpenSSL's text form. */
+const MAX_SECRET_LINE_COUNT = 400;
+const MAX_SECRET_TEXT_LENGTH = 32 * 1024;
 /** A shorter last line would mask unrelated text. */
 const MIN_SECRET_LINE_LENGTH = 8;
 
 /** A parent may spell the key with other line breaks or escapes, so each line is a secret of its own. */
-function listSecretLines(text: string): string[] {
-  return splitPemBody(text)
-    .filter((line) => line.length >= MIN_SECRET_LINE_LENGTH)
-    .slice(0, MAX_SECRET_LINE_COUNT);
+function selectSecretLines(lines: string[]): string[] {
+  return lines.filter((line) => line.length >= MIN_SECRET_LINE_LENGTH).slice(0, MAX_SECRET_LINE_COUNT);
+}
+
+function listSecretLines(body: string): string[] {
+  return selectSecretLines(splitPemBody(body.slice(0, MAX_SECRET_TEXT_LENGTH)));
 }
 
 function describeKey(info: PrivateKeyInfo | null, keyText: string, secrets: string[]): Description {
@@ -43,7 +47,7 @@ function describeKey(info: PrivateKeyInfo | null, keyText: string, secrets: stri
   const { format, key, isEncrypted, cipher, isTruncated, fields } = info;
   return {
     headline: key ? formatKey(key) : format,
-    details: [isEncrypted ? 'encrypted' : 'not encrypted'],
+    details: [isEncrypted ? 'Encrypted' : 'Not encrypted'],
     notices: compact([SECRET_NOTICE, isTruncated && TRUNCATED_NOTICE, key && checkKeySize(key)]),
     fields: compact([
       ...(key ? createKeyFields(key) : []),
@@ -72,9 +76,14 @@ function detectPrivateKey(value: InputValue, options: DetectOptions): Detection 
       ...describeKey(readPuttyKey(value), value, listSecretLines(value)),
     };
   }
-  return detectPemBlocks(value, PEM_TYPE, (block) =>
-    describeKey(readPemKey(block, options), block.text, listSecretLines(block.body)),
+  const dump = readPrivateKeyDump(value);
+  const dumpSecrets = dump ? [value, ...selectSecretLines(dump.hexLines)] : [];
+  const pemDetection = detectPemBlocks(value, PEM_TYPE, (block) =>
+    describeKey(readPemKey(block, options), block.text, [...listSecretLines(block.body), ...dumpSecrets]),
   );
+  if (!dump) return pemDetection;
+  // The text form also reads as YAML or as hex, whose cards would show the numbers.
+  return { ...(pemDetection ?? describeKey(dump.info, value, dumpSecrets)), confidence: Confidence.certain };
 }
 
 export const privateKeyDetector: Detector<'private-key'> = {

@@ -8,7 +8,7 @@ import { describeValidity } from '@/engine/shared/validity';
 import type { Field } from '@/types/field';
 import { compact } from '@/utils/compact';
 import { formatRelativeTime } from '@/utils/time';
-import { parseSignedCookie } from './signedCookieFormats';
+import { parseSignedCookie, type SignedCookie } from './signedCookieFormats';
 
 const PRINTABLE_RUN = /[ -~]{4,}/g;
 const MIN_LENGTH = 30;
@@ -25,6 +25,12 @@ function createPayloadFields(payload: InputValue | null): (Field | null)[] {
   ];
 }
 
+function listDetails({ payload, signedAt, expiresAt }: SignedCookie, now: Date): string[] {
+  if (payload === null) return ['Encrypted'];
+  if (signedAt) return [`Signed ${formatRelativeTime(signedAt, now)}`, 'unverified'];
+  return [expiresAt ? 'unverified' : 'Signature unverified'];
+}
+
 function detectSignedCookie(value: InputValue, options: DetectOptions): Detection | null {
   if (typeof value !== 'string' || value.length < MIN_LENGTH || value.length > MAX_LENGTH) return null;
   const cookie = parseSignedCookie(decodePercentEncoding(value), options);
@@ -35,10 +41,7 @@ function detectSignedCookie(value: InputValue, options: DetectOptions): Detectio
     confidence: Confidence.certain,
     ...describeValidity({ expiresAt }, options.now),
     headline: framework,
-    details: compact([
-      signedAt && `signed ${formatRelativeTime(signedAt, options.now)}`,
-      payload === null ? 'encrypted' : 'unverified',
-    ]),
+    details: listDetails(cookie, options.now),
     fields: compact([
       createField('Framework', framework),
       ...createPayloadFields(payload),

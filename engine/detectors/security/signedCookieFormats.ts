@@ -5,7 +5,7 @@ import { decodeReadableText } from '@/engine/shared/readableText';
 import { createDate } from '@/engine/shared/timeField';
 
 /** `payload` is null if it is encrypted. */
-type SignedCookie = {
+export type SignedCookie = {
   framework: string;
   payload: string | Uint8Array | null;
   signature: string;

@@ -44,7 +44,7 @@ function describeKey(line: SshKeyLine, options: DetectOptions): Description {
   return {
     ...describeValidity(certificate?.period ?? {}, options.now),
     headline: certificate ? `${formatKey(key)} certificate` : formatKey(key),
-    details: [certificate?.keyId || hosts || line.comment || 'public key'],
+    details: [certificate?.keyId || hosts || line.comment || 'Public key'],
     notices: compact([isTruncated && TRUNCATED_NOTICE, checkKeySize(key)]),
     fields: compact([
       ...createKeyFields(key),

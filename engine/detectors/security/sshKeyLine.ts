@@ -1,4 +1,4 @@
-import { decodeBase64Prefix } from './base64Prefix';
+import { decodeTruncatedBase64 } from '@/engine/shared/base64';
 import { readSshKeyBlob, type SshKeyBlob } from './sshKeyBlob';
 
 /** A line of a `.pub` file, of `authorized_keys` (with `options`) or of `known_hosts` (with `hosts`). */
@@ -17,7 +17,7 @@ export function parseSshKeyLine(line: string): SshKeyLine | null {
   const prefixWithoutStrings = prefix.replaceAll('\\"', '').replace(/"[^"]*"/g, '""');
   if (prefix !== '' && !PREFIX_PATTERN.test(prefixWithoutStrings)) return null;
 
-  const bytes = decodeBase64Prefix(match[1] ?? '');
+  const bytes = decodeTruncatedBase64(match[1] ?? '');
   const blob = bytes && readSshKeyBlob(bytes);
   if (!blob) return null;
   const comment = line.slice(match.index + match[0].length).trim();

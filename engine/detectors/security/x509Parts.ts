@@ -4,7 +4,7 @@ import { createField, createInspectableField } from '@/engine/shared/fields';
 import type { ValidityPeriod } from '@/engine/shared/validity';
 import type { Field } from '@/types/field';
 import { compact } from '@/utils/compact';
-import type { DerElement } from './der';
+import { decodeOid, type DerElement, DerTag, readDerChildren, readDerElement } from './der';
 import { formatColonHex } from './digests';
 import { KEY_PURPOSE_NAMES, NAME_ATTRIBUTE_NAMES } from './oidNames';
 
@@ -17,10 +17,14 @@ const ACCESS_METHOD_LABELS: Record<string, string> = {
   [x509.id_ad_caIssuers]: 'Issuer’s certificate',
 };
 
+/** Room for about a thousand alternative names. The parser needs seconds for a megabyte on Hermes. */
+const MAX_PART_SIZE = 32 * 1024;
+const AUTHORITY_KEY_ID_TAG = 0x80;
+
 /** Each part is parsed on its own, so that one faulty part does not hide the others. */
-function parsePart<Part>(bytes: Uint8Array | ArrayBuffer | undefined, schema: new () => Part): Part | null {
+function parsePart<Part>(bytes: Uint8Array | undefined, schema: new () => Part): Part | null {
   try {
-    return bytes ? AsnConvert.parse(bytes, schema) : null;
+    return bytes && bytes.length <= MAX_PART_SIZE ? AsnConvert.parse(bytes, schema) : null;
   } catch {
     // The parser throws if `bytes` are not DER or do not match `schema`.
     return null;
@@ -55,17 +59,34 @@ function formatConstraints({ cA, pathLenConstraint }: x509.BasicConstraints): st
   return pathLenConstraint === undefined ? 'Yes' : `Yes, path length ${pathLenConstraint}`;
 }
 
-function createKeyIdField(label: string, identifier: x509.KeyIdentifier | null | undefined): Field | null {
-  return createField(label, identifier && formatColonHex(new Uint8Array(identifier.buffer)));
+function createKeyIdFields(subjectKey?: Uint8Array, authorityKey?: Uint8Array): (Field | null)[] {
+  const authorityKeyId = readDerChildren(authorityKey && readDerElement(authorityKey)).find(
+    ({ tag }) => tag === AUTHORITY_KEY_ID_TAG,
+  );
+  return [
+    createField('Subject key ID', subjectKey && formatColonHex(readDerElement(subjectKey).content)),
+    createField('Authority key ID', authorityKeyId && formatColonHex(authorityKeyId.content)),
+  ];
+}
+
+/** Returns the encoded value of each extension by OID, or null if one is malformed or over `MAX_PART_SIZE`. */
+function readExtensionValues(element: DerElement | undefined): Map<string, Uint8Array> | null {
+  const valuesByOid = new Map<string, Uint8Array>();
+  for (const members of readDerChildren(element).map(readDerChildren)) {
+    const oid = decodeOid(members[0]);
+    const value = members.at(-1);
+    if (oid === '' || value?.tag !== DerTag.octetString || value.content.length > MAX_PART_SIZE) return null;
+    valuesByOid.set(oid, value.content);
+  }
+  return valuesByOid;
 }
 
 /** Reads the Extensions sequence of a certificate or request. Returns null if it is malformed. */
 export function readExtensions(element: DerElement | undefined): X509Extensions | null {
-  const extensions = element ? parsePart(element.bytes, x509.Extensions) : [];
-  if (!extensions) return null;
-  const valuesByOid = new Map([...extensions].map(({ extnID, extnValue }) => [extnID, extnValue.buffer]));
+  const valuesByOid = readExtensionValues(element);
+  if (!valuesByOid) return null;
   function parseExtension<Part>(oid: string, schema: new () => Part): Part | null {
-    return parsePart(valuesByOid.get(oid), schema);
+    return parsePart(valuesByOid?.get(oid), schema);
   }
 
   const names = [...(parseExtension(x509.id_ce_subjectAltName, x509.SubjectAlternativeName) ?? [])];
@@ -75,7 +96,6 @@ export function readExtensions(element: DerElement | undefined): X509Extensions 
     ...(parseExtension(x509.id_pe_authorityInfoAccess, x509.AuthorityInfoAccessSyntax) ?? []),
   ];
   const [revocationList] = parseExtension(x509.id_ce_cRLDistributionPoints, x509.CRLDistributionPoints) ?? [];
-  const authorityKey = parseExtension(x509.id_ce_authorityKeyIdentifier, x509.AuthorityKeyIdentifier);
   return {
     alternativeNames: compact(names.map(formatGeneralName)),
     isAuthority: constraints?.cA ?? false,
@@ -93,11 +113,10 @@ export function readExtensions(element: DerElement | undefined): X509Extensions 
         'Revocation list',
         revocationList?.distributionPoint?.fullName?.[0]?.uniformResourceIdentifier,
       ),
-      createKeyIdField(
-        'Subject key ID',
-        parseExtension(x509.id_ce_subjectKeyIdentifier, x509.SubjectKeyIdentifier),
+      ...createKeyIdFields(
+        valuesByOid.get(x509.id_ce_subjectKeyIdentifier),
+        valuesByOid.get(x509.id_ce_authorityKeyIdentifier),
       ),
-      createKeyIdField('Authority key ID', authorityKey?.keyIdentifier),
     ]),
   };
 }

@@ -43,3 +43,11 @@ test.each(['10.0.0.0/40', '::/129', '10.0.0.0/255.0.255.0', '3/4'])(
     expect(getTopLevelKinds(input)).not.toContain('cidr');
   },
 );
+
+test('does not call a range public if it contains a private range', () => {
+  expect(findCard('128.0.0.0/2', 'cidr').details).toEqual(['1,073,741,824 addresses']);
+});
+
+test('names no country for a range that only starts and ends in one', () => {
+  expect(findCard('8.0.0.0/7', 'cidr').details).toEqual(['33,554,432 addresses', 'Public']);
+});

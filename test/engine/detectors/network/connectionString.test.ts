@@ -81,3 +81,9 @@ test.each(['name=a;user=b', 'host=web1 port=80 user=pat', 'redis://cache is down
     expect(getTopLevelKinds(input)).not.toContain('connection-string');
   },
 );
+
+test('marks the secret of an Azure App Configuration string', () => {
+  expect(inspect('Endpoint=https://shop.azconfig.io;Id=ab;Secret=Zk3x9QpLm2Vb')).toMatchObject([
+    { headline: 'Azure App Configuration', secrets: ['Zk3x9QpLm2Vb'] },
+  ]);
+});

@@ -76,3 +76,21 @@ test.each(['notes.txt', 'a..com', '-a.com', `${'a'.repeat(64)}.com`, '你好。�
 test('keeps a malformed A-label as it is', () => {
   expect(findCard('xn--99999999999.com', 'domain').headline).toBe('xn--99999999999.com');
 });
+
+test.each(['amazon.in', 'onet.pl', 'news.am'])(
+  'ranks %s as a domain, despite the file extension',
+  (input) => {
+    expect(getTopLevelKinds(input)).toEqual(['domain']);
+  },
+);
+
+test.each(['requirements.in', 'configure.ac', 'Makefile.am', 'script.pl', 'Dockerfile.dev'])(
+  'ranks the file name %s as plain text',
+  (input) => {
+    expect(getTopLevelKinds(input)[0]).toBe('plain-text');
+  },
+);
+
+test('nests the address of a reverse DNS name', () => {
+  expect(getFieldValues(findCard('4.4.8.8.in-addr.arpa', 'ipv4')).Address).toBe('8.8.4.4');
+});

@@ -1,11 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { parseIpAddress } from '@/engine/detectors/network/ipAddress';
-import { locateAddress } from '@/engine/detectors/network/ipLocation';
+import { locateRange } from '@/engine/detectors/network/ipLocation';
 
 const SAMPLE_INTERVAL = 997;
 
 function findCountryCode(address: string) {
-  const fields = locateAddress(parseIpAddress(address))?.fields;
+  const parsedAddress = parseIpAddress(address);
+  const fields = locateRange(parsedAddress, parsedAddress)?.fields;
   return fields?.find((field) => field.label === 'Country code')?.value;
 }
 

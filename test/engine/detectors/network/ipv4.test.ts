@@ -1,7 +1,7 @@
 import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
 
 test('locates a public address from the bundled table', () => {
-  expect(inspect('8.8.8.8')[0].summary).toBe('🇺🇸 United States · public · 8.8.8.8');
+  expect(inspect('8.8.8.8')[0].summary).toBe('🇺🇸 United States · Public address · 8.8.8.8');
 });
 
 test('credits the source of the country', () => {
@@ -30,7 +30,7 @@ test.each([
 });
 
 test('treats the address after a private range as public', () => {
-  expect(findCard('172.32.0.0', 'ipv4').details).toContain('public');
+  expect(findCard('172.32.0.0', 'ipv4').details).toContain('Public address');
 });
 
 test('offers reverse DNS and RDAP for a public address', () => {

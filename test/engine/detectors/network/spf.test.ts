@@ -50,3 +50,9 @@ test.each([
 test.each(['v=spf10 -all', 'set v=spf1 first'])('does not read %s as an SPF record', (input) => {
   expect(getTopLevelKinds(input)).not.toContain('spf');
 });
+
+test('counts no lookup for a term that receivers never evaluate', () => {
+  const record = 'v=spf1 redirect=c.example.com mx -all include:b.example.com';
+
+  expect(findCard(record, 'spf').details).toEqual(['1 DNS lookup']);
+});

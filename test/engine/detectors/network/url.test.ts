@@ -130,3 +130,18 @@ test.each([
 ])('does not rank %s as a URL', (input) => {
   expect(getTopLevelKinds(input)[0]).not.toBe('url');
 });
+
+test.each([
+  ['a short password', 'https://pat:abc@example.com/', 'pat:abc@'],
+  ['the password of an invalid URL', 'https://pat:hun#ter2@example.com/', 'hun#ter2'],
+  ['a Slack webhook token', `https://hooks.slack.com/services/T01/B01/${'aB3'.repeat(8)}`, 'aB3'.repeat(8)],
+  ['a Discord webhook token', `https://discord.com/api/webhooks/12345/${'aB3'.repeat(8)}`, 'aB3'.repeat(8)],
+])('marks %s as a secret', (_description, input, secret) => {
+  expect(findCard(input, 'url').secrets).toContain(secret);
+});
+
+test('names a decoy host that has a port', () => {
+  expect(findCard('https://example.com:443@example.net/', 'url').notices[0].message).toContain(
+    'Goes to example.net, not example.com',
+  );
+});

@@ -10,12 +10,12 @@ test.each([
     'Chrome 126 · Android 9',
     'Mozilla/5.0 (Linux; Android 9; CUBOT) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/126.0.0.0 Mobile Safari/537.36',
   ],
-  ['Googlebot 2.1 · bot', 'Mozilla/5.0 (compatible; Googlebot/2.1; +http://www.google.com/bot.html)'],
-  ['GPTBot 1.2 · bot', 'Mozilla/5.0 AppleWebKit/537.36 (KHTML, like Gecko; compatible; GPTBot/1.2)'],
-  ['facebookexternalhit 1.1 · bot', 'facebookexternalhit/1.1'],
-  ['curl 8.5.0 · tool', 'curl/8.5.0'],
-  ['Wget 1.21.4 · tool', 'User-Agent: Wget/1.21.4'],
-  ['Shop 3.2 · app', 'Shop/3.2 CFNetwork/1490.0.4 Darwin/23.2.0'],
+  ['Googlebot 2.1 · Bot', 'Mozilla/5.0 (compatible; Googlebot/2.1; +http://www.google.com/bot.html)'],
+  ['GPTBot 1.2 · Bot', 'Mozilla/5.0 AppleWebKit/537.36 (KHTML, like Gecko; compatible; GPTBot/1.2)'],
+  ['facebookexternalhit 1.1 · Bot', 'facebookexternalhit/1.1'],
+  ['curl 8.5.0 · Tool', 'curl/8.5.0'],
+  ['Wget 1.21.4 · Tool', 'User-Agent: Wget/1.21.4'],
+  ['Shop 3.2 · App', 'Shop/3.2 CFNetwork/1490.0.4 Darwin/23.2.0'],
 ])('recognizes %s', (expectedSummary, input) => {
   expect(inspect(input).map((card) => card.summary)).toEqual([expectedSummary]);
 });

@@ -58,3 +58,33 @@ test.each([
 ])('reads %s as an ordinary URL', (input) => {
   expect(getTopLevelKinds(input)[0]).toBe('url');
 });
+
+test.each([
+  'www.google.com.cm/url?q=',
+  'google.co.io/url?q=',
+  'google.tk/url?q=',
+  'www.google.com@example.net/url?q=',
+  'safelinks.protection.outlook.com.example.net/?url=',
+  'example.net/l.facebook.com/l.php?u=',
+])('does not unwrap %s, whose host is not the service', (prefix) => {
+  expect(getTopLevelKinds(`https://${prefix}${ENCODED_DESTINATION}`)[0]).toBe('url');
+});
+
+test('does not choose between two destinations', () => {
+  const input = `https://www.google.com/url?q=https://example.net/&url=${ENCODED_DESTINATION}`;
+
+  expect(getTopLevelKinds(input)[0]).toBe('url');
+});
+
+test('ignores a search term beside the destination', () => {
+  expect(inspect(`https://www.google.com/url?q=shoes&url=${ENCODED_DESTINATION}`)[0].headline).toBe(
+    DESTINATION,
+  );
+});
+
+test.each([
+  ['https://example.com@example.net/login', 'https://example.net/login'],
+  ['https://ex\u0430mple.com/', 'https://xn--exmple-4nf.com/'],
+])('shows the real host of %s in the headline', (destination, expectedHeadline) => {
+  expect(inspect(wrapInSafeLinks(destination))[0].headline).toBe(expectedHeadline);
+});

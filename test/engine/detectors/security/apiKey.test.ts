@@ -80,3 +80,9 @@ test.each([
 ])('does not read %s as an API key', (_description, input) => {
   expect(getTopLevelKinds(input)).not.toContain('api-key');
 });
+
+test('masks a Telegram bot token, which has no prefix', () => {
+  const token = `7123456789:A${'bC3dE5fG7hJ9kL1mN'.repeat(2)}`;
+
+  expect(findCard(token, 'api-key').summary).toBe('••••••••L1mN · Telegram bot token');
+});

@@ -11,7 +11,9 @@ test('splits the credentials at the first colon', () => {
 });
 
 test('keeps the password out of the summary', () => {
-  expect(findCard(createHeaderValue('ada:sesame'), 'basic-auth').summary).toBe('ada · with password');
+  expect(findCard(createHeaderValue('ada:sesame'), 'basic-auth').summary).toBe(
+    'ada · User name and password',
+  );
 });
 
 test('marks the password and the encoded credentials as secrets', () => {
@@ -22,7 +24,7 @@ test('marks the password and the encoded credentials as secrets', () => {
 });
 
 test('masks a key that stands in place of the user name', () => {
-  expect(findCard(createHeaderValue('k3y-0001:'), 'basic-auth').summary).toBe('•••••••• · key as user name');
+  expect(findCard(createHeaderValue('k3y-0001:'), 'basic-auth').summary).toBe('•••••••• · Key as user name');
 });
 
 test.each(['Authorization: ', 'proxy-authorization:'])(
@@ -38,3 +40,9 @@ test.each(['Basic training', createHeaderValue('no separator')])(
     expect(getTopLevelKinds(input)).not.toContain('basic-auth');
   },
 );
+
+test('reads credentials in Latin-1', () => {
+  const token = Buffer.from('jörg:secret', 'latin1').toString('base64');
+
+  expect(findCard(`Basic ${token}`, 'basic-auth').headline).toBe('jörg');
+});

@@ -3,11 +3,11 @@ import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engi
 const VECTOR = 'CVSS:3.1/AV:N/AC:L/PR:N/UI:N/S:U/C:H/I:H/A:H';
 
 test.each([
-  [VECTOR, '9.8 Critical · version 3.1'],
-  ['CVSS:3.0/AV:N/AC:L/PR:L/UI:N/S:C/C:L/I:L/A:N', '6.4 Medium · version 3.0'],
-  ['CVSS:3.1/AV:N/AC:L/PR:N/UI:N/S:U/C:N/I:N/A:N', '0.0 None · version 3.1'],
-  ['CVSS:4.0/AV:N/AC:L/AT:N/PR:N/UI:N/VC:H/VI:H/VA:H/SC:N/SI:N/SA:N', '9.3 Critical · version 4.0'],
-  ['(AV:N/AC:L/Au:N/C:C/I:C/A:C)', '10.0 High · version 2.0'],
+  [VECTOR, '9.8 Critical · Version 3.1'],
+  ['CVSS:3.0/AV:N/AC:L/PR:L/UI:N/S:C/C:L/I:L/A:N', '6.4 Medium · Version 3.0'],
+  ['CVSS:3.1/AV:N/AC:L/PR:N/UI:N/S:U/C:N/I:N/A:N', '0.0 None · Version 3.1'],
+  ['CVSS:4.0/AV:N/AC:L/AT:N/PR:N/UI:N/VC:H/VI:H/VA:H/SC:N/SI:N/SA:N', '9.3 Critical · Version 4.0'],
+  ['(AV:N/AC:L/Au:N/C:C/I:C/A:C)', '10.0 High · Version 2.0'],
 ])('scores %s', (input, summary) => {
   expect(inspect(input)).toMatchObject([{ kind: 'cvss', summary }]);
 });

@@ -46,7 +46,7 @@ test('lists the files of a checksum list', () => {
 });
 
 test.each(['md5', 'sha1', 'sha256'])('recognizes the %s digest of empty input', (algorithm) => {
-  expect(findCard(calculateDigest(algorithm, 'hex', ''), 'hash').details).toEqual(['of empty input']);
+  expect(findCard(calculateDigest(algorithm, 'hex', ''), 'hash').details).toEqual(['Hash of empty input']);
 });
 
 test.each([

@@ -6,7 +6,7 @@ const privateKey = generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey
 
 test('summarizes a public key in place of the JSON card', () => {
   expect(inspect(JSON.stringify({ ...rsaKey, kid: 'key-1' }))).toMatchObject([
-    { kind: 'jwk', summary: 'RSA 2048-bit · public · key-1', notices: [], secrets: [] },
+    { kind: 'jwk', summary: 'RSA 2048-bit · Public key · key-1', notices: [], secrets: [] },
   ]);
 });
 
@@ -28,7 +28,7 @@ test('warns about private material', () => {
 test('gives the size of a symmetric key', () => {
   const input = JSON.stringify({ kty: 'oct', k: randomBytes(32).toString('base64url') });
 
-  expect(findCard(input, 'jwk').summary).toBe('Symmetric 256-bit · private');
+  expect(findCard(input, 'jwk').summary).toBe('Symmetric 256-bit · Private key');
 });
 
 test('gives each key of a set its own card', () => {
@@ -50,4 +50,10 @@ test('names a missing member', () => {
 
 test.each(['{"kty":"cat"}', '{"columns":["kty"]}', '[null,"kty"]'])('leaves %s to the JSON card', (input) => {
   expect(getTopLevelKinds(input)).toEqual(['json']);
+});
+
+test('treats a key that is truncated inside its private member as a secret', () => {
+  const input = '{"kty":"oct","k":"Zk3x9QpLm2Vb7Nc4';
+
+  expect(inspect(input)).toMatchObject([{ kind: 'jwk', secrets: expect.arrayContaining([input]) }]);
 });

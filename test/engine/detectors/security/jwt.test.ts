@@ -21,7 +21,7 @@ function getMessages(token) {
 test('leads with the expiry of an expired token', () => {
   const [card] = inspect(createToken({ exp: NOW_SECONDS - 3 * DAY_SECONDS }));
 
-  expect(card.summary).toBe('Expired 3 days ago · HS256 · signature unverified');
+  expect(card.summary).toBe('Expired 3 days ago · HS256 · unverified');
   expect(card.verdict?.severity).toBe('error');
 });
 
@@ -170,4 +170,18 @@ test.each([
   ['dotted words', 'eyewitnesses.reports.archive'],
 ])('does not read %s as a JWT', (_description, input) => {
   expect(getTopLevelKinds(input)).not.toContain('jwt');
+});
+
+test.each([' ', '\n', '\t', '\r\n  '])('reads a header that starts with the white space %j', (whiteSpace) => {
+  expect(findCard(createToken({}, `${whiteSpace}{"alg":"ES256"}`), 'jwt').headline).toBe('ES256');
+});
+
+test('gives no verdict for an expiry whose digits are truncated', () => {
+  expect(findCard(createToken('{"sub":"ada","exp":17997'), 'jwt').verdict).toBeNull();
+});
+
+test('names the limit for a payload over 256 KB', () => {
+  expect(getMessages(createToken({ data: 'a'.repeat(200_000) }))).toEqual([
+    expect.stringContaining('256 KB'),
+  ]);
 });

@@ -9,12 +9,12 @@ function createDigits(length) {
 const BCRYPT_HASH = `$2b$12$${createDigits(53)}`;
 
 test.each([
-  ['bcrypt · cost 12', BCRYPT_HASH],
+  ['bcrypt · Cost 12', BCRYPT_HASH],
   [
     'argon2id · 65,536 KiB · 3 iterations',
     `$argon2id$v=19$m=65536,t=3,p=4$${createDigits(22)}$${createDigits(43)}`,
   ],
-  ['scrypt · cost 16', `$scrypt$ln=16,r=8,p=1$${createDigits(22)}$${createDigits(43)}`],
+  ['scrypt · Cost 16', `$scrypt$ln=16,r=8,p=1$${createDigits(22)}$${createDigits(43)}`],
   ['yescrypt', `$y$j9T$${createDigits(22)}$${createDigits(43)}`],
   ['SHA-512 crypt', `$6$salt$${createDigits(86)}`],
   ['SHA-256 crypt · 10,000 rounds', `$5$rounds=10000$salt$${createDigits(43)}`],

@@ -24,8 +24,17 @@ function createOpenSshKey(cipher) {
   return encodePem('OPENSSH PRIVATE KEY', Buffer.concat(parts));
 }
 
+const DUMP_HEX_LINE = randomBytes(15).toString('hex').replace(/../g, '$&:');
+const TEXT_DUMP = `Private-Key: (2048 bit, 2 primes)
+modulus:
+    00:c1:5e:7a:90:11:4b:d3:08:6f:22:ae:35:71:9c:
+publicExponent: 65537 (0x10001)
+privateExponent:
+    ${DUMP_HEX_LINE}
+    4d:01`;
+
 test('summarizes the algorithm and encryption', () => {
-  expect(inspect(rsaPem)).toMatchObject([{ kind: KIND, summary: 'RSA 2048-bit · not encrypted' }]);
+  expect(inspect(rsaPem)).toMatchObject([{ kind: KIND, summary: 'RSA 2048-bit · Not encrypted' }]);
 });
 
 test('warns that the key is a secret', () => {
@@ -86,7 +95,7 @@ test('fingerprints an OpenSSH key as ssh-keygen does', () => {
 });
 
 test('reads the algorithm of an encrypted OpenSSH key', () => {
-  expect(findCard(createOpenSshKey('aes256-ctr'), KIND).summary).toBe('Ed25519 · encrypted');
+  expect(findCard(createOpenSshKey('aes256-ctr'), KIND).summary).toBe('Ed25519 · Encrypted');
 });
 
 test('reads a PuTTY key', () => {
@@ -147,4 +156,29 @@ test('does not read a public key as a private key', () => {
   expect(getTopLevelKinds(rsaPair.publicKey.export({ type: 'pkcs1', format: 'pem' }))).toEqual([
     'public-key',
   ]);
+});
+
+test('reads the text form that OpenSSL prints', () => {
+  expect(inspect(TEXT_DUMP)).toMatchObject([{ kind: KIND, summary: 'RSA 2048-bit · Not encrypted' }]);
+});
+
+test.each([
+  ['alone', TEXT_DUMP],
+  ['before a PEM block', `${TEXT_DUMP}\n${rsaPem}`],
+  ['after a command', `$ openssl rsa -text -noout\n${TEXT_DUMP}`],
+  ['inside JSON', JSON.stringify({ output: TEXT_DUMP })],
+])('marks the numbers of the text form as secrets %s', (_context, input) => {
+  expect(inspect(input)[0].secrets).toContain(DUMP_HEX_LINE);
+});
+
+test('keeps a key out of the card for the text around it', () => {
+  const [, ...otherCards] = inspect(`Log in to 10.1.2.3 with:\n${rsaPem}\n${LEAF_CERTIFICATE}`);
+
+  expect(JSON.stringify(otherCards)).not.toContain(rsaPem.split('\n')[10]);
+});
+
+test('marks a truncated key inside a log line as a secret', () => {
+  const [card] = inspect(`10.1.2.3 sent ${rsaPem.slice(0, 600)}`);
+
+  expect(card.secrets).toContain(rsaPem.split('\n')[2]);
 });

@@ -22,7 +22,7 @@ function createRailsCookie(message) {
 
 test('reads the time and payload of a Flask session', () => {
   expect(inspect(createFlaskCookie(encodeBase64(SESSION)))).toMatchObject([
-    { kind: KIND, summary: 'Flask · signed 3 days ago · unverified', children: [{ kind: 'json' }] },
+    { kind: KIND, summary: 'Flask · Signed 3 days ago · unverified', children: [{ kind: 'json' }] },
   ]);
 });
 
@@ -65,7 +65,7 @@ test('identifies an encrypted Rails session', () => {
     encodeURIComponent(encodeBase64(Buffer.alloc(size, 200), 'base64')),
   );
 
-  expect(inspect(parts.join('--'))).toMatchObject([{ summary: 'Rails · encrypted' }]);
+  expect(inspect(parts.join('--'))).toMatchObject([{ summary: 'Rails · Encrypted' }]);
 });
 
 test('reads a percent-encoded Express JSON cookie', () => {

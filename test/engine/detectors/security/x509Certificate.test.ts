@@ -120,3 +120,23 @@ test('does not read the DER of a request as a certificate', () => {
 test('does not read prose about a boundary as a certificate', () => {
   expect(getTopLevelKinds('The file starts with BEGIN CERTIFICATE')).toEqual(['plain-text']);
 });
+
+test('finds the values in the text around a certificate', () => {
+  const input = `The host 10.1.2.3 sends this:\n${LEAF_CERTIFICATE}\nAsk pat@example.com about it.`;
+
+  expect(inspect(input)).toMatchObject([
+    { kind: 'x509-certificate' },
+    { kind: 'embedded-values', children: [{ kind: 'ipv4' }, { kind: 'email' }] },
+  ]);
+});
+
+test('ignores the comments of a bundle', () => {
+  expect(inspect(`# From https://example.com/roots\n${LEAF_CERTIFICATE}`)).toHaveLength(1);
+});
+
+test('shows the key identifiers as OpenSSL does', () => {
+  expect(getFieldValues(inspect(LEAF_CERTIFICATE)[0])).toMatchObject({
+    'Subject key ID': '94:4D:5E:C1:27:6E:8A:C7:DA:8E:08:E3:8D:D0:5E:CD:6A:A5:91:81',
+    'Authority key ID': 'A1:8F:6D:06:71:E8:53:2A:44:A2:20:7E:9A:34:E7:57:3B:2A:38:0A',
+  });
+});
