@@ -14,7 +14,7 @@ type FieldValueProps = { field: Field; label: string; secrets: readonly string[]
 
 const EXCERPT_SIZE = { lineCount: 24, length: 1000 };
 
-/** Shorter values are read and copied in place, so they need no link to the full-value view. */
+/** A short value or a description is read and copied in place, so it needs no link to the full-value view. */
 const MIN_OPENABLE_LENGTH = 60;
 
 function describeSize({ value, format }: Field): string {
@@ -29,7 +29,8 @@ export function FieldValue({ field, label, secrets, onOpen }: FieldValueProps): 
   const { text, isComplete, hasMask } = isRevealed
     ? createExcerpt(value, [], EXCERPT_SIZE, format)
     : maskedExcerpt;
-  const canOpen = onOpen !== undefined && !hasMask && (!isComplete || value.length >= MIN_OPENABLE_LENGTH);
+  const isLongData = (field.inspectable || field.isContent === true) && value.length >= MIN_OPENABLE_LENGTH;
+  const canOpen = onOpen !== undefined && !hasMask && (!isComplete || isLongData);
   const revealLabel = isRevealed ? 'Hide' : 'Reveal';
   const openLabel = isComplete ? 'Open' : `Show all ${describeSize(field)}`;
 

@@ -22,7 +22,7 @@ export function ReportFields({ fields, inspectionId, now }: ReportFieldsProps): 
   function getDisplayField(field: ReportField): Field {
     const date = field.isTime ? createDate(Date.parse(field.value)) : null;
     if (date === null) return field;
-    return { ...field, displayText: `${formatDateTime(date, tz)} · ${formatRelativeTime(date, now)}` };
+    return { ...field, displayText: `${formatDateTime(date, tz)}\n${formatRelativeTime(date, now)}` };
   }
 
   return (
