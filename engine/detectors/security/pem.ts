@@ -1,6 +1,8 @@
 import { Confidence, type ConfidenceLevel } from '@/engine/confidence';
 import type { Detection, NestedValue } from '@/engine/detector';
-import { decodeTruncatedBase64 } from '@/engine/shared/base64';
+import { createField } from '@/engine/shared/fields';
+import { createError } from '@/engine/shared/notices';
+import { compact } from '@/utils/compact';
 import { appendItems, type Description, type ItemType } from './description';
 
 /**
@@ -15,18 +17,16 @@ export type PemType = ItemType & { labelPattern: RegExp };
 const BEGIN_BOUNDARY = /----[- ]BEGIN ([A-Z\d ]{0,40}[A-Z])[- ]----/g;
 const END_BOUNDARY = /^----[- ]END [A-Z\d ]{1,42}-{1,5}/;
 const MAX_BOUNDARY_LENGTH = 60;
-
-const HEADER_LINE = /^[^:\n]*:.*/gm;
-const STRING_CONCATENATION = /["'`] ?\+|\+ ["'`]/g;
-/** White space, and the quotes, commas and markers of source code and quoted email. */
-const BODY_SEPARATOR = /[\s"'`,>#\\]+/g;
+/** Certificates and keys have a few kilobytes. Decoding a megabyte takes over a second on Hermes. */
+const MAX_BODY_LENGTH = 128 * 1024;
 
 /** OpenSSL's `-text` output and the comments of a CA bundle only repeat what the card shows. */
 const OPENSSL_TEXT_START = /^(?:Certificate(?: Request)?|(?:\w+ )?(?:Public|Private)-Key):(?:\n| \()/;
 const COMMENT_LINE = /^#.*/gm;
 
-function findPemBlocks(text: string): PemBlock[] {
-  return Array.from(text.matchAll(BEGIN_BOUNDARY), ({ 0: boundary, 1: label = '', index: offset }) => {
+function findPemBlocks(text: string, labelPattern = /./): PemBlock[] {
+  const boundaries = [...text.matchAll(BEGIN_BOUNDARY)].filter(([, label = '']) => labelPattern.test(label));
+  return boundaries.map(({ 0: boundary, 1: label = '', index: offset }) => {
     const bodyStart = offset + boundary.length;
     const nextBoundary = text.indexOf('----', bodyStart);
     const bodyEnd = nextBoundary === -1 ? text.length : nextBoundary;
@@ -40,27 +40,6 @@ function findPemBlocks(text: string): PemBlock[] {
   });
 }
 
-function removeHeadersAndEscapes(body: string): string {
-  return body
-    .replaceAll('\\\n', '')
-    .replace(/\\{1,4}[nr]/g, '\n')
-    .replace(HEADER_LINE, '')
-    .replace(STRING_CONCATENATION, '');
-}
-
-/** Returns the runs of Base64 in `body`, without header lines, escapes, indentation and source-code quotes. */
-export function splitPemBody(body: string): string[] {
-  return removeHeadersAndEscapes(body).split(BODY_SEPARATOR);
-}
-
-/** Decodes `body` up to its padding, or up to the ellipsis or other character at which it was truncated. */
-export function decodePemBody(body: string): Uint8Array {
-  const compactBody = removeHeadersAndEscapes(body).replace(BODY_SEPARATOR, '');
-  return (
-    decodeTruncatedBase64(compactBody.slice(0, compactBody.search(/[^A-Za-z\d+/]|$/))) ?? new Uint8Array(0)
-  );
-}
-
 /**
  * A block that starts within a line is usually a member of JSON, YAML or a command, whose card should win. The
  * search for embedded values misses a truncated block, so that one keeps its own card.
@@ -72,13 +51,23 @@ function getPemConfidence(text: string): ConfidenceLevel {
   return text[start - 1] === '\n' || isTruncated ? Confidence.likely : Confidence.possible;
 }
 
-/** Returns the part of `text` outside `blocks` as a value with its own card, so that no value in it is lost. */
-function listSurroundingValues(text: string, blocks: PemBlock[]): NestedValue[] {
+/** Returns the part of `text` outside all PEM blocks as a value with its own card, so that no value in it is lost. */
+function listSurroundingValues(text: string): NestedValue[] {
   if (OPENSSL_TEXT_START.test(text)) return [];
+  const blocks = findPemBlocks(text);
   const gapStarts = [0, ...blocks.map((block) => block.offset + block.text.length)];
   const gaps = gapStarts.map((start, index) => text.slice(start, blocks[index]?.offset));
   const value = gaps.join('').replace(COMMENT_LINE, '').trim();
   return [{ role: 'companion', origin: 'surrounding text', value }];
+}
+
+function describeOversizedBlock({ label, text }: PemBlock): Description {
+  return {
+    verdict: createError('Too large to read'),
+    headline: 'The limit is 128 KB for each block',
+    fields: compact([createField('PEM label', label)]),
+    secrets: label.includes('PRIVATE') ? [text] : [],
+  };
 }
 
 /** Describes the blocks in `text` whose label matches `pemType.labelPattern`. Returns null if there are none. */
@@ -88,14 +77,15 @@ export function detectPemBlocks(
   describeBlock: (block: PemBlock) => Description,
 ): Detection | null {
   if (!text.includes('BEGIN ')) return null;
-  const blocks = findPemBlocks(text);
-  const [firstBlock, ...otherBlocks] = blocks.filter(({ label }) => pemType.labelPattern.test(label));
+  const [firstBlock, ...otherBlocks] = findPemBlocks(text, pemType.labelPattern);
   if (!firstBlock) return null;
+  const firstDescription =
+    firstBlock.body.length > MAX_BODY_LENGTH ? describeOversizedBlock(firstBlock) : describeBlock(firstBlock);
   const otherItems = otherBlocks.map((block) => block.text);
-  const description = appendItems(describeBlock(firstBlock), otherItems, pemType);
+  const description = appendItems(firstDescription, otherItems, pemType);
   return {
     ...description,
     confidence: getPemConfidence(text),
-    nestedValues: [...(description.nestedValues ?? []), ...listSurroundingValues(text, blocks)],
+    nestedValues: [...(description.nestedValues ?? []), ...listSurroundingValues(text)],
   };
 }

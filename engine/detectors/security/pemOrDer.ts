@@ -3,7 +3,8 @@ import type { Detection, InputValue } from '@/engine/detector';
 import { DerTag } from './der';
 import type { Description } from './description';
 import { describeUnreadableBlock } from './faults';
-import { decodePemBody, detectPemBlocks, type PemType } from './pem';
+import { detectPemBlocks, type PemType } from './pem';
+import { decodePemBody } from './pemBody';
 
 /** The kinds that also match a PEM block with escapes or a preamble, or its DER bytes. */
 export const PEM_SUPERSEDED_KINDS = ['escaped-string', 'file-signature', 'key-value', 'yaml'];

@@ -8,7 +8,8 @@ import { readDerElement } from './der';
 import { readDerPrivateKey } from './derKeys';
 import type { KeyInfo } from './keyInfo';
 import { readOpenPgpKey } from './openPgpKey';
-import { decodePemBody, type PemBlock } from './pem';
+import type { PemBlock } from './pem';
+import { decodePemBody } from './pemBody';
 import { formatSshFingerprint, readSshKeyBlob, readSshText } from './sshKeyBlob';
 
 /** What can be said about a private key without disclosing it. `key` is null if the encryption hides it. */

@@ -140,3 +140,9 @@ test('shows the key identifiers as OpenSSL does', () => {
     'Authority key ID': 'A1:8F:6D:06:71:E8:53:2A:44:A2:20:7E:9A:34:E7:57:3B:2A:38:0A',
   });
 });
+
+test('names the limit for a block over 128 KB', () => {
+  const input = `-----BEGIN CERTIFICATE-----\n${'A'.repeat(140_000)}\n-----END CERTIFICATE-----`;
+
+  expect(inspect(input)[0].summary).toBe('Too large to read · The limit is 128 KB for each block');
+});
