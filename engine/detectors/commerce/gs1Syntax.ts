@@ -17,9 +17,9 @@ const MARKER_PATTERN = /^(?:\](?:C1|d2|Q3|e0)\x1d?|\x1d)/;
 /** Without a marker, the message must start with a GTIN and go on, or with an SSCC. */
 const LEADING_KEY_PATTERN = /^(?:0[12](\d{14})\x1d?\d\d[!-z]|00(\d{18}))/;
 const PARENTHESIZED_ELEMENT_START = /(?=\(\d{2,4}\))/;
-/** A GS1 Digital Link: the path from the GTIN onward, and the query. */
+/** A GS1 Digital Link: the path from the GTIN onward, the GTIN and the query. After a year, `01` is a month. */
 const DIGITAL_LINK_PATTERN =
-  /^https?:\/\/[^\s?#]+?\/(01\/\d{14}(?:\/\d{2,3}\/[^\s/?#]+){0,3})\/?(\?[^\s#]*)?$/i;
+  /^https?:\/\/[^\s?#]+?(?<!\/\d{4})\/(01\/(\d{14})(?:\/\d{2,3}\/[^\s/?#]+){0,3})\/?(\?[^\s#]*)?$/i;
 
 function createElement(code: string, data: string): Gs1Element | null {
   const identifier = readApplicationIdentifier(code);
@@ -27,8 +27,8 @@ function createElement(code: string, data: string): Gs1Element | null {
 }
 
 function parseDigitalLink(text: string): Gs1Message | null {
-  const [, path, query = ''] = DIGITAL_LINK_PATTERN.exec(text) ?? [];
-  if (path === undefined) return null;
+  const [, path, gtin = '', query = ''] = DIGITAL_LINK_PATTERN.exec(text) ?? [];
+  if (path === undefined || !hasValidGs1CheckDigit(gtin)) return null;
   const pathElements = [...path.matchAll(/(\d{2,3})\/([^/]+)/g)].map(([, code = '', data = '']) =>
     createElement(code, decodePercentEncoding(data)),
   );

@@ -9,7 +9,7 @@ import { hasValidGs1CheckDigit, hasValidLuhnCheckDigit } from './checkDigits';
 /** Numbers of 17 or 18 digits are far more often Snowflake IDs, and of 14, except Diners Club's, GTINs. */
 const BARE_PATTERN = /^(?:[2-69]\d{14,15}|[2-6]\d{18}|3\d{13})$/;
 const GROUPED_PATTERN =
-  /^[2-69]\d{3}[\s.-]{1,3}(?:\d{6}[\s.-]{1,3}\d{4,5}|\d{4}[\s.-]{1,3}\d{4}[\s.-]{1,3}\d{2,4}(?:[\s.-]{1,3}\d{1,3})?)$/;
+  /^[2-69]\d{3}[ .-]{1,3}(?:\d{6}[ .-]{1,3}\d{4,5}|\d{4}[ .-]{1,3}\d{4}[ .-]{1,3}\d{2,4}(?:[ .-]{1,3}\d{1,3})?)$/;
 const GTIN_LENGTH = 14;
 const COMMON_LENGTHS = [15, 16];
 

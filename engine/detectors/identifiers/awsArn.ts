@@ -15,9 +15,9 @@ const ACCOUNT_ID_LENGTH = 12;
 
 type Resource = { type?: string; name: string; objectKey?: string };
 
-/** The resource is `name`, `type/name` or `type:name`, except that a global S3 ARN is `bucket/key`. */
+/** The resource is `name`, `type/name` or `type:name`, except that a global S3 ARN is `bucket/key`. A colon in braces is no separator. */
 function parseResource(resource: string, isBucket: boolean): Resource {
-  const [, head, tail] = /^([^:/{]+|\$\{[^}]+\}[^:/{]*)[:/](.+)$/.exec(resource) ?? [];
+  const [, head, tail] = /^((?:[^:/{]|\{[^}]*\}){1,300})[:/](.+)$/.exec(resource) ?? [];
   if (isBucket) return { type: 'bucket', name: head ?? resource, objectKey: tail };
   return { type: head, name: tail ?? resource };
 }

@@ -1,14 +1,16 @@
 import { Confidence, type ConfidenceLevel } from '@/engine/confidence';
 import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
+import { createMember } from '@/engine/shared/members';
 import { createWarning } from '@/engine/shared/notices';
 import { compact } from '@/utils/compact';
 
-type ParsedMode = { mode: number; typeSymbol?: string; confidence: ConfidenceLevel };
+/** `trailingText` is the rest of an `ls -l` line or a `chmod` command. */
+type ParsedMode = { mode: number; typeSymbol?: string; confidence: ConfidenceLevel; trailingText?: string };
 
 /** `ls -l` appends `+`, `@` or `.` for an ACL, extended attributes or a security context, then the link count. */
 const SYMBOLIC_PATTERN = /^([dlbcps-])?((?:[r-][w-][xsS-]){2}[r-][w-][xtT-])[+@.]?( +\d+ .{1,500})?$/;
-const CHMOD_PATTERN = /^(?:sudo )?chmod (?:-R )?0?([0-7]{3,4})(?: .{1,500})?$/;
+const CHMOD_PATTERN = /^(?:sudo )?chmod (?:-R )?0?([0-7]{3,4})( [^&|;\n]{1,500})?$/;
 /** The last group is the mode. Before it may come an octal prefix or the file type, as `stat` and Git print it. */
 const OCTAL_PATTERN = /^(0?(?:4|1[02])(?=[0-7]{4})|0o?)?([0-7]{3,4})$/;
 const COMMON_MODE = /^(?:[124]?7[157][0157]|700|6[046][046]|44[04]|555)$/;
@@ -31,17 +33,24 @@ const USER_CLASSES = [
 ];
 
 function parseSymbolicMode(text: string): ParsedMode | null {
-  const [, typeSymbol, symbols, listingColumns] = SYMBOLIC_PATTERN.exec(text) ?? [];
+  const [, typeSymbol, symbols, trailingText] = SYMBOLIC_PATTERN.exec(text) ?? [];
   if (symbols === undefined || !/[rwx]/.test(symbols)) return null;
   const permissionBits = parseInt(symbols.replace(/[ST-]/g, '0').replace(/[a-z]/g, '1'), 2);
   const specialBits = USER_CLASSES.filter((_, index) => /[st]/i.test(symbols.charAt(index * 3 + 2)));
   const mode = specialBits.reduce((bits, { specialBit }) => bits | specialBit, permissionBits);
-  return { mode, typeSymbol, confidence: listingColumns ? Confidence.likely : Confidence.certain };
+  return {
+    mode,
+    typeSymbol,
+    trailingText,
+    confidence: trailingText ? Confidence.likely : Confidence.certain,
+  };
 }
 
 function parseChmodCommand(text: string): ParsedMode | null {
-  const digits = CHMOD_PATTERN.exec(text)?.[1];
-  return digits === undefined ? null : { mode: parseInt(digits, 8), confidence: Confidence.likely };
+  const [, digits, trailingText] = CHMOD_PATTERN.exec(text) ?? [];
+  return digits === undefined
+    ? null
+    : { mode: parseInt(digits, 8), trailingText, confidence: Confidence.likely };
 }
 
 /** A number must be a mode in common use, or be marked as octal and let the owner read. */
@@ -73,7 +82,7 @@ function detectFileMode(value: InputValue): Detection | null {
   if (typeof value !== 'string') return null;
   const parsedMode = parseSymbolicMode(value) ?? parseChmodCommand(value) ?? parseOctalMode(value);
   if (parsedMode === null) return null;
-  const { mode, typeSymbol = '', confidence } = parsedMode;
+  const { mode, typeSymbol = '', trailingText = '', confidence } = parsedMode;
   const symbolic = formatSymbolicMode(mode);
   const octal = mode.toString(8).padStart(3, '0');
   const specialNames = USER_CLASSES.filter(({ specialBit }) => mode & specialBit).map(
@@ -92,6 +101,7 @@ function detectFileMode(value: InputValue): Detection | null {
       ...USER_CLASSES.map(({ name, shift }) => createField(name, listPermissions(mode >> shift))),
       createField('Special bits', specialNames.join(', ')),
     ]),
+    nestedValues: [createMember('file', trailingText.trim())],
     notices: isWorldWritable ? [createWarning('Every user can write to it')] : [],
   };
 }

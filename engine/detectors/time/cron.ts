@@ -31,6 +31,12 @@ function describeCommand(command: string): Pick<Detection, 'fields' | 'nestedVal
   };
 }
 
+/** Plain numbers, and lists of scores or fractions, also fit the syntax of a schedule. */
+function isNumberList({ fields }: CronExpression): boolean {
+  const hasOperator = /[*?]|\w[/#-]\w/.test(fields.join(' '));
+  return !hasOperator || fields.every((field) => /^\d+[/-]\d+$/.test(field));
+}
+
 /** Describes the macros that have no calendar schedule. */
 function describeEventMacro(text: string): Detection | null {
   const interval = INTERVAL_PATTERN.exec(text)?.[1];
@@ -68,8 +74,7 @@ function detectCron(value: InputValue, options: DetectOptions): Detection | null
   if (!START_PATTERN.test(value)) return null;
   const expression = parseCronLine(value);
   if (expression === null) return describeEventMacro(value);
-  // A list of plain numbers is no evidence for a schedule.
-  if (!/[*?]|\w[/-]\w/.test(expression.fields.join(' '))) return null;
+  if (isNumberList(expression)) return null;
   const isProduct = PRODUCT_PATTERN.test(value);
   if (isProduct && expression.command !== '') return null;
 

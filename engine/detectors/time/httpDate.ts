@@ -6,7 +6,7 @@ import { parseClockTime } from './clockTime';
 
 const MAX_LENGTH = 100;
 /** The labels that OpenSSL and Git print before a date. */
-const LABEL_PATTERN = /^(?:not ?(?:before|after) ?[=:]|(?:author|commit)?date:) ?/i;
+const LABEL_PATTERN = /^(?:not ?(?:before|after) ?[=:]|(?:author|commit)date:|date: (?= )) */i;
 const DAY_FIRST_PATTERN = /^(\d{1,2})[ /-]([a-z]{3,9})[ /-](\d{4}|\d\d)(?:(?::|,? (?:at )?)(\d.*))?$/i;
 
 /** Each replacement reorders a layout into the day, month, year and time of RFC 5322. */
@@ -32,7 +32,7 @@ function detectHttpDate(value: InputValue, options: DetectOptions): Detection | 
   if (typeof value !== 'string' || value.length > MAX_LENGTH || !/\d[ /-]/.test(value)) return null;
   const dayFirstText = LAYOUT_REPLACEMENTS.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    value.replace(/ +/g, ' ').replace(LABEL_PATTERN, '').replace(WEEKDAY_PATTERN, ''),
+    value.replace(LABEL_PATTERN, '').replace(/ +/g, ' ').replace(WEEKDAY_PATTERN, ''),
   );
   const [, day, monthName, year, clockText] = DAY_FIRST_PATTERN.exec(dayFirstText) ?? [];
   if (monthName === undefined || year === undefined) return null;

@@ -78,3 +78,10 @@ test.each(['(10) apples (11) pears', '(020) 7946 0930', '01095060001343531012'])
 test('keeps the URL card of a Digital Link', () => {
   expect(getTopLevelKinds('https://id.example.com/01/09506000134352')).toContain('url');
 });
+
+test.each(['https://example.com/01/09506000134353', 'https://example.com/2024/01/09506000134352'])(
+  'does not read %s as a Digital Link',
+  (input) => {
+    expect(getTopLevelKinds(input)).not.toContain('gs1');
+  },
+);

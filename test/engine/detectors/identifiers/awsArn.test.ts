@@ -51,3 +51,9 @@ test('keeps template variables whole', () => {
     'Resource name': '${AWS::StackName}',
   });
 });
+
+test('splits a bucket name that contains a variable from its key', () => {
+  const card = findCard('arn:aws:s3:::logs-${AWS::AccountId}/2024', 'aws-arn');
+
+  expect(getFieldValues(card)).toMatchObject({ 'Object key': '2024' });
+});

@@ -1,3 +1,4 @@
+import { flattenCards } from '@/engine';
 import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
 
 test.each([
@@ -49,4 +50,17 @@ test('omits a bare octal mode inside a container', () => {
 
 test.each(['404', '200', '1234', '0899', '---------'])('does not read %s as a file mode', (input) => {
   expect(getTopLevelKinds(input)).not.toContain('file-mode');
+});
+
+test('inspects the rest of a listing line', () => {
+  const card = findCard(
+    '-rw-r--r-- 1 ann staff 12 Jul 1 14:12 919108f7-52d1-4320-9bac-f847db4148a8',
+    'file-mode',
+  );
+
+  expect(flattenCards(card.children).map((child) => child.kind)).toContain('uuid');
+});
+
+test('leaves a list of commands to the search for embedded values', () => {
+  expect(getTopLevelKinds('chmod 755 run && curl https://example.com/a')).toEqual(['embedded-values']);
 });

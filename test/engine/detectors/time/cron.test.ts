@@ -76,12 +76,17 @@ test('names a field that is out of range', () => {
   expect(card.summary).toBe('Invalid schedule · Minutes part must be >= 0 and <= 59');
 });
 
-test.each(['1 2 3 4 5', '2 * 3 * 4 = 24', '* * *', '* a b c d', '@release'])(
-  'does not read %s as a schedule',
-  (input) => {
-    expect(getTopLevelKinds(input)).not.toContain('cron');
-  },
-);
+test.each([
+  '1 2 3 4 5',
+  '2 * 3 * 4 = 24',
+  '* * *',
+  '* a b c d',
+  '@release',
+  '3-1 2-0 1-1 4-2 2-2',
+  '1/2 1/4 3/4 1/3 2/3',
+])('does not read %s as a schedule', (input) => {
+  expect(getTopLevelKinds(input)).not.toContain('cron');
+});
 
 test.each(['*0', '*/0', '1-'])('names the malformed field %s', (field) => {
   const card = findCard(`0 0 * ${field} *`, 'cron');

@@ -1,5 +1,5 @@
 /**
- * @jest-environment ./test/engine/detectors/time/timeZoneEnvironment.js
+ * @jest-environment <rootDir>/test/engine/detectors/time/timeZoneEnvironment.js
  * @time-zone America/New_York
  */
 import { getFieldValues, inspect } from '@/test/engine/support/inspect';
