@@ -18,8 +18,14 @@ export function ColorSwatch({
       accessible
       role="img"
       aria-label={`Swatch of ${hex}. Contrast ${blackRatio} with black and ${whiteRatio} with white.`}
-      style={[styles.swatch, { backgroundColor: hex, borderColor: colors.divider }]}
+      style={[styles.swatch, { borderColor: colors.divider }]}
     >
+      {/* A translucent color is drawn over black and over white, as its two ratios are measured. */}
+      <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+        <View style={[styles.half, { backgroundColor: FIXED_COLORS.black }]} />
+        <View style={[styles.half, { backgroundColor: FIXED_COLORS.white }]} />
+      </View>
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: hex }]} />
       <AppText size="title" style={{ color: FIXED_COLORS.black }}>
         Aa {blackRatio}
       </AppText>
@@ -41,4 +47,6 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.medium,
     borderWidth: 1,
   },
+  backdrop: { flexDirection: 'row' },
+  half: { flex: 1 },
 });
