@@ -27,7 +27,7 @@ export default function OpenScreen(): ReactElement {
   if (state.step === 'failed') {
     const action = receivedItem
       ? { label: 'Go to Home', onPress: goHome }
-      : { label: 'Choose another', onPress: chooseAgain };
+      : { label: 'Choose again', onPress: chooseAgain };
     return <MessageScreen title={title} {...state.failure} action={action} />;
   }
   return (

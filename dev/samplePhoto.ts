@@ -3,7 +3,7 @@ import type { ImageSource } from '@/imaging';
 import { type PackerOptions, PNG } from 'pngjs';
 
 /** The modules of a code, row by row; true is dark. */
-export type ModuleGrid = boolean[][];
+type ModuleGrid = boolean[][];
 
 export type Label = {
   modules: ModuleGrid;

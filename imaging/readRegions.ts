@@ -14,7 +14,7 @@ const MAX_MATRIX_SIDE = 400;
 /** The longest rectangular Data Matrix is four times as wide as it is high. */
 const MAX_MATRIX_ASPECT_RATIO = 4;
 /** Bounds the time spent on an image full of text or patterns. */
-const MAX_TOTAL_PIXEL_COUNT = 700_000;
+const MAX_TOTAL_PIXEL_COUNT = 400_000;
 
 type Attempt = { width: number; height: number; read(images: RegionImages): string | null };
 

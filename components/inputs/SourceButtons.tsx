@@ -1,12 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Icon, type IconName } from '@/components/base/Icon';
 import { TouchTarget } from '@/components/base/TouchTarget';
 import { useServices } from '@/contexts/ServicesContext';
 import { SPACING } from '@/utils/theme';
+
+/** Above this, three buttons on one line would break their labels inside a word. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 
 function SourceButton({ label, icon, href }: { label: string; icon: IconName; href: Href }): ReactElement {
   return (
@@ -22,12 +25,13 @@ function SourceButton({ label, icon, href }: { label: string; icon: IconName; hr
 /** Home's row of other inputs. Read NFC appears only on a phone that has the hardware. */
 export function SourceButtons(): ReactElement {
   const { nfc } = useServices();
+  const hasLargeText = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
   const { data: isNfcSupported } = useQuery({
     queryKey: ['isNfcSupported'],
     queryFn: () => nfc.isSupported(),
   });
   return (
-    <View style={[styles.row, !isNfcSupported && styles.rowOfTwo]}>
+    <View style={[styles.row, !isNfcSupported && styles.rowOfTwo, hasLargeText && styles.wrappedRow]}>
       <SourceButton label="Scan Code" icon="qr-code-scanner" href="/scan" />
       {isNfcSupported && <SourceButton label="Read NFC" icon="nfc" href="/nfc" />}
       <SourceButton label="Open File/Photo" icon="folder-open" href="/open" />
@@ -42,6 +46,7 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     marginTop: SPACING.medium,
   },
+  wrappedRow: { flexWrap: 'wrap', justifyContent: 'space-around' },
   rowOfTwo: { justifyContent: 'space-around' },
   button: {
     flexShrink: 1,

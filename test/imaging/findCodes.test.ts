@@ -65,6 +65,14 @@ describe('text encodings', () => {
     expect(await scanPhoto([createLabel(symbology, 'Grüße 東京')])).toEqual(['Grüße 東京']);
   });
 
+  test('reads Shift JIS in a QR code', async () => {
+    const shiftJisBytes = Buffer.from('51522083828366838b', 'hex').toString('latin1');
+
+    expect(await scanPhoto([createLabel('qrcode', shiftJisBytes, {}, { binarytext: true })])).toEqual([
+      'QR モデル',
+    ]);
+  });
+
   test('reads Latin-1 in a QR code', async () => {
     expect(await scanPhoto([createLabel('qrcode', 'café', {}, { binarytext: true })])).toEqual(['café']);
   });
