@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 
 export function goHome(): void {
   router.dismissTo('/');
+  // `dismissTo` closes the screens above the tabs, but keeps the selected tab if there are none.
+  router.navigate('/');
 }
 
 /** Goes back, or to Home if the current screen was opened by a link and has nothing behind it. */

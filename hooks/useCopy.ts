@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
+import { markClipboardSeen } from './seenClipboard';
 import { useAnnouncement } from './useAnnouncement';
 
 type CopyFeedback = 'Copied' | 'Could not copy';
@@ -21,6 +22,7 @@ export function useCopy(): { feedback: CopyFeedback | null; copyText: (text: str
   async function copyText(text: string): Promise<void> {
     try {
       await clipboard.writeText(text);
+      markClipboardSeen(clipboard, text);
       setFeedback('Copied');
     } catch {
       setFeedback('Could not copy');

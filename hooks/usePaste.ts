@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
+import { markClipboardSeen } from './seenClipboard';
 import { useCreateInspection } from './useCreateInspection';
 
 /** iOS reports a refused paste prompt as an empty clipboard, so one message covers both. */
@@ -20,6 +21,7 @@ export function usePaste(): Paste {
     setErrorMessage(null);
     setIsPasting(true);
     const input = await clipboard.readText().catch(() => '');
+    markClipboardSeen(clipboard, input);
     setErrorMessage(
       input === '' ? EMPTY_CLIPBOARD_MESSAGE : await createInspection({ input, source: 'paste' }),
     );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { createRefusalFailure, UNREADABLE_SHARE_FAILURE } from '@/hooks/inputFailures';
@@ -25,9 +24,7 @@ export function IncomingValueListener(): null {
 
   const openIncomingValue = useEffectEvent((value: IncomingValue) => {
     lastShareTime.current = Date.now();
-    // `goHome` closes the screens above the tabs, but keeps the selected tab if there are none.
     goHome();
-    router.navigate('/');
     if (value.type === 'text') void inspectText(value.text, 'share');
     else openReceivedItem(value.type === 'file' ? { uri: value.uri } : { failure: UNREADABLE_SHARE_FAILURE });
   });

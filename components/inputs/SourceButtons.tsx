@@ -11,11 +11,15 @@ import { SPACING } from '@/utils/theme';
 /** Above this, three buttons on one line would break their labels inside a word. */
 const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 
+/** On a narrower screen the three labels fit in one row only at a smaller size. */
+const MIN_WIDTH_FOR_LARGE_LABELS = 360;
+
 function SourceButton({ label, icon, href }: { label: string; icon: IconName; href: Href }): ReactElement {
+  const { width } = useWindowDimensions();
   return (
     <TouchTarget onPress={() => router.navigate(href)} style={styles.button}>
       <Icon name={icon} />
-      <AppText size="value" style={styles.label}>
+      <AppText size={width < MIN_WIDTH_FOR_LARGE_LABELS ? 'label' : 'value'} style={styles.label}>
         {label}
       </AppText>
     </TouchTarget>
@@ -42,6 +46,7 @@ export function SourceButtons(): ReactElement {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: SPACING.small,
     marginTop: SPACING.medium,

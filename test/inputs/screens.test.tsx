@@ -321,6 +321,16 @@ describe('clipboard auto-read', () => {
     expect(getHeading('Legible')).toBeOnTheScreen();
   });
 
+  test('skips a value that the app itself copied', async () => {
+    await launchApp();
+    await press('IPv4 address');
+    await press('Copy Hex');
+
+    await returnToApp();
+
+    expect(await listStoredSources()).toEqual(['paste']);
+  });
+
   test('skips the same text after a restart', async () => {
     const { router } = await launchApp();
     router.unmount();
