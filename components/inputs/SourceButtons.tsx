@@ -8,9 +8,6 @@ import { TouchTarget } from '@/components/base/TouchTarget';
 import { useServices } from '@/contexts/ServicesContext';
 import { SPACING } from '@/utils/theme';
 
-/** Above this, three buttons on one line would break their labels inside a word. */
-const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
-
 /** On a narrower screen the three labels fit in one row only at a smaller size. */
 const MIN_WIDTH_FOR_LARGE_LABELS = 360;
 
@@ -29,13 +26,12 @@ function SourceButton({ label, icon, href }: { label: string; icon: IconName; hr
 /** Home's row of other inputs. Read NFC appears only on a phone that has the hardware. */
 export function SourceButtons(): ReactElement {
   const { nfc } = useServices();
-  const hasLargeText = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
   const { data: isNfcSupported } = useQuery({
     queryKey: ['isNfcSupported'],
     queryFn: () => nfc.isSupported(),
   });
   return (
-    <View style={[styles.row, !isNfcSupported && styles.rowOfTwo, hasLargeText && styles.wrappedRow]}>
+    <View style={[styles.row, !isNfcSupported && styles.rowOfTwo]}>
       <SourceButton label="Scan Code" icon="qr-code-scanner" href="/scan" />
       {isNfcSupported && <SourceButton label="Read NFC" icon="nfc" href="/nfc" />}
       <SourceButton label="Open File/Photo" icon="folder-open" href="/open" />
@@ -51,7 +47,6 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     marginTop: SPACING.medium,
   },
-  wrappedRow: { flexWrap: 'wrap', justifyContent: 'space-around' },
   rowOfTwo: { justifyContent: 'space-around' },
   button: {
     flexShrink: 1,
