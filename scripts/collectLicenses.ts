@@ -11,17 +11,44 @@ const DATA_DIRECTORY = join(PROJECT_ROOT, 'assets/data');
 
 /** Packages that are absent from a release build: types, build tools, the dev client and the browser preview. */
 const UNSHIPPED_PACKAGE =
-  /^(@types\/|@testing-library\/|@radix-ui\/|@expo\/(config|plist|schema-utils|metro-runtime|log-box)|(expo-build-properties|expo-dev-client|expo-server|react-dom|vaul|xml2js)$)/;
+  /^(@types\/|@testing-library\/|@radix-ui\/react-tabs$|@expo\/(config|plist|schema-utils|metro-runtime|log-box)|(expo-build-properties|expo-dev-client|expo-server|react-dom|vaul|xml2js)$)/;
 
-/** The dependencies of these packages are build tools or run only on Node. */
-const PACKAGES_WITH_TOOLING = [
-  'axios',
-  'expo',
-  'expo-constants',
-  'expo-splash-screen',
-  'react-native',
-  'react-native-worklets',
-];
+/** These packages also depend on build tools or on Node-only code, so only the listed dependencies ship. */
+const SHIPPED_DEPENDENCIES: Record<string, string[]> = {
+  axios: [],
+  expo: [
+    '@babel/runtime',
+    '@expo/dom-webview',
+    '@ungap/structured-clone',
+    'expo-asset',
+    'expo-keep-awake',
+    'expo-modules-core',
+  ],
+  'expo-asset': [],
+  'expo-constants': [],
+  'expo-splash-screen': [],
+  'react-native': [
+    '@react-native/assets-registry',
+    '@react-native/js-polyfills',
+    '@react-native/virtualized-lists',
+    'abort-controller',
+    'base64-js',
+    'flow-enums-runtime',
+    'memoize-one',
+    'metro-runtime',
+    'nullthrows',
+    'promise',
+    'regenerator-runtime',
+    'scheduler',
+    'stacktrace-parser',
+    'whatwg-fetch',
+  ],
+  'react-native-worklets': [],
+  'stacktrace-parser': [],
+};
+
+/** npm installs these as peer dependencies, so no `dependencies` field lists them. */
+const SHIPPED_PEERS = ['asn1js'];
 
 function readJson<Value>(path: string): Value {
   return JSON.parse(readFileSync(path, 'utf8')) as Value;
@@ -61,11 +88,13 @@ function readPackageCredit(directory: string): Credit {
 
 /** Credits the dependencies in package.json and, transitively, theirs. */
 function listLibraryCredits(): Credit[] {
-  const directories = new Set([PROJECT_ROOT]);
+  const directories = new Set([
+    PROJECT_ROOT,
+    ...SHIPPED_PEERS.map((name) => findPackageDirectory(name, PROJECT_ROOT)),
+  ]);
   for (const directory of directories) {
     const { name, dependencies = {} } = readJson<Manifest>(join(directory, 'package.json'));
-    if (PACKAGES_WITH_TOOLING.includes(name)) continue;
-    for (const dependency of Object.keys(dependencies)) {
+    for (const dependency of SHIPPED_DEPENDENCIES[name] ?? Object.keys(dependencies)) {
       if (!UNSHIPPED_PACKAGE.test(dependency)) directories.add(findPackageDirectory(dependency, directory));
     }
   }

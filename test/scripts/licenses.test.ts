@@ -5,9 +5,15 @@ test('the bundled list is current; `npm run data:licenses` updates it', () => {
   expect(licenses).toEqual(collectLicenses());
 });
 
-test('includes transitive dependencies and no development tools', () => {
-  const names = licenses.libraries.map(({ name }) => name);
+const libraryNames = licenses.libraries.map(({ name }) => name);
 
-  expect(names).toContain('@tanstack/query-core');
-  expect(names).not.toContain('jest');
+test.each(['@tanstack/query-core', 'expo-modules-core', 'scheduler'])(
+  'includes the transitive dependency %s',
+  (name) => {
+    expect(libraryNames).toContain(name);
+  },
+);
+
+test.each(['jest', '@expo/cli'])('omits the development tool %s', (name) => {
+  expect(libraryNames).not.toContain(name);
 });
