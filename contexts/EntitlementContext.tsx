@@ -7,12 +7,12 @@ import {
   useSyncExternalStore,
 } from 'react';
 import { AppState } from 'react-native';
-import { settlePurchase } from '@/storage/entitlementPurchases';
 import {
   createEntitlementStore,
   type EntitlementState,
   type EntitlementStore,
-} from '@/storage/entitlementStore';
+} from '@/storage/entitlement/entitlementStore';
+import { settlePurchase } from '@/storage/entitlement/purchases';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 

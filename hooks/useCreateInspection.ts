@@ -3,10 +3,11 @@ import { useHistory } from '@/contexts/HistoryContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import { flattenCards } from '@/engine';
+import { describeInspection } from '@/storage/history/describeInspection';
 import type { Inspection, InspectionSource } from '@/types/inspection';
 import { INPUT_TOO_LARGE_MESSAGE, isInputTooLarge } from '@/utils/inputSize';
 import { openInspection } from './navigation';
-import { createInspectionQuery, decodeInput, isLargeInput } from './useInspection';
+import { createInspectionQuery, decodeInput, getCachedCards, isLargeInput } from './useInspection';
 
 type InspectionRequest = {
   input: string;
@@ -31,6 +32,13 @@ export function useCreateInspection(): CreateInspection {
     if (input.trim() === '') return 'There is nothing to inspect: the value is empty.';
 
     const id = createId();
+    const parent =
+      parentId === null
+        ? undefined
+        : {
+            cards: getCachedCards(queryClient, parentId, tz),
+            entry: history.getState().entries.find((entry) => entry.id === parentId),
+          };
     const pendingCards = queryClient.prefetchQuery(
       createInspectionQuery(id, tz, async () => {
         const cards = await decodeInput(input, tz);
@@ -43,7 +51,7 @@ export function useCreateInspection(): CreateInspection {
           createdAt: new Date().toISOString(),
           detectedKinds,
         };
-        history.addInspection(inspection, cards);
+        void history.addInspection(inspection, describeInspection(input, cards, parent));
         return { inspection, cards };
       }),
     );

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { type QueryClient, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useHistory } from '@/contexts/HistoryContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import { type Card, inspectValue } from '@/engine';
@@ -29,13 +29,22 @@ export async function decodeInput(input: string, timeZone: TimeZone): Promise<Ca
   return inspectValue(input, { now: new Date(), timeZone });
 }
 
+function createQueryKey(id: string, timeZone: TimeZone): string[] {
+  return ['inspection', id, timeZone];
+}
+
+/** Returns the cards of the inspection `id` while one of its screens is open, and otherwise none. */
+export function getCachedCards(queryClient: QueryClient, id: string, timeZone: TimeZone): Card[] {
+  return queryClient.getQueryData<DecodedInspection | null>(createQueryKey(id, timeZone))?.cards ?? [];
+}
+
 /** The cache entry through which all screens of an inspection share one computation of its cards. */
 export function createInspectionQuery(
   id: string,
   timeZone: TimeZone,
   queryFn: () => Promise<DecodedInspection | null>,
 ): InspectionQuery {
-  return { queryKey: ['inspection', id, timeZone], queryFn, gcTime: CARD_CACHE_MILLISECONDS };
+  return { queryKey: createQueryKey(id, timeZone), queryFn, gcTime: CARD_CACHE_MILLISECONDS };
 }
 
 export function useInspection(id: string): InspectionState {

@@ -20,6 +20,9 @@ const REFUSAL_MESSAGES: Partial<Record<GateResult['status'], string>> = {
   unreadable: 'Your Pro status could not be read. Try again, or restore your purchase from Pro in Settings.',
 };
 
+/** History keeps the results, so the cache drops its copies soon after the screen closes. */
+const RESULT_CACHE_MILLISECONDS = 1000;
+
 /** One lookup of an inspection. The query only reads history; only `startLookup` reaches the network. */
 export function useNetworkAction(inspectionId: string, request: LookupRequest): NetworkAction {
   const { action, target } = request;
@@ -31,6 +34,7 @@ export function useNetworkAction(inspectionId: string, request: LookupRequest): 
 
   const { data: result = null } = useQuery({
     queryKey: key,
+    gcTime: RESULT_CACHE_MILLISECONDS,
     queryFn: async () => {
       const results = await history.loadActionResults(inspectionId);
       return results.find((saved) => saved.action === action && saved.target === target) ?? null;
@@ -48,14 +52,16 @@ export function useNetworkAction(inspectionId: string, request: LookupRequest): 
       errorMessage,
       completedAt: new Date().toISOString(),
     };
-    history.saveActionResult(newResult);
+    void history.saveActionResult(newResult);
     await queryClient.cancelQueries({ queryKey: key });
-    queryClient.setQueryData(key, newResult);
+    // Without a query, the screen is closed or the inspection is deleted, and `setQueryData` would create one.
+    if (queryClient.getQueryState(key)) queryClient.setQueryData(key, newResult);
   }
 
   // The result is saved even if the user has left the screen, and the lookup is still pending on return.
   const { data: gateResult, mutate } = useMutation({
     mutationKey: key,
+    gcTime: RESULT_CACHE_MILLISECONDS,
     mutationFn: () => runGatedLookup(request, { entitlementStore, connectivity, networkActions }),
     onSuccess: (outcome) => (outcome.status === 'sent' ? saveOutcome(outcome) : undefined),
   });

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEntitlementStore } from '@/contexts/EntitlementContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { buyPro, type PurchaseResult, restorePro } from '@/storage/entitlementPurchases';
+import { buyPro, type PurchaseResult, restorePro } from '@/storage/entitlement/purchases';
 
 type StoreOperation = 'buy' | 'restore';
 

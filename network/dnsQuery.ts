@@ -1,4 +1,6 @@
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import * as v from 'valibot';
+import type { HttpResponse } from './fetchAdapter';
 import type { SendRequest } from './httpSession';
 import { parseJsonResponse } from './jsonResponse';
 import { getErrorMessage, LookupError } from './lookupError';
@@ -49,12 +51,18 @@ const ERRORS_BY_RESPONSE_CODE: Record<number, string> = {
   5: 'refused the query (REFUSED)',
 };
 
-/** Room for the largest DNS message, 64 KB, in its JSON form. */
+/** Large enough for the largest DNS message, 64 KB, in its JSON form. */
 const MAX_RESPONSE_BYTES = 256 * 1024;
 
 /** Lower case, without the root's trailing dot. */
 export function normalizeName(name: string): string {
   return name.toLowerCase().replace(/(?<=.)\.$/, '');
+}
+
+/** An RFC 8484 server answers 400 to a query without a `dns` parameter. A JSON server's 400 has a JSON body. */
+function isWireFormatOnly({ status, headers, body }: HttpResponse): boolean {
+  if (status === 415 || headers.get('content-type') === 'application/dns-message') return true;
+  return status === 400 && !utf8toStringLoose(body).trimStart().startsWith('{');
 }
 
 async function queryType(resolver: Resolver, name: string, type: RecordType): Promise<DnsAnswer> {
@@ -67,7 +75,7 @@ async function queryType(resolver: Resolver, name: string, type: RecordType): Pr
     accept: 'application/dns-json',
     maxBodyBytes: MAX_RESPONSE_BYTES,
   });
-  if (response.status === 415 || response.headers.get('content-type') === 'application/dns-message') {
+  if (isWireFormatOnly(response)) {
     throw new LookupError(
       `${url.host} does not offer DNS answers as JSON. Choose another resolver in Settings.`,
     );

@@ -78,15 +78,13 @@ function describeResponse({ url, response, method }: RecordedHop, hops: Hop[]): 
 /** Requests `target` and describes the response. A failure keeps the redirects that came before it. */
 export async function lookUpHttp(sendRequest: SendRequest, target: string): Promise<Findings> {
   const hops: Hop[] = [];
-  let method: RecordedHop['method'] = 'HEAD';
   try {
     const lastHop = await followRedirects(parseRequestUrl(target), async (url) => {
       const hop = await requestHeadThenGet(sendRequest, url);
       hops.push(hop);
-      method = hop.method;
-      return hop.response;
+      return hop;
     });
-    return describeResponse({ ...lastHop, method }, hops);
+    return describeResponse(lastHop, hops);
   } catch (error) {
     const isRejected = error instanceof LookupError && error.kind === 'certificate';
     const tlsField = isRejected && createField('TLS', 'Certificate rejected by this device');

@@ -40,7 +40,7 @@ export async function runHttpSession<Result>(
     });
     // A race, because an aborted read can stay unsettled on iOS. Only the abort stops a native download.
     const response = await Promise.race([deadline, pendingResponse])
-      .catch((error: unknown) => Promise.reject(convertTransportError(error, url.host)))
+      .catch((error: unknown) => Promise.reject(convertTransportError(error, url)))
       .finally(() => controller.abort());
     if (response === null) throw new LookupError(`No response from ${url.host}`);
     return response.data;

@@ -1,4 +1,5 @@
 import { truncateText } from '@/utils/format';
+import type { ParsedUrl } from '@/utils/url';
 
 /** `connection` is a transport failure with no recognized cause, such as a reset. */
 type FailureKind = 'certificate' | 'connection' | 'other';
@@ -18,21 +19,21 @@ const MAX_PLATFORM_MESSAGE_LENGTH = 200;
 /** What expo/fetch adds around the platform's own message. */
 const MESSAGE_DECORATION = /^fetch failed: |UnexpectedException: | \(at ExpoModulesCore\S*\)/g;
 
-/**
- * expo/fetch errors have no code, so the cause is matched in the Java exception or the English iOS text.
- * The first two patterns come first because their messages contain the host name, which can be any word.
- */
-export function convertTransportError(error: unknown, host: string): LookupError {
+/** expo/fetch errors have no code, so the cause is matched in the Java exception or the English iOS text. */
+export function convertTransportError(error: unknown, { host, hostname }: ParsedUrl): LookupError {
   const message = error instanceof Error ? error.message : String(error);
-  if (/UnknownHostException|hostname could not be found/.test(message)) {
+  // The message can contain the host name, and the host name can contain any of the matched words.
+  const description = message.replaceAll(hostname, '');
+  if (/UnknownHostException|hostname could not be found/.test(description)) {
     return new LookupError(`Could not find ${host}: its name did not resolve`);
   }
-  if (/ConnectException|Could not connect/.test(message))
+  if (/ConnectException|Could not connect/.test(description)) {
     return new LookupError(`Could not connect to ${host}`);
-  if (/CertPath|SSLPeerUnverified|certificate|Chain validation/i.test(message)) {
+  }
+  if (/CertPath|SSLPeerUnverified|certificate|Chain validation/i.test(description)) {
     return new LookupError(`The TLS certificate of ${host} was rejected by this device`, 'certificate');
   }
-  if (/SSL|TLS/.test(message)) return new LookupError(`Could not make a secure connection to ${host}`);
+  if (/SSL|TLS/.test(description)) return new LookupError(`Could not make a secure connection to ${host}`);
   const cause = truncateText(message.replace(MESSAGE_DECORATION, ''), MAX_PLATFORM_MESSAGE_LENGTH);
   return new LookupError(`The connection to ${host} failed: ${cause}`, 'connection');
 }

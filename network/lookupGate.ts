@@ -1,4 +1,4 @@
-import type { EntitlementStore } from '@/storage/entitlementStore';
+import type { EntitlementStore } from '@/storage/entitlement/entitlementStore';
 import type { Connectivity, LookupOutcome, LookupRequest, NetworkActions } from '@/types/action';
 
 type GateDependencies = {

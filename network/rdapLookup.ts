@@ -9,7 +9,13 @@ import { normalizeName } from './dnsQuery';
 import type { SendRequest } from './httpSession';
 import { parseJsonResponse } from './jsonResponse';
 import { LookupError } from './lookupError';
-import { findContactValue, findEventDate, RDAP_RECORD_SCHEMA, type RdapRecord } from './rdapRecord';
+import {
+  findAbuseEmail,
+  findContactName,
+  findEventDate,
+  RDAP_RECORD_SCHEMA,
+  type RdapRecord,
+} from './rdapRecord';
 import { describeMissingRdapServer, findRdapUrl } from './rdapServer';
 import { followRedirects } from './redirects';
 import type { Findings } from './report';
@@ -29,6 +35,14 @@ function createEventFields(record: RdapRecord): ReportField[] {
   });
 }
 
+/** Some registries, such as DENIC, list the keys and omit `delegationSigned`. */
+function describeDnssec({ secureDNS }: RdapRecord): string | undefined {
+  if (secureDNS === undefined) return undefined;
+  const { delegationSigned, dsData, keyData } = secureDNS;
+  const isSigned = delegationSigned ?? dsData.length + keyData.length > 0;
+  return isSigned ? 'Signed' : 'Not signed';
+}
+
 function describeDomain(record: RdapRecord, now: Date): Findings {
   const registeredAt = findEventDate(record, 'registration');
   const expiresAt = findEventDate(record, 'expiration');
@@ -41,15 +55,15 @@ function describeDomain(record: RdapRecord, now: Date): Findings {
       expiresAt !== null && expiresAt < now && { severity: 'error', message: 'The registration has expired' },
     ]),
     fields: compact([
-      createField('Registrar', findContactValue(record, 'registrar', 'fn')),
-      createField('Registrant', findContactValue(record, 'registrant', 'fn')),
+      createField('Registrar', findContactName(record, 'registrar')),
+      createField('Registrant', findContactName(record, 'registrant')),
       ...createEventFields(record),
       createField('Status', record.status.join('\n')),
       ...record.nameservers.map(({ ldhName }) =>
         createInspectableField('Name server', normalizeName(ldhName)),
       ),
-      record.secureDNS && createField('DNSSEC', record.secureDNS.delegationSigned ? 'Signed' : 'Not signed'),
-      createInspectableField('Abuse contact', findContactValue(record, 'abuse', 'email')),
+      createField('DNSSEC', describeDnssec(record)),
+      createInspectableField('Abuse contact', findAbuseEmail(record)),
     ]),
   };
 }
@@ -57,7 +71,7 @@ function describeDomain(record: RdapRecord, now: Date): Findings {
 function describeNetwork(record: RdapRecord): Findings {
   return {
     fields: compact([
-      createField('Registrant', findContactValue(record, 'registrant', 'fn')),
+      createField('Registrant', findContactName(record, 'registrant')),
       createField('Network name', record.name),
       createInspectableField('First address', record.startAddress),
       createInspectableField('Last address', record.endAddress),
@@ -65,12 +79,12 @@ function describeNetwork(record: RdapRecord): Findings {
       createField('Country code', record.country),
       ...createEventFields(record),
       createField('Status', record.status.join('\n')),
-      createInspectableField('Abuse contact', findContactValue(record, 'abuse', 'email')),
+      createInspectableField('Abuse contact', findAbuseEmail(record)),
     ]),
   };
 }
 
-/** Asks the registry of `target`, a domain or an IP address. A registry may redirect to another one. */
+/** Queries the registry of `target`, a domain or an IP address. A registry may redirect to another one. */
 export async function lookUpRdap(sendRequest: SendRequest, target: string): Promise<Findings> {
   const rdapUrl = findRdapUrl(target);
   if (rdapUrl === null) throw new LookupError(describeMissingRdapServer(target));
@@ -80,12 +94,13 @@ export async function lookUpRdap(sendRequest: SendRequest, target: string): Prom
     if (firstUrl.protocol === 'https:' && url.protocol !== 'https:') {
       throw new LookupError(`Stopped: the registry redirects to ${url.host} without encryption`);
     }
-    return sendRequest({
+    const response = await sendRequest({
       method: 'GET',
       url,
       accept: 'application/rdap+json',
       maxBodyBytes: MAX_RESPONSE_BYTES,
     });
+    return { url, response };
   });
   const { host } = hop.url;
   if (hop.response.status === 404)

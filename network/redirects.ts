@@ -8,17 +8,17 @@ export type Hop = { url: ParsedUrl; response: HttpResponse };
 const MAX_REDIRECT_COUNT = 5;
 
 /** Requests `firstUrl` and each URL that it redirects to, and returns the last hop. */
-export async function followRedirects(
+export async function followRedirects<RequestedHop extends Hop>(
   firstUrl: ParsedUrl,
-  requestUrl: (url: ParsedUrl) => Promise<HttpResponse>,
-): Promise<Hop> {
+  requestUrl: (url: ParsedUrl) => Promise<RequestedHop>,
+): Promise<RequestedHop> {
   const visitedUrls = new Set<string>();
   let url = firstUrl;
   for (;;) {
     visitedUrls.add(url.href);
-    const response = await requestUrl(url);
-    const location = getRedirectLocation(response);
-    if (location === null) return { url, response };
+    const hop = await requestUrl(url);
+    const location = getRedirectLocation(hop.response);
+    if (location === null) return hop;
 
     const nextUrl = parseRequestUrl(location, url);
     if (!isLocalUrl(url) && !isPublicUrl(nextUrl) && nextUrl.hostname !== url.hostname) {

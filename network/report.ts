@@ -55,7 +55,7 @@ export function createReport(findings: Findings, durationMilliseconds: number): 
   };
 }
 
-/** Returns the report in a stored `payload`, or null if it is absent or damaged. */
+/** Returns the report in a stored `payload`, or null if it is absent or corrupt. */
 export function parseReport(payload: unknown): LookupReport | null {
   const result = v.safeParse(REPORT_SCHEMA, payload);
   return result.success ? result.output : null;

@@ -9,6 +9,8 @@ const UNLISTED_SERVICES: RdapService[] = [
     baseUrl: 'https://rdap.identitydigital.services/rdap/',
     entries: ['ac', 'ag', 'bz', 'io', 'lc', 'me', 'mn', 'pr', 'sc', 'sh', 'vc'],
   },
+  { baseUrl: 'https://rdap.registry.co/co/', entries: ['co'] },
+  { baseUrl: 'https://rdap.nic.us/', entries: ['us'] },
   { baseUrl: 'https://rdap.denic.de/', entries: ['de'] },
   { baseUrl: 'https://rdap.nic.ch/', entries: ['ch'] },
   { baseUrl: 'https://rdap.nic.li/', entries: ['li'] },
@@ -35,6 +37,7 @@ async function generateRdapBootstrap(): Promise<void> {
   writeDataSource('rdapBootstrap', {
     name: 'RDAP servers from the IANA bootstrap registry',
     source: 'https://data.iana.org/rdap/',
+    // https://www.iana.org/help/licensing-terms
     license: 'CC0 1.0',
     date: publication.slice(0, 'YYYY-MM-DD'.length),
   });

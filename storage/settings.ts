@@ -21,26 +21,26 @@ export const FALLBACK_SETTINGS: Settings = {
   historyLimit: MAX_HISTORY_LIMIT,
 };
 
-const FormatSchema = v.object({ format: v.number() });
+const FORMAT_SCHEMA = v.object({ format: v.number() });
 
-const HistoryLimitSchema = v.pipe(
+const HISTORY_LIMIT_SCHEMA = v.pipe(
   v.number(),
   v.integer(),
   v.minValue(MIN_HISTORY_LIMIT),
   v.maxValue(MAX_HISTORY_LIMIT),
 );
 
-const ResolverUrlSchema = v.pipe(
+const RESOLVER_URL_SCHEMA = v.pipe(
   v.string(),
   v.check((url) => validateResolverUrl(url).url !== null),
 );
 
-const SettingsSchema = v.object({
+const SETTINGS_SCHEMA = v.object({
   historyEnabled: v.fallback(v.boolean(), FALLBACK_SETTINGS.historyEnabled),
-  historyLimit: v.fallback(HistoryLimitSchema, FALLBACK_SETTINGS.historyLimit),
+  historyLimit: v.fallback(HISTORY_LIMIT_SCHEMA, FALLBACK_SETTINGS.historyLimit),
   autoReadClipboard: v.fallback(v.boolean(), FALLBACK_SETTINGS.autoReadClipboard),
   resolver: v.fallback(v.picklist(['system', 'doh']), FALLBACK_SETTINGS.resolver),
-  dohUrl: v.fallback(v.nullable(ResolverUrlSchema), FALLBACK_SETTINGS.dohUrl),
+  dohUrl: v.fallback(v.nullable(RESOLVER_URL_SCHEMA), FALLBACK_SETTINGS.dohUrl),
   tz: v.fallback(v.picklist(TIME_ZONES), FALLBACK_SETTINGS.tz),
   appearance: v.fallback(v.picklist(APPEARANCES), FALLBACK_SETTINGS.appearance),
 });
@@ -50,10 +50,10 @@ export async function loadSettings(store: KeyValueStore): Promise<Settings> {
   const text = await store.getItem(SETTINGS_KEY);
   if (text === null) return DEFAULT_SETTINGS;
 
-  const format = parseRecord(FormatSchema, text)?.format ?? SETTINGS_FORMAT;
+  const format = parseRecord(FORMAT_SCHEMA, text)?.format ?? SETTINGS_FORMAT;
   if (format > SETTINGS_FORMAT)
     throw new Error(`settings have format ${format}; expected ${SETTINGS_FORMAT}`);
-  return parseRecord(SettingsSchema, text) ?? FALLBACK_SETTINGS;
+  return parseRecord(SETTINGS_SCHEMA, text) ?? FALLBACK_SETTINGS;
 }
 
 /** Merges `changes` into the stored record. It reads first, so that an unreadable record is never replaced. */

@@ -4,7 +4,7 @@ import { AppText } from '@/components/base/AppText';
 import { useEntitlement } from '@/contexts/EntitlementContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSettings } from '@/contexts/SettingsContext';
-import { TRIAL_DAY_COUNT } from '@/storage/entitlementAccess';
+import { TRIAL_DAY_COUNT } from '@/storage/entitlement/access';
 import type { Lookup } from '@/types/action';
 import { getResolverUrl } from '@/utils/resolver';
 import { SPACING } from '@/utils/theme';

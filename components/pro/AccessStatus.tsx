@@ -4,7 +4,7 @@ import { AppText } from '@/components/base/AppText';
 import { useSettings } from '@/contexts/SettingsContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { TRIAL_DAY_COUNT } from '@/storage/entitlementAccess';
+import { TRIAL_DAY_COUNT } from '@/storage/entitlement/access';
 import type { Access } from '@/types/entitlement';
 import type { TimeZone } from '@/types/settings';
 import { formatCount } from '@/utils/format';

@@ -12,7 +12,7 @@ const STORAGE_SECTION: PrivacySection = {
     },
     {
       title: 'No extra encryption',
-      text: 'Legible does not encrypt history beyond the phone’s own protection. Secrets are masked in lists but stored as they are, so anyone who can unlock this phone can read them.',
+      text: 'Legible does not encrypt history beyond the phone’s own protection. The secrets that it recognises are masked in lists but stored as they are, so anyone who can unlock this phone can read them.',
     },
     {
       title: 'With history off',
@@ -34,7 +34,7 @@ const INPUT_SECTION: PrivacySection = {
   blocks: [
     {
       title: 'Clipboard',
-      text: 'Only when you tap Paste, or on opening if you turn on “Read clipboard on open”. What you copy out of Legible is visible to the apps that can read the clipboard.',
+      text: 'Only when you tap Paste, or on opening and returning to Legible if you turn on “Read clipboard on open”. What you copy out of Legible is visible to the apps that can read the clipboard.',
     },
     {
       title: 'Camera, NFC, files and photos',
@@ -65,7 +65,7 @@ function createNetworkSection(resolverHost: string): PrivacySection {
       },
       {
         title: 'The App Store or Google Play',
-        text: 'When you tap Buy or Restore. While a purchase that you started is still pending, the store is also asked about it each time Legible opens.',
+        text: 'When you tap Buy or Restore. While a purchase that you started is still pending, the store is also asked about it each time you open or return to Legible, for up to 30 days.',
       },
       {
         title: 'Google ML Kit, on Android',

@@ -1,6 +1,8 @@
 import type { Card } from '@/engine';
-import { createMaskedExcerpt } from '@/utils/secrets';
+import { createMaskedExcerpt, SECRET_MASK } from '@/utils/secrets';
 import type { EntryDescription } from './entry';
+
+type ParentInspection = { cards: Card[]; entry?: EntryDescription };
 
 const MAX_PREVIEW_LENGTH = 160;
 
@@ -9,11 +11,15 @@ function listLayerKinds(card: Card | undefined): string[] {
   return [card.kind, ...listLayerKinds(card.children.find((child) => child.isDecodedLayer))];
 }
 
-function createMaskedPreview(input: string, cards: Card[], parentCards: Card[]): string | null {
-  // A password that is inspected on its own is plain text, and only its parent marks it as a secret.
-  const inheritedSecrets = parentCards
-    .flatMap((card) => card.secrets)
-    .filter((secret) => input.includes(secret));
+/** A password that is inspected on its own is plain text, and only its parent marks it as a secret. */
+function listInheritedSecrets(input: string, parent: ParentInspection): string[] {
+  const isParentSecret = parent.entry?.maskedPreview === SECRET_MASK;
+  if (isParentSecret) return [input];
+  return parent.cards.flatMap((card) => card.secrets).filter((secret) => input.includes(secret));
+}
+
+function createMaskedPreview(input: string, cards: Card[], inheritedSecrets: string[]): string | null {
+  if (inheritedSecrets.includes(input)) return SECRET_MASK;
   const ownSecrets = cards.flatMap((card) => card.secrets);
   const secrets = [...ownSecrets, ...inheritedSecrets];
   if (secrets.length === 0) return null;
@@ -23,9 +29,14 @@ function createMaskedPreview(input: string, cards: Card[], parentCards: Card[]):
 }
 
 /** Derives what a list row shows from `cards`, so that lists never run the engine. */
-export function describeInspection(input: string, cards: Card[], parentCards: Card[] = []): EntryDescription {
+export function describeInspection(
+  input: string,
+  cards: Card[],
+  parent?: ParentInspection,
+): EntryDescription {
+  const inheritedSecrets = parent ? listInheritedSecrets(input, parent) : [];
   return {
     layerKinds: listLayerKinds(cards[0]),
-    maskedPreview: createMaskedPreview(input, cards, parentCards),
+    maskedPreview: createMaskedPreview(input, cards, inheritedSecrets),
   };
 }

@@ -2,16 +2,16 @@ import * as v from 'valibot';
 import { INSPECTION_SOURCES } from '@/types/inspection';
 import { MAX_INPUT_BYTES } from '@/utils/inputSize';
 
-export const TimestampSchema = v.pipe(
+export const TIMESTAMP_SCHEMA = v.pipe(
   v.string(),
   v.check((text) => !Number.isNaN(Date.parse(text))),
 );
 
-export const HistoryEntrySchema = v.object({
+export const HISTORY_ENTRY_SCHEMA = v.object({
   id: v.string(),
   parentId: v.nullable(v.string()),
   source: v.picklist(INSPECTION_SOURCES),
-  createdAt: TimestampSchema,
+  createdAt: TIMESTAMP_SCHEMA,
   detectedKinds: v.array(v.string()),
   /** The kinds of the first card and its decoded layers, outermost first. */
   layerKinds: v.array(v.string()),
@@ -28,6 +28,6 @@ export const HistoryEntrySchema = v.object({
 });
 
 /** One record of the index: everything about an inspection except its full input and its results. */
-export type HistoryEntry = v.InferOutput<typeof HistoryEntrySchema>;
+export type HistoryEntry = v.InferOutput<typeof HISTORY_ENTRY_SCHEMA>;
 
 export type EntryDescription = Pick<HistoryEntry, 'layerKinds' | 'maskedPreview'>;

@@ -49,10 +49,11 @@ export class HistoryStore {
     return () => this.listeners.delete(listener);
   };
 
-  loadEntries(): Promise<void> {
-    return this.enqueueTask(() => this.reloadIndex());
-  }
+  readonly loadEntries = (): Promise<void> => this.enqueueTask(() => this.reloadIndex());
 
+  readonly dismissFailure = (): void => this.setState({ failure: null });
+
+  /** Makes `inspection` available to `loadInspection` at once, and stores it if history is on. */
   async addInspection(inspection: Inspection, description: EntryDescription): Promise<boolean> {
     this.unsaved.addInspection(inspection);
     if (!this.policy.historyEnabled) return true;
@@ -122,10 +123,6 @@ export class HistoryStore {
     }
     if (!isApplied) this.policy = previousPolicy;
     return isApplied;
-  }
-
-  dismissFailure(): void {
-    this.setState({ failure: null });
   }
 
   private setState(changes: Partial<HistoryState>): void {

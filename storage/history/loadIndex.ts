@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '@/storage/keyValueStore';
 import { parseRecord } from '@/storage/parseRecord';
-import { type HistoryEntry, HistoryEntrySchema } from './entry';
+import { type HistoryEntry, HISTORY_ENTRY_SCHEMA } from './entry';
 import { getEntryKey, getInspectionId, isEntryKey, isHistoryKey, isNewerFormatKey } from './keys';
 
 type HistoryIndex = {
@@ -39,7 +39,7 @@ export async function loadIndex(store: KeyValueStore): Promise<HistoryIndex> {
   const values = await readValues(store, entryKeys);
   const entries: HistoryEntry[] = [];
   for (const [key, value] of values) {
-    const entry = parseRecord(HistoryEntrySchema, value);
+    const entry = parseRecord(HISTORY_ENTRY_SCHEMA, value);
     if (entry !== null && getEntryKey(entry.id) === key) entries.push(entry);
   }
 

@@ -3,14 +3,14 @@ import type { KeyValueStore } from '@/storage/keyValueStore';
 import { parseRecord } from '@/storage/parseRecord';
 import type { ActionResult } from '@/types/action';
 import { countUtf8Bytes } from '@/utils/inputSize';
-import { type HistoryEntry, TimestampSchema } from './entry';
+import { type HistoryEntry, TIMESTAMP_SCHEMA } from './entry';
 import { writeEntry } from './inspectionRecords';
 import { getResultsKey } from './keys';
 
 /** The results of one inspection share a row, which must stay under Android's limit of 2 MB. */
 const MAX_RESULT_BYTES = 1_500_000;
 
-const ActionResultSchema = v.object({
+const ACTION_RESULT_SCHEMA = v.object({
   id: v.string(),
   inspectionId: v.string(),
   action: v.picklist(['dns', 'reverseDns', 'rdap', 'httpFetch', 'wildcardCheck']),
@@ -18,7 +18,7 @@ const ActionResultSchema = v.object({
   status: v.picklist(['ok', 'error']),
   payload: v.nullable(v.custom<object>((payload) => typeof payload === 'object')),
   errorMessage: v.nullable(v.string()),
-  completedAt: v.nullable(TimestampSchema),
+  completedAt: v.nullable(TIMESTAMP_SCHEMA),
 });
 
 function countResultBytes(results: ActionResult[]): number {
@@ -39,7 +39,7 @@ export function mergeResult(results: readonly ActionResult[], result: ActionResu
 /** Skips corrupt results, and rejects if the row cannot be read. */
 export async function readResults(store: KeyValueStore, inspectionId: string): Promise<ActionResult[]> {
   const items = parseRecord(v.array(v.unknown()), await store.getItem(getResultsKey(inspectionId))) ?? [];
-  return items.filter((item) => v.is(ActionResultSchema, item));
+  return items.filter((item) => v.is(ACTION_RESULT_SCHEMA, item));
 }
 
 /** Stores `result` with the other results of `entry`, and returns the entry with its new size. */

@@ -1,7 +1,6 @@
-import { ENTITLEMENT_KEY } from '@/storage/entitlementStore';
+import { millisecondsInDay } from 'date-fns/constants';
+import { ENTITLEMENT_KEY } from '@/storage/entitlement/entitlementStore';
 import type { SecureStorage } from '@/types/entitlement';
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 export function createFakeSecureStorage(): SecureStorage & { items: Map<string, string> } {
   const items = new Map<string, string>();
@@ -14,7 +13,7 @@ export function createFakeSecureStorage(): SecureStorage & { items: Map<string, 
 }
 
 export function getTimeDaysAgo(dayCount: number): string {
-  return new Date(Date.now() - dayCount * MILLISECONDS_PER_DAY).toISOString();
+  return new Date(Date.now() - dayCount * millisecondsInDay).toISOString();
 }
 
 /** Stores a trial that started `elapsedDayCount` days ago. */

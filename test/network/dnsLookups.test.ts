@@ -139,10 +139,22 @@ describe('DNS', () => {
     expect(report.notices).toEqual([{ severity: 'success', message: 'DNSSEC validated by the resolver' }]);
   });
 
-  test('explains a resolver that offers only the wire format', async () => {
-    const { errorMessage } = await runFakeLookup('dns', 'example.com', () => ({ status: 415 }));
+  test.each([
+    { status: 415 },
+    { status: 400, body: "no 'dns' query parameter found" },
+    { status: 200, headers: { 'content-type': 'application/dns-message' } },
+  ])('explains a resolver that offers only the wire format and answers %j', async (response) => {
+    const { errorMessage } = await runFakeLookup('dns', 'example.com', () => response);
 
     expect(errorMessage).toContain('resolver.test does not offer DNS answers as JSON');
+  });
+
+  test('reports the status if a JSON resolver rejects the query', async () => {
+    const response = { status: 400, body: { error: 'Invalid query name' } };
+
+    const { errorMessage } = await runFakeLookup('dns', 'example.com', () => response);
+
+    expect(errorMessage).toBe('resolver.test answered 400 Bad Request');
   });
 });
 

@@ -1,5 +1,5 @@
 import { runGatedLookup } from '@/network/lookupGate';
-import { createEntitlementStore, ENTITLEMENT_KEY } from '@/storage/entitlementStore';
+import { createEntitlementStore, ENTITLEMENT_KEY } from '@/storage/entitlement/entitlementStore';
 import { createFakeLookupServices } from '@/test/fakes/lookupServices';
 import { seedPurchase, seedTrial } from '@/test/fakes/secureStorage';
 
@@ -52,6 +52,19 @@ test.each([
   expect(await getGateStatus()).toBe(expectedStatus);
 });
 
+test.each([
+  [1, 'sent'],
+  [365, 'locked'],
+])(
+  'with the clock %d days before the start of the trial, a lookup is %s',
+  async (dayCount, expectedStatus) => {
+    const { getGateStatus, secureStorage } = createGate();
+    await seedTrial(secureStorage, -dayCount);
+
+    expect(await getGateStatus()).toBe(expectedStatus);
+  },
+);
+
 test('locks a trial that expires while the app is open', async () => {
   const { getGateStatus } = createGate();
   await getGateStatus();
@@ -80,7 +93,7 @@ test('reads the entitlement again after a failed read', async () => {
   expect(await getGateStatus()).toBe('locked');
 });
 
-test('does not overwrite a damaged entitlement', async () => {
+test('does not overwrite a corrupt entitlement', async () => {
   const { getGateStatus, secureStorage } = createGate();
   await secureStorage.setItem(ENTITLEMENT_KEY, '{"purchased":tr');
 

@@ -12,6 +12,11 @@ function lookUpEvent(eventAction, elapsedDayCount) {
   return lookUpDomain({ events: [{ eventAction, eventDate: getTimeDaysAgo(elapsedDayCount) }] });
 }
 
+function createEntity(role, handle, properties) {
+  const card = Object.entries(properties).map(([name, value]) => [name, {}, 'text', value]);
+  return { roles: [role], handle, vcardArray: ['vcard', card] };
+}
+
 function lookUpWithReferral(location) {
   return runFakeLookup('rdap', '8.8.8.8', ({ host }) =>
     host === 'rdap.arin.net' ? { status: 303, headers: { location } } : { body: SAMPLE_NETWORK_RECORD },
@@ -23,6 +28,8 @@ test.each([
   ['example.co.uk', 'https://rdap.nominet.uk/uk/domain/example.co.uk'],
   ['example.io', 'https://rdap.identitydigital.services/rdap/domain/example.io'],
   ['example.de', 'https://rdap.denic.de/domain/example.de'],
+  ['example.co', 'https://rdap.registry.co/co/domain/example.co'],
+  ['example.us', 'https://rdap.nic.us/domain/example.us'],
   ['8.8.8.8', 'https://rdap.arin.net/registry/ip/8.8.8.8'],
   ['2a00:1450::1', 'https://rdap.db.ripe.net/ip/2a00:1450::1'],
 ])('finds the registry of %s', (target, expectedUrl) => {
@@ -62,6 +69,41 @@ test('reads the network of an IP address', async () => {
     'First address': '203.0.113.0',
     'Last address': '203.0.113.255',
   });
+});
+
+describe('a RIPE network, whose maintainers have the registrant role', () => {
+  const maintainer = createEntity('registrant', 'SAMPLE-MNT', { fn: 'SAMPLE-MNT', org: 'ORG-SN1-RIPE' });
+  const organization = createEntity('registrant', 'ORG-SN1-RIPE', { fn: 'Sample Networks Ltd' });
+
+  async function findRegistrant(entities) {
+    const body = { objectClassName: 'ip network', entities };
+    return Object.fromEntries(listFields(await runFakeLookup('rdap', '2.0.0.1', () => ({ body }))))
+      .Registrant;
+  }
+
+  test('names its organization as the registrant', async () => {
+    expect(await findRegistrant([maintainer, organization])).toBe('Sample Networks Ltd');
+  });
+
+  test('has no registrant without an organization', async () => {
+    expect(await findRegistrant([maintainer])).toBeUndefined();
+  });
+});
+
+test('names the organization of a contact whose own name is redacted', async () => {
+  const outcome = await lookUpDomain({
+    entities: [createEntity('registrant', 'C1', { fn: '', org: 'Sample Ltd' })],
+  });
+
+  expect(listFields(outcome)).toEqual([['Registrant', 'Sample Ltd']]);
+});
+
+test.each([
+  [{ delegationSigned: false }, 'Not signed'],
+  [{ keyData: [{ flags: 257 }] }, 'Signed'],
+  [{ dsData: [{ keyTag: 1 }] }, 'Signed'],
+])('reads the secureDNS member %j as "%s"', async (secureDNS, expectedValue) => {
+  expect(listFields(await lookUpDomain({ secureDNS }))).toEqual([['DNSSEC', expectedValue]]);
 });
 
 test('gives the age of a domain', async () => {

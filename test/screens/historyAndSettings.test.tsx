@@ -47,6 +47,19 @@ describe('Home', () => {
     expect(screen.queryByText(/correct-horse/)).toBeNull();
   });
 
+  test('masks what is decoded from a password that was inspected on its own', async () => {
+    await renderInspection(`postgres://app:${btoa('correct horse battery')}@db.example.com/orders`);
+    await press(/^Connection/);
+    await press(/^Inspect this: Password/);
+    await press(/^Base64/);
+    await press(/^Inspect this: Decoded/);
+
+    for (let screenCount = 0; screenCount < 5; screenCount += 1) await press('Back');
+
+    expect(screen.getAllByRole('button', { name: /, Now, / })).toHaveLength(3);
+    expect(screen.queryByText(/correct horse/)).toBeNull();
+  });
+
   test('shows a failed save beside the decoded value', async () => {
     const services = createFakeServices();
     jest.spyOn(services.storage, 'setItem').mockRejectedValue(STORAGE_ERROR);

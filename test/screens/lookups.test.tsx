@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import { onlineManager } from '@tanstack/react-query';
+import { onlineManager, QueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, AppState } from 'react-native';
@@ -135,6 +135,42 @@ describe('a lookup', () => {
 
     expect(screen.getByText('No RDAP server for .es')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: RDAP_BUTTON })).toBeNull();
+  });
+});
+
+describe('the query cache', () => {
+  /** Opens a domain card, and returns a function that lists the keys of the cached lookups. */
+  async function openObservedCard() {
+    const mountClient = jest.spyOn(QueryClient.prototype, 'mount');
+    await openDomainCard();
+    const queryClient = mountClient.mock.contexts.at(-1);
+    return () =>
+      [...queryClient.getQueryCache().getAll(), ...queryClient.getMutationCache().getAll()]
+        .map(({ options }) => options.queryKey ?? options.mutationKey)
+        .filter(([type]) => type === 'actionResult');
+  }
+
+  test('drops a result soon after its screen closes', async () => {
+    const listCachedKeys = await openObservedCard();
+    await press(RDAP_BUTTON);
+
+    await press('Back');
+    await advanceTime(3000);
+
+    expect(listCachedKeys()).toEqual([]);
+  });
+
+  test('does not keep a result that arrives after its inspection was deleted', async () => {
+    services.networkActions.respond = () => new Promise(() => {});
+    const listCachedKeys = await openObservedCard();
+    await press(RDAP_BUTTON);
+
+    await openRoute('/history/clear');
+    await press('Clear all');
+    await advanceTime(10_000);
+    await advanceTime(3000);
+
+    expect(listCachedKeys()).toEqual([]);
   });
 });
 

@@ -1,6 +1,10 @@
 import { createFakeBilling } from '@/dev/fakeBilling';
-import { buyPro, restorePro, settlePurchase } from '@/storage/entitlementPurchases';
-import { createEntitlementStore, ENTITLEMENT_KEY, UNSETTLED_PURCHASE_KEY } from '@/storage/entitlementStore';
+import {
+  createEntitlementStore,
+  ENTITLEMENT_KEY,
+  UNSETTLED_PURCHASE_KEY,
+} from '@/storage/entitlement/entitlementStore';
+import { buyPro, restorePro, settlePurchase } from '@/storage/entitlement/purchases';
 import { createFakeSecureStorage, getTimeDaysAgo, seedTrial } from '@/test/fakes/secureStorage';
 
 let billing;
@@ -39,7 +43,7 @@ test.each(['cancelled', 'unavailable'])('leaves storage unchanged if the result 
   expect(storage.items).toEqual(expectedItems);
 });
 
-test('restores a purchase over a damaged entitlement', async () => {
+test('restores a purchase over a corrupt entitlement', async () => {
   await storage.setItem(ENTITLEMENT_KEY, '?');
   billing.isOwned = true;
 

@@ -9,7 +9,7 @@ import {
   groupEntriesByDay,
 } from '@/storage/history/formatEntry';
 import { searchEntries } from '@/storage/history/searchEntries';
-import { createInspection, openHistory } from './support/history';
+import { createInspection, openHistory } from '@/test/storage/support/history';
 
 const NOW = new Date(2027, 0, 15, 12, 0);
 const CONNECTION_STRING = 'postgres://app:correct-horse-7@db.example.com/orders';
@@ -18,13 +18,13 @@ function inspect(input: string) {
   return inspectValue(input, { now: NOW, timeZone: 'utc' });
 }
 
-async function createEntry(input: string, parentCards = []) {
+async function createEntry(input: string, parent?) {
   const { store } = await openHistory();
   const cards = inspect(input);
   const detectedKinds = flattenCards(cards).map((card) => card.kind);
   await store.addInspection(
     createInspection('a', { input, detectedKinds }),
-    describeInspection(input, cards, parentCards),
+    describeInspection(input, cards, parent),
   );
   return store.getState().entries[0];
 }
@@ -45,9 +45,9 @@ describe('a row', () => {
   });
 
   test('masks a secret of its parent that is inspected on its own', async () => {
-    expect(formatEntryPreview(await createEntry('correct-horse-7', inspect(CONNECTION_STRING)))).toBe(
-      '••••••••',
-    );
+    const entry = await createEntry('correct-horse-7', { cards: inspect(CONNECTION_STRING) });
+
+    expect(formatEntryPreview(entry)).toBe('••••••••');
   });
 
   test.each([

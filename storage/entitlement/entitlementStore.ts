@@ -1,7 +1,7 @@
 import * as v from 'valibot';
+import { parseRecord } from '@/storage/parseRecord';
 import type { Access, Entitlement, SecureStorage } from '@/types/entitlement';
-import { getAccess } from './entitlementAccess';
-import { parseRecord } from './parseRecord';
+import { getAccess } from './access';
 
 export const ENTITLEMENT_KEY = 'entitlement';
 
@@ -31,7 +31,7 @@ const ENTITLEMENT_SCHEMA = v.object({
 
 const INITIAL_ENTITLEMENT: Entitlement = { trialStartedAt: null, purchased: false, lastVerifiedAt: null };
 
-/** Returns null if the record is damaged or the read fails, as it does on a locked iPhone. */
+/** Returns null if the record is corrupt or the read fails, as it does on a locked iPhone. */
 function readEntitlement(storage: SecureStorage): Promise<Entitlement | null> {
   return storage.getItem(ENTITLEMENT_KEY).then(
     (text) => (text === null ? INITIAL_ENTITLEMENT : parseRecord(ENTITLEMENT_SCHEMA, text)),

@@ -8,7 +8,7 @@ import {
   listIds,
   listIdsAfterRestart,
   openHistory,
-} from './support/history';
+} from '@/test/storage/support/history';
 
 const STORAGE_ERROR = new Error('disk I/O error');
 

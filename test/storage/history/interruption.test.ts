@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { createFakeKeyValueStore } from '@/test/fakes/keyValueStore';
-import { addInspection, createInspection, createResult, listIds, openHistory } from './support/history';
+import {
+  addInspection,
+  createInspection,
+  createResult,
+  listIds,
+  openHistory,
+} from '@/test/storage/support/history';
 
 const POLICY = { historyLimit: 4 };
 const RUN_OPTIONS = { seed: 20270111, numRuns: 60 };
