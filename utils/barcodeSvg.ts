@@ -1,17 +1,11 @@
-import { countUtf8Bytes } from './inputSize';
+import { drawingSVG, ean13, ean8, itf14, qrcode, upca } from '@bwip-js/react-native';
 
-export type Symbology = 'ean8' | 'ean13' | 'upca' | 'itf14' | 'qrcode';
+const ENCODERS = { ean8, ean13, upca, itf14, qrcode };
 
-/** A larger QR code has modules too small for another phone to read from this screen. */
-const MAX_QR_CODE_BYTES = 1200;
+export type Symbology = keyof typeof ENCODERS;
 
-export function fitsInQrCode(text: string): boolean {
-  return text.length <= MAX_QR_CODE_BYTES && countUtf8Bytes(text) <= MAX_QR_CODE_BYTES;
-}
-
-/** Draws `text` as an SVG document in black. bwip-js is large, so it loads on first use. */
+/** Draws `text` as an SVG document in black. bwip-js is large, so screens load this module on first use. */
 export function createBarcodeSvg(symbology: Symbology, text: string): string {
-  const bwip = require('@bwip-js/react-native') as typeof import('@bwip-js/react-native');
   const linearOptions = symbology === 'qrcode' ? {} : { includetext: true, height: 18 };
-  return bwip[symbology]({ bcid: symbology, text, ...linearOptions }, bwip.drawingSVG());
+  return ENCODERS[symbology]({ bcid: symbology, text, ...linearOptions }, drawingSVG());
 }

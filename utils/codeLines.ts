@@ -7,7 +7,7 @@ const HEX_DIGITS_PER_LINE = 2 * BYTES_PER_LINE;
 const LINES_PER_BLOCK = 16;
 
 function formatHexLine(hex: string, byteOffset: number): string {
-  const groups = hex.replace(/.{4}/g, '$& ').padEnd(HEX_DIGITS_PER_LINE * 1.25);
+  const groups = hex.padEnd(HEX_DIGITS_PER_LINE).replace(/.{8}/g, '$& ');
   const characters = Array.from(fromHex(hex), (byte) =>
     byte >= 0x20 && byte < 0x7f ? String.fromCharCode(byte) : '.',
   );

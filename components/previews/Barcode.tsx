@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { createBarcodeSvg, type Symbology } from '@/utils/barcodeSvg';
+import type { Symbology } from '@/utils/barcodeSvg';
 import { FIXED_COLORS, SPACING } from '@/utils/theme';
 import { waitForPaint } from '@/utils/waitForPaint';
 
@@ -12,7 +12,10 @@ export function Barcode({ symbology, text, label, style }: BarcodeProps): ReactE
   const [svg, setSvg] = useState<string | null>(null);
 
   useEffect(() => {
-    void waitForPaint().then(() => setSvg(createBarcodeSvg(symbology, text)));
+    void waitForPaint().then(() => {
+      const { createBarcodeSvg } = require('@/utils/barcodeSvg') as typeof import('@/utils/barcodeSvg');
+      setSvg(createBarcodeSvg(symbology, text));
+    });
   }, [symbology, text]);
 
   return (

@@ -67,6 +67,6 @@ export function PurchaseControls({ purchase }: { purchase: Purchase }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: 12, paddingTop: SPACING.small },
+  controls: { gap: 12, marginTop: 'auto', paddingTop: SPACING.small },
   centered: { textAlign: 'center' },
 });

@@ -6,9 +6,9 @@ import { TextButton } from '@/components/base/TextButton';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { openQrCode, type ValueLocation } from '@/hooks/cardLocation';
 import type { Field } from '@/types/field';
-import { fitsInQrCode } from '@/utils/barcodeSvg';
 import { getBlockText, splitIntoBlocks } from '@/utils/codeLines';
 import { escapeInvisibleCharacters } from '@/utils/escape';
+import { fitsInQrCode } from '@/utils/qrCapacity';
 import { SPACING, TEXT_SIZES } from '@/utils/theme';
 
 /** The advance width of JetBrains Mono as a fraction of the font size. */

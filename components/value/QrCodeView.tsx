@@ -5,7 +5,7 @@ import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Barcode } from '@/components/previews/Barcode';
 import type { Field } from '@/types/field';
-import { fitsInQrCode } from '@/utils/barcodeSvg';
+import { fitsInQrCode } from '@/utils/qrCapacity';
 import { SPACING } from '@/utils/theme';
 
 export function QrCodeView({ field }: { field: Field }): ReactElement {

@@ -20,7 +20,7 @@ export const CORE_SCENARIOS: Scenarios = {
     window.requestAnimationFrame = () => 0;
   },
   'render-error': (services) => {
-    Object.defineProperty(services, 'clipboard', {
+    Object.defineProperty(services, 'nfc', {
       get() {
         throw new Error('sample render error');
       },

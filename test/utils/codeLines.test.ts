@@ -23,7 +23,7 @@ test('a long line is split at a multiple of the column count', () => {
 
 test('a hex view has offset, bytes and ASCII, aligned on a short last line', () => {
   expect(createHexExcerpt(Buffer.from('Legible\n!').toString('hex'), 3).text).toBe(
-    '00000 4c65 6769 626c 650a Legible.\n00008 21                  !',
+    '00000 4c656769 626c650a Legible.\n00008 21                !',
   );
 });
 
