@@ -12,6 +12,7 @@ import { trimText } from './normalize';
 import { type Reading, selectBestReadings } from './rankCards';
 import { type Kind, VALUE_DETECTORS } from './registry';
 import { findMatches, type InspectionState, type Match, runDetectors } from './runDetectors';
+import { listDisplayedForms } from './shared/decodedOutput';
 
 /** The position of a value in the card tree. A top-level value has `depth` 1. */
 type Scope = {
@@ -41,6 +42,12 @@ function hasFurtherLayer({ value }: NestedValue, state: InspectionState): boolea
   );
 }
 
+/** What to mask if the value of `match` is a secret. The content of a binary format, such as CBOR, repeats it. */
+function listMatchSecrets({ value, detection }: Match): string[] {
+  if (typeof value === 'string') return [value];
+  return detection.fields.filter((field) => field.isContent).map((field) => field.value);
+}
+
 /** Builds the card for `match` and, recursively, the cards for the values nested in it. */
 function readMatch(match: Match, scope: Scope): Reading {
   const { state, depth } = scope;
@@ -48,7 +55,7 @@ function readMatch(match: Match, scope: Scope): Reading {
   const nested: NestedResult = {
     children: [],
     decodedConfidence: Confidence.none,
-    secrets: scope.isSecret && typeof match.value === 'string' ? [match.value] : [],
+    secrets: scope.isSecret ? listMatchSecrets(match) : [],
     notices: createSecretNotices(nestedValues),
   };
   const companions: Card[] = [];
@@ -57,7 +64,7 @@ function readMatch(match: Match, scope: Scope): Reading {
   for (const nestedValue of nestedValues) {
     const { role, value, origin = null, occurrenceCount } = nestedValue;
     const isSecret = nestedValue.isSecret === true || (scope.isSecret && role === 'decoded');
-    if (isSecret && typeof value === 'string') nested.secrets.push(value);
+    if (isSecret) nested.secrets.push(...listDisplayedForms(value));
 
     if (!consumeBudget(nestedValue, state)) {
       limitNotices.add(BUDGET_NOTICE);

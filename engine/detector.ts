@@ -5,6 +5,7 @@ import type { TimeZone } from '@/types/settings';
 import type { Card, Preview } from './card';
 import type { ConfidenceLevel } from './confidence';
 import type { Kind } from './registry';
+import type { WorkBudget } from './workBudget';
 
 /** Normalised, non-empty text, or bytes that are not readable text. */
 export type InputValue = string | Uint8Array;
@@ -19,6 +20,8 @@ export type InspectOptions = {
 export type DetectOptions = Pick<InspectOptions, 'now' | 'timeZone'> & {
   /** The most bytes that a detector may produce by decompression. */
   maxOutputBytes: number;
+  /** For work whose cost the length of the value does not predict, such as parsing YAML. */
+  workBudget: WorkBudget;
 };
 
 export type NestedValue = {

@@ -1,7 +1,7 @@
 import type { Notice } from '@/types/notice';
 import { truncateText } from '@/utils/format';
 import type { InputValue, NestedValue } from './detector';
-import type { InspectionState } from './runDetectors';
+import { canAffordValue, type InspectionState } from './runDetectors';
 
 export type CountedValue = NestedValue & { occurrenceCount: number };
 
@@ -29,12 +29,11 @@ export function mergeRepeatedValues(nestedValues: NestedValue[], parentValue: In
   return [...countedValues.values()];
 }
 
-/** Charges `nestedValue` to the budgets in `state`. Returns false, charging nothing, if it does not fit. */
+/** Counts `nestedValue` against the limits in `state`. Returns false, counting nothing, if it does not fit. */
 export function consumeBudget({ role, value }: NestedValue, state: InspectionState): boolean {
   const memberCount = role === 'member' ? 1 : 0;
-  if (memberCount > state.remainingMemberCount || value.length > state.remainingNestedSize) return false;
+  if (memberCount > state.remainingMemberCount || !canAffordValue(value, state)) return false;
   state.remainingMemberCount -= memberCount;
-  state.remainingNestedSize -= value.length;
   return true;
 }
 

@@ -1,3 +1,5 @@
+import { isUnopenedBracket } from './shared/textCandidates';
+
 /** Zero-width, soft hyphen and bidirectional control characters that come along with copied text. */
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const NON_BREAKING_SPACES = /[\u00a0\u2007\u202f]/g;
@@ -27,6 +29,11 @@ function removeTrailingPunctuation(text: string): string {
   return TRAILING_PUNCTUATION.test(text.slice(-2)) ? text.slice(0, -1) : text;
 }
 
+/** Removes the end of a remark in parentheses whose start was not copied. */
+function removeUnopenedParenthesis(text: string): string {
+  return text.endsWith(')') && isUnopenedBracket(text, ')') ? text.slice(0, -1) : text;
+}
+
 function removeEnclosingPair(text: string, closingCharacters: Record<string, string>): string {
   return text.length > 2 && closingCharacters[text.charAt(0)] === text.slice(-1) ? text.slice(1, -1) : text;
 }
@@ -50,6 +57,7 @@ function removeQuotes(text: string): string {
 const CLEANING_STEPS: ((text: string) => string)[] = [
   (text) => text.replace(INVISIBLE_CHARACTERS, '').replace(NON_BREAKING_SPACES, ' '),
   removeTrailingPunctuation,
+  removeUnopenedParenthesis,
   (text) => removeEnclosingPair(text, CLOSING_QUOTES),
   (text) => removeEnclosingPair(text, CLOSING_BRACKETS),
   (text) => text.replace(VALUE_PREFIX, ''),

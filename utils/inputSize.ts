@@ -8,7 +8,7 @@ export const INPUT_TOO_LARGE_MESSAGE = 'Input too large (1 MB max).';
 const MAX_BYTES_PER_CODE_UNIT = 3;
 
 export function countUtf8Bytes(text: string): number {
-  return utf8fromStringLoose(text).length;
+  return /[\x80-\uffff]/.test(text) ? utf8fromStringLoose(text).length : text.length;
 }
 
 export function isInputTooLarge(input: string): boolean {

@@ -1,6 +1,8 @@
+import { toHex } from '@exodus/bytes/hex.js';
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import type { Card } from '@/engine/card';
 import type { Detection, InputValue } from '@/engine/detector';
+import type { Kind } from '@/engine/registry';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
 import { createBytesField, createField, createInspectableField } from './fields';
@@ -18,11 +20,29 @@ const MAX_QUOTED_LENGTH = 80;
 const STRING_SEARCH_SIZE = 4096;
 const DECODED_TEXT_LABEL = 'Decoded text';
 
+const BINARY_FORMAT_NAMES: Partial<Record<Kind, string>> = {
+  gzip: 'gzip',
+  zlib: 'zlib',
+  deflate: 'deflate',
+  protobuf: 'Protobuf',
+  cbor: 'CBOR',
+  msgpack: 'MessagePack',
+};
+
 /** The printable runs near the start of `bytes`, one on each line, as `strings` prints them. */
 function extractStrings(bytes: Uint8Array): string | undefined {
   return latin1toString(bytes.subarray(0, STRING_SEARCH_SIZE))
     .match(/[ -~]{8,}/g)
     ?.join('\n');
+}
+
+/** The strings in which the fields of a decoded output show `output`. */
+export function listDisplayedForms(output: InputValue): string[] {
+  return typeof output === 'string' ? [output] : compact([toHex(output), extractStrings(output)]);
+}
+
+function describeBinaryData(size: string, [firstChild]: Card[]): string {
+  return `${size} of ${(firstChild && BINARY_FORMAT_NAMES[firstChild.kind]) ?? 'binary'} data`;
 }
 
 /** A quotation would repeat a child's content, show only another encoding, or expose a secret in encoded form. */
@@ -37,7 +57,7 @@ function describeOutput(output: InputValue, size: string, encoding?: string): De
   const isText = typeof output === 'string';
   const isQuoted =
     isText && output.length <= MAX_QUOTED_LENGTH && output.trim() !== '' && !output.trim().includes('\n');
-  const description = `${size} of ${isText ? 'text' : 'binary data'}`;
+  const description = isText ? `${size} of text` : describeBinaryData(size, []);
   return {
     output,
     headline: isQuoted ? output : description,
@@ -50,7 +70,10 @@ function describeOutput(output: InputValue, size: string, encoding?: string): De
       createField('Decoded size', size),
     ]),
     nestedValues: [{ role: 'decoded', value: output }],
-    describeChildren: (children) => (isQuoted && !children.some(preventsQuotation) ? output : description),
+    describeChildren: (children) => {
+      if (!isText) return describeBinaryData(size, children);
+      return isQuoted && !children.some(preventsQuotation) ? output : description;
+    },
   };
 }
 

@@ -1,6 +1,7 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { Gunzip, Inflate } from 'fflate';
+import type { WorkBudget } from '@/engine/workBudget';
 import { encodeAdler32, encodeCrc32 } from './compressionChecksums';
 
 export type CompressionFormat = 'gzip' | 'zlib' | 'deflate';
@@ -20,6 +21,7 @@ const MAX_CHUNK_SIZE = 1024;
 const MAX_UNPRODUCTIVE_SIZE = 66 * 1024;
 const ZLIB_HEADER_SIZE = 2;
 const TRAILER_SEARCH_SIZE = 16;
+const COST_PER_OUTPUT_BYTE = 0.15;
 
 /** Pushes `chunk` and returns false if fflate rejects the data. */
 function pushChunk(stream: Stream, chunk: Uint8Array, isFinal: boolean): boolean {
@@ -66,6 +68,7 @@ export function decompress(
   input: Uint8Array,
   format: CompressionFormat,
   maxOutputBytes: number,
+  workBudget?: WorkBudget,
 ): DecompressionResult {
   const fflate = require('fflate') as typeof import('fflate');
   const stream = format === 'gzip' ? new fflate.Gunzip() : new fflate.Inflate();
@@ -79,6 +82,7 @@ export function decompress(
   const streamInput = format === 'zlib' ? input.subarray(ZLIB_HEADER_SIZE) : input;
   const status = feedStream(stream, streamInput, maxOutputBytes, chunks);
   const bytes = concatBytes(...chunks).subarray(0, maxOutputBytes);
+  workBudget?.charge(bytes.length * COST_PER_OUTPUT_BYTE);
   if (status !== 'complete' || format === 'deflate') return { bytes, status };
 
   // fflate verifies no checksum. It is searched for because a line break or padding may follow the trailer.

@@ -1,5 +1,5 @@
 /** What the grammar allows at the offset of a fault. */
-export type Expectation = 'value' | 'key' | 'colon' | 'separator' | 'stringContent' | 'end';
+export type Expectation = 'value' | 'scalar' | 'key' | 'colon' | 'separator' | 'stringContent' | 'end';
 
 /** `entryOffset` is the start of the member or item that the fault at `offset` interrupted. */
 type Fault = { offset: number; entryOffset: number; expectation: Expectation };
@@ -9,6 +9,7 @@ export type JsonError = Fault & { line: number; column: number; cause: string };
 
 const DEFAULT_CAUSES: Record<Expectation, string> = {
   value: 'Expected a value',
+  scalar: 'Nested too deeply',
   key: 'Expected a key in double quotes',
   colon: 'Missing colon after the key',
   separator: 'Missing comma',

@@ -1,3 +1,4 @@
+import type { WorkBudget } from '@/engine/workBudget';
 import type { JsonDocument, JsonLeaf, JsonMember, JsonType } from './jsonDocument';
 import { createJsonError, type Expectation, type JsonError } from './jsonError';
 import { decodeStringToken, findScalarEnd, findStringBoundary, skipWhitespace } from './jsonTokens';
@@ -8,6 +9,9 @@ type Container = { closer: '}' | ']'; path: string; size: number; key: string | 
 
 const MAX_LEAF_COUNT = 50_000;
 const MAX_PATH_DEPTH = 100;
+/** RFC 8259, section 9, allows a limit. Each open level takes time and memory. */
+const MAX_DEPTH = 100_000;
+const COST_PER_ENTRY = 2;
 
 /** Deeper levels are printed on one line, which keeps the output linear in the input. */
 const MAX_INDENT_DEPTH = 24;
@@ -32,9 +36,10 @@ class JsonScanner {
   private entryStart = 0;
   private rootCount = 0;
   private rootSize = 0;
+  private entryCount = 0;
+  private output = '';
   private error: JsonError | null = null;
   private readonly stack: Container[] = [];
-  private readonly output: string[] = [];
   private readonly leaves: JsonLeaf[] = [];
   private readonly members: JsonMember[] = [];
 
@@ -43,14 +48,15 @@ class JsonScanner {
     private readonly isSequence: boolean,
   ) {}
 
-  scan(): JsonDocument {
+  scan(workBudget?: WorkBudget): JsonDocument {
     do this.readRoot();
     while (this.isSequence && !this.error && /[[{]/.test(this.peek()));
     if (!this.error && this.peek() !== '') this.fail('end');
+    workBudget?.charge(this.entryCount * COST_PER_ENTRY);
 
     const { rootSize, rootCount, members, leaves, error, output } = this;
-    const type = output[0] === undefined ? null : getType(output[0]);
-    return { type, size: rootSize, rootCount, prettyText: output.join(''), members, leaves, error };
+    const type = output === '' ? null : getType(output);
+    return { type, size: rootSize, rootCount, prettyText: output, members, leaves, error };
   }
 
   /** Skips white space and returns the next character, or an empty string at the end. */
@@ -68,14 +74,15 @@ class JsonScanner {
   }
 
   private readRoot(): void {
-    if (this.rootCount > 0) this.output.push('\n');
+    if (this.rootCount > 0) this.output += '\n';
     this.readValue('', this.isSequence ? this.rootCount : '');
     this.rootCount += 1;
     const { stack } = this;
     for (let container = stack[0]; container && !this.error; container = stack[stack.length - 1]) {
       if (stack.length === 1) this.finishRootEntry(container);
-      if (this.peek() === container.closer) this.closeContainer(container);
-      else this.readEntry(container);
+      const character = this.peek();
+      if (character === container.closer) this.closeContainer(container);
+      else this.readEntry(container, character);
     }
   }
 
@@ -90,16 +97,23 @@ class JsonScanner {
   private closeContainer({ closer, size }: Container): void {
     const isIndented = size > 0 && this.stack.length <= MAX_INDENT_DEPTH;
     this.stack.pop();
-    this.output.push(isIndented ? (LINE_BREAKS[this.stack.length] ?? '') : '', closer);
+    if (isIndented) this.output += LINE_BREAKS[this.stack.length];
+    this.output += closer;
     this.offset += 1;
   }
 
-  private readEntry(container: Container): void {
+  private readEntry(container: Container, firstCharacter: string): void {
     this.entryStart = this.offset;
-    if (container.size > 0 && !this.readPunctuation(',', 'separator')) return;
-    const lineBreak = LINE_BREAKS[this.stack.length] ?? '';
-    if (container.size > 0) this.output.push(',', lineBreak);
-    else this.output.push(lineBreak);
+    this.entryCount += 1;
+    if (container.size > 0) {
+      if (firstCharacter !== ',') {
+        this.fail('separator');
+        return;
+      }
+      this.offset += 1;
+      this.output += ',';
+    }
+    if (this.stack.length <= MAX_INDENT_DEPTH) this.output += LINE_BREAKS[this.stack.length];
     const key = container.closer === '}' ? this.readKey() : container.size;
     if (key === null) return;
     container.key = key;
@@ -108,22 +122,22 @@ class JsonScanner {
     this.readValue(container.path, key);
   }
 
-  private readPunctuation(character: ',' | ':', expectation: Expectation): boolean {
-    if (this.peek() === character) this.offset += 1;
-    else this.fail(expectation);
-    return this.error === null;
-  }
-
   private readKey(): string | null {
     const token = this.peek() === '"' ? this.readString() : this.fail('key');
-    if (token === null || !this.readPunctuation(':', 'colon')) return null;
-    this.output.push(': ');
+    if (token === null) return null;
+    if (this.peek() !== ':') return this.fail('colon');
+    this.offset += 1;
+    this.output += ': ';
     return decodeStringToken(token);
   }
 
   private readValue(parentPath: string, key: string | number): void {
     const character = this.peek();
     if (character === '{' || character === '[') {
+      if (this.stack.length === MAX_DEPTH) {
+        this.fail('scalar');
+        return;
+      }
       const closer = character === '{' ? '}' : ']';
       const path = this.stack.length < MAX_PATH_DEPTH ? joinPath(parentPath, key) : parentPath;
       this.stack.push({ closer, path, size: 0, key: 0, valueStart: 0 });
@@ -132,12 +146,11 @@ class JsonScanner {
     }
     const token = character === '"' ? this.readString() : this.readScalar();
     if (token === null || this.leaves.length === MAX_LEAF_COUNT) return;
-    const type = getType(token);
-    if (type === 'string') {
+    if (character === '"') {
       const value = decodeStringToken(token);
       const rawValue = value.length === token.length - 2 ? value : token.slice(1, -1);
       this.leaves.push({ path: joinPath(parentPath, key), value, rawValue, isNumber: false });
-    } else if (type === 'number') {
+    } else if (getType(token) === 'number') {
       this.leaves.push({ path: joinPath(parentPath, key), value: token, rawValue: token, isNumber: true });
     }
   }
@@ -156,18 +169,18 @@ class JsonScanner {
 
   private readToken(end: number): string {
     const token = this.text.slice(this.offset, end);
-    this.output.push(token);
+    this.output += token;
     this.offset = end;
     return token;
   }
 }
 
 /** Validates and formats `text` as one JSON value. Unlike `JSON.parse`, it locates faults and rounds nothing. */
-export function scanJson(text: string): JsonDocument {
-  return new JsonScanner(text, false).scan();
+export function scanJson(text: string, workBudget?: WorkBudget): JsonDocument {
+  return new JsonScanner(text, false).scan(workBudget);
 }
 
 /** Like `scanJson`, for objects or arrays that follow one another. Paths start with the index of the root. */
-export function scanJsonLines(text: string): JsonDocument {
-  return new JsonScanner(text, true).scan();
+export function scanJsonLines(text: string, workBudget?: WorkBudget): JsonDocument {
+  return new JsonScanner(text, true).scan(workBudget);
 }

@@ -1,6 +1,9 @@
 const QUOTE = 0x22;
 const BACKSLASH = 0x5c;
 const SPACE = 0x20;
+const DIGIT_ZERO = 0x30;
+const DIGIT_NINE = 0x39;
+const COMMA = 0x2c;
 const ESCAPE_SEQUENCE = /\\(?:["\\/bfnrt]|u[\da-fA-F]{4})/y;
 const NUMBER_OR_LITERAL = /-?(?:0|[1-9]\d*)(?:\.\d+)?(?:[eE][+-]?\d+)?|true|false|null/y;
 
@@ -29,8 +32,22 @@ export function findStringBoundary(text: string, start: number): number {
   return text.length;
 }
 
+function skipDigits(text: string, start: number): number {
+  let offset = start;
+  for (
+    let code = text.charCodeAt(offset);
+    code >= DIGIT_ZERO && code <= DIGIT_NINE;
+    code = text.charCodeAt(offset)
+  )
+    offset += 1;
+  return offset;
+}
+
 /** Returns the offset after the number, `true`, `false` or `null` at `start`, or `start` if there is none. */
 export function findScalarEnd(text: string, start: number): number {
+  // Lists of small integers have the most values for their size, and a regular expression is slow to start.
+  const integerEnd = text.charCodeAt(start) === DIGIT_ZERO ? start + 1 : skipDigits(text, start);
+  if (text.charCodeAt(integerEnd) === COMMA) return integerEnd;
   NUMBER_OR_LITERAL.lastIndex = start;
   return NUMBER_OR_LITERAL.test(text) ? NUMBER_OR_LITERAL.lastIndex : start;
 }

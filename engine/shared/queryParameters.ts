@@ -23,9 +23,9 @@ function decodeComponent(rawText: string): string {
 
 /** Parses `a=1&b=2`, with or without a leading `?` or `#`. Order and repeated names are kept. */
 export function parseQueryParameters(query: string): QueryParameter[] {
-  return query
-    .replace(/^[?#]/, '')
-    .split(/&(?:amp;)?/)
+  return (/^[?#]/.test(query) ? query.slice(1) : query)
+    .replaceAll('&amp;', '&')
+    .split('&')
     .filter((pair) => pair !== '')
     .map((pair) => {
       const nameEnd = pair.includes('=') ? pair.indexOf('=') : pair.length;

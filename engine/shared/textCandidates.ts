@@ -21,7 +21,7 @@ const UNINFORMATIVE_WORD =
   /^(?:\d[\d:]{0,7}(?:\.\d+)?[a-z]{0,3}|#[1-9]\d*|\d{1,6}-\d{1,6}|[a-z_/-]+|[A-Z_/-]+|HTTP\/[\d.]+)$/;
 
 /** Brackets are counted only in a bounded ending of `text`. */
-function isUnopenedBracket(text: string, character: string): boolean {
+export function isUnopenedBracket(text: string, character: string): boolean {
   const openingBracket = OPENING_BRACKETS[character];
   if (openingBracket === undefined) return false;
   const ending = text.slice(-MAX_BRACKETED_LENGTH);
@@ -42,8 +42,8 @@ export function trimPunctuation(text: string): string {
 
 /** Removes what follows a URL in a sentence, or in code such as `fetch('https://…', options)`. */
 export function trimUrl(text: string): string {
-  const [url = ''] = text.split(/'[,;)]/, 1);
-  return trimPunctuation(url);
+  const quoteIndex = text.search(/'[,;)]/);
+  return trimPunctuation(quoteIndex === -1 ? text : text.slice(0, quoteIndex));
 }
 
 /** A path segment is a file name more often than a domain, so only segments with digits count. */

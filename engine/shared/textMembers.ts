@@ -1,9 +1,17 @@
-import type { NestedValue } from '@/engine/detector';
+import type { Detection, NestedValue } from '@/engine/detector';
+import type { WorkBudget } from '@/engine/workBudget';
 import { scanJson } from './jsonScanner';
 import { createMember, isSecretEntry, isSecretName, selectMembers } from './members';
+import { createWarning } from './notices';
 import { type Candidate, splitWord, trimPunctuation, trimUrl } from './textCandidates';
 import { findNextToken, type TextToken } from './textPatterns';
 
+type TextMembers = Required<Pick<Detection, 'nestedValues' | 'notices'>>;
+
+const PARTIAL_SEARCH_NOTICE = createWarning(
+  'Only the start was searched for values. Inspect a smaller part to see the rest.',
+);
+const COST_PER_TOKEN = 3;
 const MAX_JSON_COUNT = 40;
 const MAX_JSON_LENGTH = 32 * 1024;
 const STATUS_AND_SIZE = /" \d{3} [\d-]{1,12} "$/;
@@ -21,9 +29,9 @@ function isEncodedCommand(name: string, value: string): boolean {
 }
 
 /** Returns the JSON object or array that starts at `offset` in `text`, or null if it is not valid. */
-function readJson(text: string, offset: number): string | null {
+function readJson(text: string, offset: number, workBudget: WorkBudget): string | null {
   const excerpt = text.slice(offset, offset + MAX_JSON_LENGTH);
-  const { error } = scanJson(excerpt);
+  const { error } = scanJson(excerpt, workBudget);
   return !error || error.expectation === 'end' ? excerpt.slice(0, error?.offset).trimEnd() : null;
 }
 
@@ -73,7 +81,7 @@ function createLineNamer(text: string): (offset: number) => string | undefined {
  * Finds the candidate values in free `text` from `start`, in one pass. Each origin is the label before the
  * value or, failing that, its line.
  */
-export function findTextMembers(text: string, start = 0): NestedValue[] {
+export function findTextMembers(text: string, workBudget: WorkBudget, start = 0): TextMembers {
   const getLineName = createLineNamer(text);
   const members: NestedValue[] = [];
   let label: TextToken | null = null;
@@ -81,6 +89,7 @@ export function findTextMembers(text: string, start = 0): NestedValue[] {
 
   /** Adds the members that `token` starts, and returns the offset after them. */
   function readToken(token: TextToken): number {
+    workBudget.charge(COST_PER_TOKEN);
     if (token.type === 'label') {
       label = token;
       const secret = readSecret(text, token);
@@ -92,7 +101,7 @@ export function findTextMembers(text: string, start = 0): NestedValue[] {
       label?.end === token.start ? label.text : (getLogFieldName(text, token) ?? getLineName(token.start));
     if (token.type === 'json' && remainingJsonCount > 0) {
       remainingJsonCount -= 1;
-      const json = readJson(text, token.start);
+      const json = readJson(text, token.start, workBudget);
       if (json !== null) members.push({ role: 'member', origin, value: json });
       return json === null ? token.end : token.start + json.length;
     }
@@ -104,7 +113,7 @@ export function findTextMembers(text: string, start = 0): NestedValue[] {
     return token.end;
   }
 
-  let token = findNextToken(text, start);
-  while (token) token = findNextToken(text, readToken(token));
-  return selectMembers(members);
+  let token = findNextToken(text, start, workBudget);
+  while (token && token !== 'limitReached') token = findNextToken(text, readToken(token), workBudget);
+  return { nestedValues: selectMembers(members), notices: token ? [PARTIAL_SEARCH_NOTICE] : [] };
 }

@@ -1,3 +1,5 @@
+import type { WorkBudget } from '@/engine/workBudget';
+
 /** Each pattern matches a label and the separator after it, and captures the name in its only group. */
 const LABEL_PATTERNS = [
   // A command-line option: `--token x`, `-EncodedCommand x`, `/enc x`.
@@ -11,8 +13,8 @@ const LABEL_PATTERNS = [
 ];
 
 /** These two are matched only to skip them. Ordinary words are most of any text. */
-const ORDINARY_RUN = /(?:[a-z]{1,19}[,.]? (?!=)){1,100}/;
-const ORDINARY_WORD = /[A-Za-z][a-z]{0,18}[.:!?]?(?:[\s,;"')\]]|$)/;
+const ORDINARY_RUN = /(?:[a-z\u00c0-\u1fff]{1,19}[,.]?[ \n](?!=)){1,100}/;
+const ORDINARY_WORD = /[A-Za-z\u00c0-\u1fff][a-z\u00c0-\u1fff]{0,18}[.:!?]?(?:[\s,;"')\]]|$)/;
 
 /** Values that contain spaces or delimiters. None has a capturing group or an unbounded repeated group. */
 const PHRASE_PATTERNS = [
@@ -35,8 +37,8 @@ const PHRASE_PATTERNS = [
   // Coordinates, in decimal degrees and in degrees, minutes and seconds.
   /-?\d\d?\.\d{3,15}, ?-?\d{1,3}\.\d{3,15}/,
   /\d\d?(?:\.\d{1,9})?°[\d\s.'"′″]{0,20}[NS],? {0,2}\d{1,3}(?:\.\d{1,9})?°[\d\s.'"′″]{0,20}[EW]/,
-  // A cron schedule.
-  /(?=[\d/, -]{0,20}\*)(?:[\d*/,-]{1,20} ){4}[\d*/,-]{1,20}(?![^\s"'`])/,
+  // A cron schedule. The first lookahead rejects a long list of numbers without backtracking.
+  /(?![\d/, -]{21})(?=[\d/, -]{0,20}\*)(?:[\d*/,-]{1,20} ){4}[\d*/,-]{1,20}(?![^\s"'`])/,
 ];
 
 /** A URL, also when defanged as `hxxps[://]`. */
@@ -57,9 +59,17 @@ export type TextToken = { type: (typeof GROUP_TYPES)[number]; text: string; star
 
 const GROUP_TYPES = [...LABEL_PATTERNS.map(() => 'label' as const), 'phrase', 'url', 'word', 'json'] as const;
 
-/** A match starts only at the beginning of a word, which keeps one pass linear. */
+/** A token starts only at the beginning of a word, which keeps one pass linear, and only with these characters. */
+const TOKEN_START = /(?<![\w\u00c0-\u1fff])(?=[\w#*+/:%@.~$\u00c0-\u1fff–-]|\[[A-Za-z{]|\{[\s"])/;
+
+const MATCH_COST = 3;
+/** The highest cost of a character between two matches. */
+const SKIP_COST = 0.5;
+/** One search cannot be interrupted, so it starts only if the rest of the text fits at this lowest cost. */
+const MIN_CHARACTER_COST = 0.05;
+
 const TOKEN_PATTERN = new RegExp(
-  `(?<![\\w\\u00c0-\\u1fff])(?=[^\\s"',;)\\]])(?:${[
+  `${TOKEN_START.source}(?:${[
     ORDINARY_RUN.source,
     joinPatterns(LABEL_PATTERNS),
     `(${joinPatterns(PHRASE_PATTERNS)})`,
@@ -72,14 +82,22 @@ const TOKEN_PATTERN = new RegExp(
 );
 
 /** Returns the first label or candidate value in `text` at or after `offset`, or null if there is none. */
-export function findNextToken(text: string, offset: number): TextToken | null {
+export function findNextToken(
+  text: string,
+  offset: number,
+  workBudget: WorkBudget,
+): TextToken | 'limitReached' | null {
   TOKEN_PATTERN.lastIndex = offset;
-  for (let match = TOKEN_PATTERN.exec(text); match; match = TOKEN_PATTERN.exec(text)) {
+  while (workBudget.canAfford((text.length - TOKEN_PATTERN.lastIndex) * MIN_CHARACTER_COST)) {
+    const searchStart = TOKEN_PATTERN.lastIndex;
+    const match = TOKEN_PATTERN.exec(text);
+    workBudget.charge(MATCH_COST + ((match?.index ?? text.length) - searchStart) * SKIP_COST);
+    if (!match) return null;
     for (let index = 0; index < GROUP_TYPES.length; index += 1) {
       const group = match[index + 1];
       const type = GROUP_TYPES[index];
       if (group && type) return { type, text: group, start: match.index, end: TOKEN_PATTERN.lastIndex };
     }
   }
-  return null;
+  return 'limitReached';
 }

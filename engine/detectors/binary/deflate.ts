@@ -16,15 +16,18 @@ function hasReservedBlockType(bytes: Uint8Array): boolean {
   return ((bytes[0] ?? 0) & BLOCK_TYPE_MASK) === BLOCK_TYPE_MASK;
 }
 
-function endsWithInput(bytes: Uint8Array, maxOutputBytes: number): boolean {
+function endsWithInput(bytes: Uint8Array, options: DetectOptions): boolean {
   // The end-of-block code can be all zero bits, so a stream without its last byte can still seem complete.
-  return decompress(bytes.subarray(0, -2), 'deflate', maxOutputBytes).status !== 'complete';
+  return (
+    decompress(bytes.subarray(0, -2), 'deflate', options.maxOutputBytes, options.workBudget).status !==
+    'complete'
+  );
 }
 
 /** Raw DEFLATE (RFC 1951) has no signature or checksum, so its only evidence is the output. */
-function detectDeflate(value: InputValue, { maxOutputBytes }: DetectOptions): Detection | null {
+function detectDeflate(value: InputValue, options: DetectOptions): Detection | null {
   if (typeof value === 'string' || value.length < MIN_STREAM_SIZE || hasReservedBlockType(value)) return null;
-  const result = decompress(value, 'deflate', maxOutputBytes);
+  const result = decompress(value, 'deflate', options.maxOutputBytes, options.workBudget);
   if (result.status === 'corrupt' || result.bytes.length < MIN_OUTPUT_RATIO * value.length) return null;
 
   const { output, ...description } = describeDecompression(value, result);
@@ -34,7 +37,7 @@ function detectDeflate(value: InputValue, { maxOutputBytes }: DetectOptions): De
   if (distinctCount < MIN_DISTINCT_COUNTS[isComplete ? 'complete' : 'partial']) return null;
 
   const isLong = value.length >= MIN_LONG_STREAM_SIZE;
-  if (isComplete && !isLong && !endsWithInput(value, maxOutputBytes)) return null;
+  if (isComplete && !isLong && !endsWithInput(value, options)) return null;
   return { ...description, confidence: isComplete && isLong ? Confidence.certain : Confidence.likely };
 }
 

@@ -32,7 +32,10 @@ function detectGzip(value: InputValue, options: DetectOptions): Detection | null
     return null;
   const view = new DataView(value.buffer, value.byteOffset, value.length);
   const modifiedSeconds = view.getUint32(TIME_OFFSET, true);
-  const description = describeDecompression(value, decompress(value, 'gzip', options.maxOutputBytes));
+  const description = describeDecompression(
+    value,
+    decompress(value, 'gzip', options.maxOutputBytes, options.workBudget),
+  );
   return {
     ...description,
     confidence: Confidence.certain,

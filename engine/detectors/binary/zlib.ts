@@ -13,9 +13,9 @@ function hasZlibHeader(bytes: Uint8Array): boolean {
   return (header & 0x8f20) === 0x0800 && header % 31 === 0;
 }
 
-function detectZlib(value: InputValue, { maxOutputBytes }: DetectOptions): Detection | null {
+function detectZlib(value: InputValue, options: DetectOptions): Detection | null {
   if (typeof value === 'string' || value.length < MIN_STREAM_SIZE || !hasZlibHeader(value)) return null;
-  const result = decompress(value, 'zlib', maxOutputBytes);
+  const result = decompress(value, 'zlib', options.maxOutputBytes, options.workBudget);
   const { output, ...description } = describeDecompression(value, result);
   if (result.status === 'complete') return { ...description, confidence: Confidence.certain };
 

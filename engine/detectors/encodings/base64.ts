@@ -13,6 +13,7 @@ import { isAscii, isMixedCase, isWordLike, raiseConfidence, rateOutput } from '.
 const BASE64_START = /^(?:[\w+/-]{16}|[\w+/-]{2,15}={0,3}$|(?:[\w+/-]{4}\s){3})/;
 const FOREIGN_CHARACTER = /[^\w+/=\s-]/;
 const HEX_RUN = /^(?:[\da-f]{32}|(?!AAAA)[\dA-F]{32}|[\da-f]{12,31}$|[\dA-F]{12,31}$)/;
+const UUID_START = /^[\da-f]{8}-[\da-f]{4}-/;
 const ELLIPSIS = /^(?:\.{3}|…)$/;
 const MIN_TRUNCATED_LENGTH = 24;
 const MIN_PADDED_RANDOM_LENGTH = 12;
@@ -66,7 +67,8 @@ function detectTruncatedBase64(text: string): Detection | null {
 }
 
 function detectBase64(value: InputValue): Detection | null {
-  if (typeof value !== 'string' || !BASE64_START.test(value) || HEX_RUN.test(value)) return null;
+  if (typeof value !== 'string' || !BASE64_START.test(value)) return null;
+  if (HEX_RUN.test(value) || UUID_START.test(value)) return null;
   const foreignIndex = value.search(FOREIGN_CHARACTER);
   if (foreignIndex !== -1) {
     return ELLIPSIS.test(value.slice(foreignIndex))

@@ -1,8 +1,9 @@
 import { Confidence } from '@/engine/confidence';
-import type { Detection, Detector, InputValue } from '@/engine/detector';
+import type { Detection, DetectOptions, Detector, InputValue } from '@/engine/detector';
 import { type DecodedOutput, describeDecodedBytes, describeDecodedText } from '@/engine/shared/decodedOutput';
 import { createField } from '@/engine/shared/fields';
 import { hasControlCharacter } from '@/engine/shared/readableText';
+import type { WorkBudget } from '@/engine/workBudget';
 import { compact } from '@/utils/compact';
 import { scoreEnglish } from './englishScore';
 import { isAscii, isWordLike } from './outputEvidence';
@@ -20,6 +21,7 @@ const MIN_LONG_TEXT_LENGTH = 16;
 const MIN_ENGLISH_SCORE = 0.6;
 const MAX_CODE_POINT = 0x10ffff;
 const SAMPLE_LENGTH = 160;
+const LIST_COST_PER_CHARACTER = 0.35;
 
 /** Reads `codes` as bytes, which may be signed as in Java, or else as code points. */
 function describeCodes(codes: number[]): DecodedOutput | null {
@@ -79,9 +81,10 @@ function describeList(text: string, radix: number): DecodedOutput | null {
   return describeCodes((text.match(/-?\d+/g) ?? []).map((token) => parseInt(token, radix)));
 }
 
-function detectNumberList(text: string): Detection | null {
+function detectNumberList(text: string, workBudget: WorkBudget): Detection | null {
   if (!LIST_START.test(text) || /[^\d\s,;[\](){}-]|\d-/.test(text)) return null;
   if (text.split(/\d+/, MIN_LIST_LENGTH + 1).length <= MIN_LIST_LENGTH) return null;
+  if (!workBudget.reserve(text.length * LIST_COST_PER_CHARACTER)) return null;
 
   const decimal = describeList(text, 10);
   if (decimal && spellsWords(decimal.output)) return createDetection(decimal, 'Decimal', true);
@@ -90,12 +93,12 @@ function detectNumberList(text: string): Detection | null {
   return createDetection(decimal, 'Decimal', false);
 }
 
-function detectCharCodes(value: InputValue): Detection | null {
+function detectCharCodes(value: InputValue, { workBudget }: DetectOptions): Detection | null {
   if (typeof value !== 'string') return null;
   if (CODE_POINT_START.test(value)) return detectCodePoints(value);
   return CONVERSION_START.test(value)
     ? detectConversion(value)
-    : detectNumberList(value.replace(ARRAY_PREFIX, ''));
+    : detectNumberList(value.replace(ARRAY_PREFIX, ''), workBudget);
 }
 
 export const charCodesDetector: Detector<'char-codes'> = {

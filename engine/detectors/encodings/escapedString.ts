@@ -24,6 +24,8 @@ const BYTE_ESCAPE = /\\(?:x[\da-f]{2}|[0-3][0-7]{2})/i;
 const DISTINCTIVE_ESCAPE = /\\(?:u[\da-f{]|x[\da-f]{2}|[0-3][0-7]{2}\\|r\\n|033|["/])/i;
 /** A line break or tab that does not look like the start of a directory name or a TeX command. */
 const WHITE_SPACE_ESCAPE = /\\[nt](?![a-z])|[ .,:;!?]\\n| \w{1,32}\\n/;
+/** A log line or a command with escapes in a quoted part. A string literal would escape the quote too. */
+const ESCAPE_IN_QUOTED_PART = /^[^"\\]{1,2000}(?:"[^"\\]{0,2000}"[^"\\]{0,200}){0,8}"[^"\\]{0,2000}\\[^"]/;
 const MAX_CODE_POINT = 0x10ffff;
 
 /** Returns the character for `sequence`, or null if it is not a valid escape. */
@@ -41,6 +43,8 @@ function decodeEscape(sequence: string): string | null {
 /** Returns null unless all of `text` could be the content of one string literal. */
 function unescapeString(text: string): string | null {
   const allowsBareQuotes = !text.includes('\\"') && !/^[[{"]|="/.test(text);
+  // JSON is rejected here, before each of its escapes is decoded.
+  if (!allowsBareQuotes && /[^\\]"/.test(text)) return null;
   let isValid = true;
   const output = text.replace(ESCAPE_OR_DELIMITER, (sequence) => {
     const character = sequence === '"' && allowsBareQuotes ? sequence : decodeEscape(sequence);
@@ -70,7 +74,12 @@ function detectEscapedString(value: InputValue): Detection | null {
   if (WINDOWS_PATH.test(value) || /^b?['"]/.test(value)) return null;
   const confidence = rateEscapes(value);
   const text = confidence === Confidence.none ? null : unescapeString(value);
-  return text === null ? null : { ...describeOutput(value, text), confidence };
+  if (text === null) return null;
+  const description = describeOutput(value, text);
+  // The values around the quoted part are found in the text as it is.
+  if (ESCAPE_IN_QUOTED_PART.test(value))
+    return { ...description, confidence: Confidence.possible, nestedValues: [] };
+  return { ...description, confidence };
 }
 
 export const escapedStringDetector: Detector<'escaped-string'> = {

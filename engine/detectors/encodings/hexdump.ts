@@ -8,6 +8,7 @@ import { type Hexdump, parseHexdump } from './parseHexdump';
 /** An offset and a first group, within the few lines that a command prompt or a column header takes. */
 const FIRST_ROW = /^[ \t]{0,16}(?:0x)?[\da-f]{3,15}0(?::| -)?[ \t]{1,4}[\da-f]{2}/im;
 const HEADER_SEARCH_LENGTH = 400;
+const COST_PER_OUTPUT_BYTE = 0.3;
 
 function describeFault({ fault, rowCount }: Hexdump): string {
   const rows = formatCount(rowCount, 'row');
@@ -16,11 +17,13 @@ function describeFault({ fault, rowCount }: Hexdump): string {
     : `Stopped after ${rows}: the next line is damaged or out of sequence`;
 }
 
-function detectHexdump(value: InputValue, { maxOutputBytes }: DetectOptions): Detection | null {
+function detectHexdump(value: InputValue, { maxOutputBytes, workBudget }: DetectOptions): Detection | null {
   if (typeof value !== 'string') return null;
   const startIndex = value.slice(0, HEADER_SEARCH_LENGTH).search(FIRST_ROW);
   const hexdump = startIndex === -1 ? null : parseHexdump(value.slice(startIndex), maxOutputBytes);
   if (!hexdump) return null;
+  // A `*` line repeats a row, so a short dump can give a long output.
+  workBudget.charge(hexdump.bytes.length * COST_PER_OUTPUT_BYTE);
   return {
     ...describeDecodedBytes(hexdump.bytes),
     confidence: hexdump.fault ? Confidence.likely : Confidence.certain,

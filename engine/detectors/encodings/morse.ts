@@ -19,6 +19,8 @@ const CHARACTERS_BY_CODE = new Map(
 const FOREIGN_CHARACTER = /[^.·•∙⋅…_−–—\s/|-]/;
 const WORD_SEPARATOR = /[/|\n]| {2}/;
 const UNKNOWN_CHARACTER = '\ufffd';
+/** Hours of Morse code. Hermes cannot hold a replacement for each character of a much longer text. */
+const MAX_LENGTH = 128 * 1024;
 const MAX_UNKNOWN_RATIO = 0.2;
 const MIN_SYMBOL_COUNT = 6;
 const MIN_CERTAIN_LETTER_COUNT = 5;
@@ -44,7 +46,7 @@ function splitWords(text: string): string[][] {
 }
 
 function detectMorse(value: InputValue): Detection | null {
-  if (typeof value !== 'string' || FOREIGN_CHARACTER.test(value)) return null;
+  if (typeof value !== 'string' || value.length > MAX_LENGTH || FOREIGN_CHARACTER.test(value)) return null;
   const text = normalizeSymbols(value);
   if (!text.includes('.') || !text.includes('-') || text.replace(/[^.-]+/g, '').length < MIN_SYMBOL_COUNT)
     return null;

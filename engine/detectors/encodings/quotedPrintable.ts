@@ -12,11 +12,15 @@ const STRONG_EVIDENCE = /=[C-F][\dA-F]=[89AB][\dA-F]|=0D=0A|^[^\n]{70,75}=\n/im;
 /** An escaped equals sign, trailing space, or Latin-1 letter inside a word. */
 const WEAK_EVIDENCE =
   /=3D\S|=20\n[^=]{1,76}(?:\n|$)|[a-z]=[EF][\dA-F][a-z]{2}|[a-z]=20[A-Za-z]{1,16}=[2-3]| [a-z]{1,16}=\n[a-z]/;
+const SAMPLE_LENGTH = 64 * 1024;
 
 function detectQuotedPrintable(value: InputValue): Detection | null {
-  if (typeof value !== 'string' || !value.includes('=') || STRAY_EQUALS_SIGN.test(value)) return null;
-  const hasStrongEvidence = STRONG_EVIDENCE.test(value);
-  if (!hasStrongEvidence && !WEAK_EVIDENCE.test(value)) return null;
+  // An equals sign in the last two characters alone is Base64 padding.
+  if (typeof value !== 'string' || !value.slice(0, -2).includes('=') || STRAY_EQUALS_SIGN.test(value))
+    return null;
+  const sample = value.slice(0, SAMPLE_LENGTH);
+  const hasStrongEvidence = STRONG_EVIDENCE.test(sample);
+  if (!hasStrongEvidence && !WEAK_EVIDENCE.test(sample)) return null;
 
   const text = decodePercentEncoding(
     value.replace(SOFT_LINE_BREAK, '').replaceAll('%', '%25').replaceAll('=', '%'),

@@ -1,5 +1,5 @@
 import { Confidence, type ConfidenceLevel } from '@/engine/confidence';
-import type { Detection, Detector, InputValue } from '@/engine/detector';
+import type { Detection, DetectOptions, Detector, InputValue } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
 import type { JsonDocument } from '@/engine/shared/jsonDocument';
 import type { JsonError } from '@/engine/shared/jsonError';
@@ -7,6 +7,7 @@ import { describeLeaves } from '@/engine/shared/jsonMembers';
 import { scanJson, scanJsonLines } from '@/engine/shared/jsonScanner';
 import { createSuccess } from '@/engine/shared/notices';
 import { findTextMembers } from '@/engine/shared/textMembers';
+import type { WorkBudget } from '@/engine/workBudget';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
 import { INLINE_ENCODING_KINDS } from './supersededKinds';
@@ -68,10 +69,16 @@ function rateInvalidText(text: string, { offset }: JsonError): ConfidenceLevel |
   return hasNoOtherText && hasLiteralStart(text) ? Confidence.possible : null;
 }
 
-function describeInvalidDocument(text: string, document: JsonDocument, error: JsonError): Detection | null {
+function describeInvalidDocument(
+  text: string,
+  document: JsonDocument,
+  error: JsonError,
+  workBudget: WorkBudget,
+): Detection | null {
   const confidence = rateInvalidText(text, error);
   if (confidence === null) return null;
   const { nestedValues, secrets } = describeLeaves(document.leaves);
+  const rest = findTextMembers(text, workBudget, error.entryOffset);
   return {
     confidence,
     ...describeFault(error),
@@ -79,25 +86,26 @@ function describeInvalidDocument(text: string, document: JsonDocument, error: Js
       createField('Up to the fault', document.prettyText.trimEnd(), { format: 'json', isContent: true }),
       createField('Whole text', text),
     ]),
-    nestedValues: nestedValues.concat(findTextMembers(text, error.entryOffset)),
+    notices: rest.notices,
+    nestedValues: nestedValues.concat(rest.nestedValues),
     secrets,
   };
 }
 
 /** Scans `text` as JSON Lines if the first object or array is followed by another on a new line. */
-function scanDocument(text: string): JsonDocument {
-  const document = scanJson(text);
+function scanDocument(text: string, workBudget: WorkBudget): JsonDocument {
+  const document = scanJson(text, workBudget);
   const { error } = document;
   const hasSecondRecord = error?.expectation === 'end' && text.startsWith(`\n${text[0]}`, error.offset - 1);
-  return hasSecondRecord ? scanJsonLines(text) : document;
+  return hasSecondRecord ? scanJsonLines(text, workBudget) : document;
 }
 
-function detectJson(value: InputValue): Detection | null {
+function detectJson(value: InputValue, { workBudget }: DetectOptions): Detection | null {
   if (typeof value !== 'string' || !/^[[{]/.test(value)) return null;
   if (!hasClosingBracket(value) && !hasQuotedStart(value) && !hasLiteralStart(value)) return null;
-  const document = scanDocument(value);
+  const document = scanDocument(value, workBudget);
   return document.error
-    ? describeInvalidDocument(value, document, document.error)
+    ? describeInvalidDocument(value, document, document.error, workBudget)
     : describeValidDocument(value, document);
 }
 

@@ -63,7 +63,7 @@ function wrapCertificate(base64: string): string {
 
 function detectSaml(value: InputValue, options: DetectOptions): Detection | null {
   if (typeof value !== 'string' || !value.startsWith('<') || !value.includes(SAML_NAMESPACE)) return null;
-  const result = parseXmlDocument(value);
+  const result = parseXmlDocument(value, options.workBudget);
   if (result.status !== 'valid') return null;
   const { document, root } = result;
   const messageType = MESSAGE_TYPES.get(getLocalName(root));

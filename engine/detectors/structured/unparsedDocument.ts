@@ -3,6 +3,7 @@ import type { Detection } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
 import { createError, createWarning } from '@/engine/shared/notices';
 import { findTextMembers } from '@/engine/shared/textMembers';
+import type { WorkBudget } from '@/engine/workBudget';
 import type { ValueFormat } from '@/types/field';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
@@ -10,12 +11,22 @@ import { formatCount } from '@/utils/format';
 /** `line` and `column` start at 1. */
 export type SyntaxFault = { line: number; column: number; cause: string };
 
-type ScannedText = Pick<Detection, 'fields' | 'nestedValues'>;
+/** Why a document was not parsed. `cause` is text for the user. */
+export type ParseLimit = { status: 'limit'; cause: string };
 
-function scanText(text: string, format: ValueFormat): ScannedText {
+type ScannedText = Required<Pick<Detection, 'fields' | 'nestedValues' | 'notices'>>;
+
+export const DEPTH_LIMIT: ParseLimit = { status: 'limit', cause: 'Nested too deeply' };
+export const WORK_LIMIT: ParseLimit = { status: 'limit', cause: 'Too much to parse' };
+
+export function createLengthLimit(maxLength: number): ParseLimit {
+  return { status: 'limit', cause: `Over ${maxLength / 1024} KB` };
+}
+
+function scanText(text: string, format: ValueFormat, workBudget: WorkBudget): ScannedText {
   return {
     fields: compact([createField('Text', text, { format, isContent: true })]),
-    nestedValues: findTextMembers(text),
+    ...findTextMembers(text, workBudget),
   };
 }
 
@@ -25,17 +36,30 @@ export function describeFault({ line, column, cause }: SyntaxFault): Pick<Detect
 }
 
 /** Names `fault`, and scans `text` for values as if it were free text. */
-export function describeInvalidText(text: string, format: ValueFormat, fault: SyntaxFault): Detection {
-  return { confidence: Confidence.likely, ...describeFault(fault), ...scanText(text, format) };
+export function describeInvalidText(
+  text: string,
+  format: ValueFormat,
+  fault: SyntaxFault,
+  workBudget: WorkBudget,
+): Detection {
+  return { confidence: Confidence.likely, ...describeFault(fault), ...scanText(text, format, workBudget) };
 }
 
 /** Scans a document that is beyond its parser's limits for values. */
-export function describeOversizedText(text: string, format: ValueFormat, maxLength: number): Detection {
-  const cause = text.length > maxLength ? `Over ${maxLength / 1024} KB` : 'Nested too deeply';
+export function describeOversizedText(
+  text: string,
+  format: ValueFormat,
+  { cause }: ParseLimit,
+  workBudget: WorkBudget,
+): Detection {
+  const scannedText = scanText(text, format, workBudget);
   return {
+    ...scannedText,
     confidence: Confidence.likely,
     headline: formatCount(text.length, 'character'),
-    notices: [createWarning(`${cause}, so it was searched for values but not checked`)],
-    ...scanText(text, format),
+    notices: [
+      createWarning(`${cause}, so it was searched for values but not checked`),
+      ...scannedText.notices,
+    ],
   };
 }

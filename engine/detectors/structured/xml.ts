@@ -1,5 +1,5 @@
 import { Confidence } from '@/engine/confidence';
-import type { Detection, Detector, InputValue } from '@/engine/detector';
+import type { Detection, DetectOptions, Detector, InputValue } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
 import { describeLeaves } from '@/engine/shared/jsonMembers';
 import { createSuccess, createWarning } from '@/engine/shared/notices';
@@ -8,7 +8,7 @@ import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
 import { INLINE_ENCODING_KINDS } from './supersededKinds';
 import { describeInvalidText, describeOversizedText } from './unparsedDocument';
-import { findXmlLeaves, formatXml, getChildElements, MAX_XML_LENGTH, parseXmlDocument } from './xmlDocument';
+import { findXmlLeaves, formatXml, getChildElements, parseXmlDocument } from './xmlDocument';
 
 const XML_START = /^<(?:\?xml\b|!--|!DOCTYPE\s|[A-Za-z_][\w:.-]{0,200}(?:\s|\/?>))/;
 /** HTML need not be well-formed, so its faults are not reported. */
@@ -31,14 +31,14 @@ function createEntityNotices(text: string): Notice[] {
   ];
 }
 
-function detectXml(value: InputValue): Detection | null {
+function detectXml(value: InputValue, { workBudget }: DetectOptions): Detection | null {
   if (typeof value !== 'string' || !XML_START.test(value)) return null;
-  const result = parseXmlDocument(value);
+  const result = parseXmlDocument(value, workBudget);
   if (result.status !== 'valid') {
     if (!isClearlyXml(value)) return null;
     return result.status === 'invalid'
-      ? describeInvalidText(value, 'xml', result.fault)
-      : describeOversizedText(value, 'xml', MAX_XML_LENGTH);
+      ? describeInvalidText(value, 'xml', result.fault, workBudget)
+      : describeOversizedText(value, 'xml', result, workBudget);
   }
   const { document, root } = result;
   const childCount = getChildElements(root).length;

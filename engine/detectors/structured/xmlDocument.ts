@@ -1,23 +1,31 @@
 import type { XmlDocument, XmlElement, XmlNode } from '@rgrove/parse-xml';
 import type { JsonLeaf } from '@/engine/shared/jsonDocument';
 import { joinPath } from '@/engine/shared/memberPath';
-import type { SyntaxFault } from './unparsedDocument';
+import type { WorkBudget } from '@/engine/workBudget';
+import {
+  createLengthLimit,
+  DEPTH_LIMIT,
+  type ParseLimit,
+  type SyntaxFault,
+  WORK_LIMIT,
+} from './unparsedDocument';
 
-/** `limit` means that the text is too long or too deeply nested to parse. */
 export type XmlResult =
   | { status: 'valid'; document: XmlDocument; root: XmlElement }
   | { status: 'invalid'; fault: SyntaxFault }
-  | { status: 'limit' };
+  | ParseLimit;
 
-export const MAX_XML_LENGTH = 128 * 1024;
+const MAX_XML_LENGTH = 128 * 1024;
+const COST_PER_CHARACTER = 3.2;
 
 /** Deeper elements are printed as in the source, and give one leaf. */
 const MAX_DEPTH = 32;
 const NAMESPACE_ATTRIBUTE = /^xmlns\b|schemaLocation$/i;
 
 /** Parses `text`. Entities that its DTD declares are never expanded. */
-export function parseXmlDocument(text: string): XmlResult {
-  if (text.length > MAX_XML_LENGTH) return { status: 'limit' };
+export function parseXmlDocument(text: string, workBudget: WorkBudget): XmlResult {
+  if (text.length > MAX_XML_LENGTH) return createLengthLimit(MAX_XML_LENGTH);
+  if (!workBudget.reserve(text.length * COST_PER_CHARACTER)) return WORK_LIMIT;
   const { parseXml, XmlError } = require('@rgrove/parse-xml') as typeof import('@rgrove/parse-xml');
   try {
     const document = parseXml(text, {
@@ -27,10 +35,10 @@ export function parseXmlDocument(text: string): XmlResult {
       preserveDocumentType: true,
       preserveXmlDeclaration: true,
     });
-    return document.root ? { status: 'valid', document, root: document.root } : { status: 'limit' };
+    return document.root ? { status: 'valid', document, root: document.root } : DEPTH_LIMIT;
   } catch (error) {
     // The parser is recursive, so deep nesting overflows the call stack.
-    if (error instanceof RangeError) return { status: 'limit' };
+    if (error instanceof RangeError) return DEPTH_LIMIT;
     if (!(error instanceof XmlError)) throw error;
     const [cause = ''] = error.message.split(' (line ', 1);
     return { status: 'invalid', fault: { line: error.line, column: error.column, cause } };

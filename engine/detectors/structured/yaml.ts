@@ -1,5 +1,5 @@
 import { Confidence } from '@/engine/confidence';
-import type { Detection, Detector, InputValue } from '@/engine/detector';
+import type { Detection, DetectOptions, Detector, InputValue } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
 import { describeLeaves } from '@/engine/shared/jsonMembers';
 import { createSuccess, createWarning } from '@/engine/shared/notices';
@@ -7,7 +7,7 @@ import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
 import { INLINE_ENCODING_KINDS } from './supersededKinds';
 import { describeInvalidText, describeOversizedText } from './unparsedDocument';
-import { MAX_YAML_LENGTH, parseYamlDocuments, type YamlContent } from './yamlDocument';
+import { parseYamlDocuments, type YamlContent } from './yamlDocument';
 
 const YAML_START = /^(?:#|---|%YAML|(?:- +)?["']?[A-Za-z_.$][\w./$-]{0,100}["']?:\s)/;
 const IGNORED_LINE = /^\s*(?:#|$)|^(?:---|%YAML)/;
@@ -66,20 +66,20 @@ function describeValidContent(text: string, content: YamlContent): Detection {
   };
 }
 
-function detectYaml(value: InputValue): Detection | null {
+function detectYaml(value: InputValue, { workBudget }: DetectOptions): Detection | null {
   if (typeof value !== 'string' || !YAML_START.test(value)) return null;
   const layout = classifyLayout(value);
   if (layout === null) return null;
 
-  const result = parseYamlDocuments(value);
+  const result = parseYamlDocuments(value, workBudget);
   if (result.status === 'valid') {
     const isLog = layout === 'flat' && result.content.duplicatePaths.length > MAX_FLAT_REPEAT_COUNT;
     return isLog ? null : describeValidContent(value, result.content);
   }
   if (layout === 'flat') return null;
   return result.status === 'invalid'
-    ? describeInvalidText(value, 'text', result.fault)
-    : describeOversizedText(value, 'text', MAX_YAML_LENGTH);
+    ? describeInvalidText(value, 'text', result.fault, workBudget)
+    : describeOversizedText(value, 'text', result, workBudget);
 }
 
 export const yamlDetector: Detector<'yaml'> = {

@@ -1,7 +1,14 @@
 import type { Document, Scalar } from 'yaml';
 import type { JsonLeaf } from '@/engine/shared/jsonDocument';
 import { joinPath } from '@/engine/shared/memberPath';
-import type { SyntaxFault } from './unparsedDocument';
+import type { WorkBudget } from '@/engine/workBudget';
+import {
+  createLengthLimit,
+  DEPTH_LIMIT,
+  type ParseLimit,
+  type SyntaxFault,
+  WORK_LIMIT,
+} from './unparsedDocument';
 
 export type YamlContent = {
   documentCount: number;
@@ -12,13 +19,16 @@ export type YamlContent = {
   duplicatePaths: string[];
 };
 
-/** `limit` means that the text is too long or too deeply nested to parse. */
 type YamlResult =
-  { status: 'valid'; content: YamlContent } | { status: 'invalid'; fault: SyntaxFault } | { status: 'limit' };
+  { status: 'valid'; content: YamlContent } | { status: 'invalid'; fault: SyntaxFault } | ParseLimit;
 
-export const MAX_YAML_LENGTH = 64 * 1024;
+const MAX_YAML_LENGTH = 64 * 1024;
 
 const MAX_DEPTH = 200;
+
+/** The parser's time depends on the count of nodes, and about one of these marks starts each node. */
+const NODE_MARK = /[\n:,[{]|[-?] /g;
+const COST_PER_NODE = 45;
 
 /** Causes in plain words, for the errors that people make most. */
 const CAUSES_BY_CODE: Record<string, string> = {
@@ -82,8 +92,10 @@ function isNestedTooDeeply(text: string): boolean {
   return text.includes('- '.repeat(MAX_DEPTH));
 }
 
-export function parseYamlDocuments(text: string): YamlResult {
-  if (text.length > MAX_YAML_LENGTH || isNestedTooDeeply(text)) return { status: 'limit' };
+export function parseYamlDocuments(text: string, workBudget: WorkBudget): YamlResult {
+  if (text.length > MAX_YAML_LENGTH) return createLengthLimit(MAX_YAML_LENGTH);
+  if (isNestedTooDeeply(text)) return DEPTH_LIMIT;
+  if (!workBudget.reserve((text.match(NODE_MARK)?.length ?? 0) * COST_PER_NODE)) return WORK_LIMIT;
   const { LineCounter, parseAllDocuments } = loadYaml();
   const lineCounter = new LineCounter();
   try {
@@ -91,14 +103,14 @@ export function parseYamlDocuments(text: string): YamlResult {
     const documents = parseAllDocuments(text, { lineCounter, prettyErrors: false, uniqueKeys: false });
     const [error] = documents.flatMap(({ errors }) => errors);
     if (!error) return { status: 'valid', content: readContent(documents, text) };
-    if (error.code === 'RESOURCE_EXHAUSTION') return { status: 'limit' };
+    if (error.code === 'RESOURCE_EXHAUSTION') return DEPTH_LIMIT;
     const { line, col: column } = lineCounter.linePos(error.pos[0]);
     // The part of a message after a colon quotes the input, which may be a secret.
     const [cause = ''] = (CAUSES_BY_CODE[error.code] ?? error.message).split(': ', 1);
     return { status: 'invalid', fault: { line, column, cause } };
   } catch (error) {
     // The parser is recursive, so deep nesting overflows the call stack.
-    if (error instanceof RangeError) return { status: 'limit' };
+    if (error instanceof RangeError) return DEPTH_LIMIT;
     throw error;
   }
 }

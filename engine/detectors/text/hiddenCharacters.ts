@@ -77,9 +77,11 @@ function isLegitimate({ text: run, index }: HiddenRun, text: string, hasRightToL
 export function findHiddenRuns(text: string): HiddenRun[] {
   const runs: HiddenRun[] = [];
   let hasRightToLeftText: boolean | undefined;
-  for (const { 0: runText, index } of text.matchAll(HIDDEN_RUN)) {
+  // `matchAll` would compile a copy of the pattern for every value.
+  HIDDEN_RUN.lastIndex = 0;
+  for (let match = HIDDEN_RUN.exec(text); match; match = HIDDEN_RUN.exec(text)) {
     hasRightToLeftText ??= RIGHT_TO_LEFT_LETTER.test(text);
-    const run = { text: runText, index };
+    const run = { text: match[0], index: match.index };
     if (!isLegitimate(run, text, hasRightToLeftText)) runs.push(run);
   }
   return runs;

@@ -1,5 +1,5 @@
 import { Confidence } from '@/engine/confidence';
-import type { Detection, Detector, InputValue } from '@/engine/detector';
+import type { Detection, DetectOptions, Detector, InputValue } from '@/engine/detector';
 import { createField, createInspectableField } from '@/engine/shared/fields';
 import { createError, createWarning } from '@/engine/shared/notices';
 import { decodeReadableText } from '@/engine/shared/readableText';
@@ -9,6 +9,7 @@ import { formatCount, formatInteger } from '@/utils/format';
 import { describeCodePoint, findHiddenRuns, getCarriedByte, type HiddenRun } from './hiddenCharacters';
 
 const DIRECTION_OVERRIDE = /[\u202d\u202e]/;
+const COST_PER_RUN = 2;
 
 function countByName(codePoints: number[]): Map<string, number> {
   const counts = new Map<string, number>();
@@ -42,9 +43,10 @@ function createVerdict(hiddenCharacters: string, count: number, carriedText: str
   return createWarning(formatCount(count, 'invisible character'));
 }
 
-function detectHiddenUnicode(value: InputValue): Detection | null {
+function detectHiddenUnicode(value: InputValue, { workBudget }: DetectOptions): Detection | null {
   if (typeof value !== 'string') return null;
   const runs = findHiddenRuns(value);
+  workBudget.charge(runs.length * COST_PER_RUN);
   const [firstRun] = runs;
   if (!firstRun) return null;
 

@@ -1,6 +1,6 @@
 import { Confidence } from '@/engine/confidence';
 import type { Detection, Detector, InputValue } from '@/engine/detector';
-import { calculateEntropy } from '@/engine/shared/entropy';
+import { calculateEntropy, countCharacters } from '@/engine/shared/entropy';
 import { createField } from '@/engine/shared/fields';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
@@ -22,10 +22,12 @@ function countCodePoints(text: string): number {
 function detectPlainText(value: InputValue): Detection | null {
   if (typeof value !== 'string') return null;
   const length = formatCount(countCodePoints(value), 'character');
-  const classes = CHARACTER_CLASSES.filter(([, pattern]) => pattern.test(value))
+  const counts = countCharacters(value);
+  const distinctCharacters = [...counts.keys()].join('');
+  const classes = CHARACTER_CLASSES.filter(([, pattern]) => pattern.test(distinctCharacters))
     .map(([name]) => name)
     .join(', ');
-  const entropy = `${calculateEntropy(value).toFixed(2)} bits per character`;
+  const entropy = `${calculateEntropy(value, counts).toFixed(2)} bits per character`;
   return {
     confidence: Confidence.possible,
     headline: length,
@@ -33,7 +35,7 @@ function detectPlainText(value: InputValue): Detection | null {
     fields: compact([
       createField('Length', length),
       createField('Size in UTF-8', formatCount(countUtf8Bytes(value), 'byte')),
-      createField('Lines', value.split('\n').length),
+      createField('Lines', (counts.get('\n') ?? 0) + 1),
       createField('Character classes', classes),
       createField('Entropy', entropy),
     ]),

@@ -59,6 +59,10 @@ test('prints 50,000 levels of nesting in linear space', () => {
   expect(scanJson(text).prettyText.length).toBeLessThan(text.length * 1.1);
 });
 
+test('stops at 100,000 levels of nesting', () => {
+  expect(scanJson('['.repeat(100_001)).error).toMatchObject({ offset: 100_000, cause: 'Nested too deeply' });
+});
+
 test('starts each JSON Lines path with the record index', () => {
   const { leaves } = scanJsonLines('{"a":1}\n{"a":2}');
 

@@ -52,3 +52,9 @@ test('stops a decompression bomb at the size limit', () => {
 test('does not read another compression method as gzip', () => {
   expect(getKindChain('1f 8b 07 00 00 00 00 00 00 03 ff ff')).toEqual(['hex']);
 });
+
+test('is named in the headline of the encoding around it', () => {
+  const bytes = gzipSync(LONG_TEXT.slice(0, 200));
+
+  expect(findCard(encodeBase64(bytes), 'base64').headline).toBe(`${bytes.length} bytes of gzip data`);
+});
