@@ -8,7 +8,7 @@ export function readKindExamples() {
     .slice(1);
   return sections.map((section) => ({
     label: section.slice(0, section.indexOf(' (`')),
-    kind: section.split('`')[1],
-    input: section.split('```text\n')[1].split('\n```')[0],
+    kind: section.split('`')[1] ?? '',
+    input: section.split('```text\n')[1]?.split('\n```')[0] ?? '',
   }));
 }
