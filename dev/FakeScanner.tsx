@@ -1,5 +1,5 @@
+import { createBarcodeSvg } from '@/components/previews/barcodeSvg';
 import type { ScannerProps } from '@/types/inputs';
-import { createBarcodeSvg } from '@/utils/barcodeSvg';
 import { type ReactElement, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';

@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import type { Symbology } from '@/utils/barcodeSvg';
 import { FIXED_COLORS, SPACING } from '@/utils/theme';
 import { waitForPaint } from '@/utils/waitForPaint';
+import type { Symbology } from './barcodeSvg';
 
 type BarcodeProps = { symbology: Symbology; text: string; label: string; style: StyleProp<ViewStyle> };
 
@@ -13,7 +13,7 @@ export function Barcode({ symbology, text, label, style }: BarcodeProps): ReactE
 
   useEffect(() => {
     void waitForPaint().then(() => {
-      const { createBarcodeSvg } = require('@/utils/barcodeSvg') as typeof import('@/utils/barcodeSvg');
+      const { createBarcodeSvg } = require('./barcodeSvg') as typeof import('./barcodeSvg');
       setSvg(createBarcodeSvg(symbology, text));
     });
   }, [symbology, text]);
