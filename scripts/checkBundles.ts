@@ -2,12 +2,23 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import licenses from '@/assets/data/licenses.json';
 import { runExpoCli } from './expoCli';
 import { withTemporaryDirectory } from './withTemporaryDirectory';
 
 const PLATFORMS = ['android', 'ios'];
 const MAX_BYTECODE_BYTES = 20_000_000;
 const NON_PRODUCT_SOURCE = /^\/?(?:dev|test|scripts|benchmark)\//;
+const PACKAGE_NAME = /^.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
+
+function listUncreditedPackages(sources: string[]): string[] {
+  const packageNames = new Set(sources.flatMap((source) => PACKAGE_NAME.exec(source)?.[1] ?? []));
+  const creditedNames = licenses.libraries.map(({ name }) => name);
+  // A font package is credited under the name of its font.
+  return [...packageNames].filter(
+    (name) => !creditedNames.includes(name) && !name.startsWith('@expo-google-fonts/'),
+  );
+}
 
 function checkBundle(bundleDirectory: string, platform: string): void {
   const bytecodeName = readdirSync(bundleDirectory).find((name) => name.endsWith('.hbc'));
@@ -25,6 +36,11 @@ function checkBundle(bundleDirectory: string, platform: string): void {
   assert(
     size <= MAX_BYTECODE_BYTES,
     `the ${platform} bytecode has ${size} bytes; the limit is ${MAX_BYTECODE_BYTES}`,
+  );
+  assert.deepEqual(
+    listUncreditedPackages(sources),
+    [],
+    `licenses.json omits packages in the ${platform} bundle`,
   );
   console.log(
     `${platform}: ${(size / 1e6).toFixed(1)} MB of bytecode from ${sources.length} modules, product code only`,

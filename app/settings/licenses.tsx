@@ -11,6 +11,10 @@ import { loadLicenses } from '@/components/settings/licenses';
 import type { DataCredit, SoftwareCredit } from '@/types/licenses';
 import { SPACING } from '@/utils/theme';
 
+const NATIVE_COMPONENTS_TEXT =
+  'These libraries bring native code, including Hermes (MIT) and, on Android, OkHttp and AndroidX (Apache-2.0). ' +
+  'On Android, ML Kit and Google Play Billing are used under Google’s terms.';
+
 function BundledData({ credits }: { credits: DataCredit[] }): ReactElement {
   return (
     <View>
@@ -51,6 +55,7 @@ export default function LicensesScreen(): ReactElement {
         ]}
         keyExtractor={({ name }) => name}
         ListHeaderComponent={<BundledData credits={data} />}
+        ListFooterComponent={<TextBlock title="Native components" text={NATIVE_COMPONENTS_TEXT} />}
         renderSectionHeader={({ section }) => <PageHeading text={section.title} />}
         renderItem={({ item }) => <SoftwareRow {...item} />}
         stickySectionHeadersEnabled={false}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { goHome } from '@/hooks/navigation';
 import { MessageScreen } from './MessageScreen';
 
-/** Replaces a screen that threw while rendering. */
+/** Replaces a screen or layout that threw while rendering. */
 export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
   function recover(): void {
     goHome();

@@ -285,6 +285,20 @@ describe('Any screen', () => {
     expect(router.getPathname()).toBe('/');
   });
 
+  test('an error outside any screen leads back to Home', async () => {
+    const services = createFakeServices();
+    jest.mocked(console.error).mockImplementation(() => {});
+    services.systemUi.applyAppearance.mockImplementationOnce(() => {
+      throw new Error('fault in a provider');
+    });
+    await renderApp(services);
+
+    await press('Go to Home');
+    await advanceTime();
+
+    expect(screen.getByRole('button', { name: 'Paste' })).toBeOnTheScreen();
+  });
+
   test('a screen that throws leads back to Home', async () => {
     await renderInspection('#ff6b35');
     jest.mocked(console.error).mockImplementation(() => {});
