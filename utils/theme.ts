@@ -34,7 +34,7 @@ export const LIGHT_THEME: Theme = {
 /** For what must not invert with the theme, such as a barcode or the camera overlay. */
 export const FIXED_COLORS = { black: '#000000', white: '#FFFFFF' };
 
-export const FONT_FAMILIES = { text: 'PublicSans_400Regular', code: 'JetBrainsMono_400Regular' };
+export const FONT_FAMILIES = { text: 'PublicSans_400Regular', code: 'JetBrainsMonoNoLigatures' };
 
 /** `maxScale` caps system font scaling for sizes that are already large. */
 export const TEXT_SIZES = {

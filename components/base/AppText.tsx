@@ -26,8 +26,6 @@ export function AppText({
           lineHeight,
           writingDirection: 'ltr',
         },
-        // JetBrains Mono would draw `==` and `--` as single glyphs.
-        font === 'code' && { fontVariant: ['no-contextual'] },
         style,
       ]}
       {...props}
