@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/base/Icon';
 import { TouchTarget } from '@/components/base/TouchTarget';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -20,11 +20,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       role="tablist"
       style={[styles.bar, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}
     >
-      {TABS.map(({ routeName, label, icon }) => (
+      {TABS.map(({ routeName, label, icon }, index) => (
         <TouchTarget
           key={routeName}
           role="tab"
           aria-label={label}
+          // iOS has no trait for the tab role, so VoiceOver would read only the label.
+          accessibilityHint={Platform.select({ ios: `Tab ${index + 1} of ${TABS.length}` })}
           aria-selected={routeName === selectedRouteName}
           onPress={() => navigation.navigate(routeName)}
           style={styles.tab}
