@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APP_ID = 'app.legible.inspector';
+/** Both stores require a higher number for each upload. */
+const BUILD_NUMBER = 1;
 const BLACK = '#000000';
 const CAMERA_USAGE = 'Legible uses the camera only to read barcodes and QR codes. Nothing is recorded.';
 
@@ -17,6 +19,7 @@ const config: ExpoConfig = {
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     infoPlist: {
       // The HTTP lookup must reach any http:// URL. iOS ignores this key if the dictionary has another one.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
@@ -26,11 +29,15 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
     adaptiveIcon: {
@@ -81,7 +88,9 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withAsyncStorageSize',
+    './plugins/withLeftToRightLayout',
     './plugins/withoutMlKitTelemetry',
+    './plugins/withSingleIntentDelivery',
   ],
   experiments: { typedRoutes: true },
   extra: { proListPrice: '$9.99', proProductId: 'legible_pro' },

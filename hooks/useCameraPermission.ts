@@ -14,8 +14,14 @@ export function useCameraPermission(): CameraAccess {
   const [permission, setPermission] = useState<CameraAccess['permission']>(null);
 
   useEffect(() => {
+    function updatePermission(newPermission: CameraPermission): void {
+      // Android can prompt again after one refusal, but the refusal stays on screen until access is granted.
+      setPermission((current) =>
+        current === 'denied' && newPermission !== 'granted' ? current : newPermission,
+      );
+    }
     function refreshPermission(): void {
-      camera.getPermission().then(setPermission, () => setPermission('unavailable'));
+      camera.getPermission().then(updatePermission, () => setPermission('unavailable'));
     }
     refreshPermission();
     return subscribeToAppFocus(refreshPermission);

@@ -49,9 +49,12 @@ export function useOpenFile(receivedItem: ReceivedItem | undefined): OpenFile {
     if (refusal !== null) showFailure(createRefusalFailure(refusal));
   }
 
-  async function showCodes(codeTexts: string[], source: FileSource): Promise<void> {
-    if (codeTexts[0] === undefined) showFailure(NO_CODE_FAILURE);
-    else if (codeTexts.length === 1) await inspectText(codeTexts[0], source);
+  async function showCodes(codeTexts: string[], fileSource: FileSource): Promise<void> {
+    // An image chosen as a file is recorded in history as a photo.
+    const source = fileSource === 'file' ? 'photo' : fileSource;
+    const [firstText] = codeTexts;
+    if (firstText === undefined) showFailure(NO_CODE_FAILURE);
+    else if (codeTexts.length === 1) await inspectText(firstText, source);
     else setState({ step: 'codes', source, codeTexts });
   }
 
@@ -59,8 +62,7 @@ export function useOpenFile(receivedItem: ReceivedItem | undefined): OpenFile {
     // The user may have left during a slow read.
     if (!navigation.isFocused()) return;
     if (content.type === 'text') await inspectText(content.text, source);
-    else if (content.type === 'image')
-      await showCodes(content.codeTexts, source === 'file' ? 'photo' : source);
+    else if (content.type === 'image') await showCodes(content.codeTexts, source);
     else if (content.type === 'too-large') showFailure(TOO_LARGE_FAILURE);
     else showFailure(createNotTextFailure(content.fileTypeName));
   }

@@ -5,10 +5,9 @@ const PROPERTY_NAME = 'AsyncStorage_db_size_in_MB';
 /** Twice the history budget, which leaves room for the index and for a write that precedes an eviction. */
 const DATABASE_SIZE_MEGABYTES = 100;
 
-/** Raises Android's 6 MB limit on the AsyncStorage database, and keeps the database out of backups. */
+/** Raises Android's 6 MB limit on the AsyncStorage database. */
 function withAsyncStorageSize(config) {
-  const configWithoutBackup = { ...config, android: { ...config.android, allowBackup: false } };
-  return withGradleProperties(configWithoutBackup, (gradleConfig) => {
+  return withGradleProperties(config, (gradleConfig) => {
     gradleConfig.modResults = [
       ...gradleConfig.modResults.filter((item) => item.key !== PROPERTY_NAME),
       { type: 'property', key: PROPERTY_NAME, value: String(DATABASE_SIZE_MEGABYTES) },

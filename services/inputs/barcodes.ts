@@ -20,7 +20,7 @@ export const BARCODE_TYPES: BarcodeType[] = [
 /** What native code really sends, which is looser than expo-camera's own type. */
 type NativeBarcode = { type: string | number; data?: string | null; raw?: string | null };
 
-/** ML Kit's `Barcode.FORMAT_UPC_E`, which Android reports for a photo in place of the name. */
+/** ML Kit's `Barcode.FORMAT_UPC_E`, which Android reports for a photo instead of the name. */
 const ML_KIT_UPC_E = 1024;
 
 /** Returns the text that `barcode` encodes, or null if the platform could not turn it into text. */

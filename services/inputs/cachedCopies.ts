@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 const COPY_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 
-/** The iOS share extension saves an in-memory image under this prefix, then hands over a second copy. */
+/** The iOS share extension saves an in-memory image under this prefix, then passes a second copy to the app. */
 const SHARED_IMAGE_PREFIX = 'screenshot_';
 
 function deleteEntries(listEntries: () => (File | Directory)[]): void {

@@ -6,11 +6,12 @@ import type { CameraPermission, ScannerProps } from '@/types/inputs';
 import { BARCODE_TYPES, getBarcodeText } from './barcodes';
 
 export type Camera = {
+  /** Resolves to `undetermined` whenever `requestPermission` would show the system's prompt. */
   getPermission(): Promise<CameraPermission>;
   requestPermission(): Promise<CameraPermission>;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
-  /** The live picture, which fills its parent. The camera runs for as long as it is mounted. */
+  /** The camera preview, which fills its parent. The camera runs for as long as it is mounted. */
   Scanner: ComponentType<ScannerProps>;
 };
 
@@ -30,8 +31,14 @@ function Scanner({ isTorchOn, onScan, onError }: ScannerProps): ReactElement {
   );
 }
 
+/** Android reports an expired "Only this time" grant as denied, although it would show its prompt again. */
+async function getPermission(): Promise<CameraPermission> {
+  const { status, canAskAgain } = await ExpoCamera.getCameraPermissionsAsync();
+  return status === 'denied' && canAskAgain ? 'undetermined' : status;
+}
+
 export const deviceCamera: Camera = {
-  getPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).status,
+  getPermission,
   requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).status,
   openSettings,
   Scanner,

@@ -32,7 +32,7 @@ export const deviceFiles: Files = {
     return assets?.[0]?.uri ?? null;
   },
   async pickDocument() {
-    // iOS always hands over a copy, so asking for another would leave the first one behind.
+    // iOS always returns a copy, so requesting another would leave the first one undeleted.
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS === 'android' });
     return assets?.[0]?.uri ?? null;
   },

@@ -1,7 +1,7 @@
 import { Paths } from 'expo-file-system';
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { ShareIntentModule } from 'expo-share-intent';
-import { AppState, Platform } from 'react-native';
+import { AppState, type AppStateStatus, Platform } from 'react-native';
 import type { IncomingValue } from '@/types/inputs';
 import { getLinkText, isInspectLink, isShareExtensionLink } from './links';
 
@@ -17,12 +17,9 @@ const SHARE_KEY = 'legibleShareKey';
 
 /** Android's `filePath` is either a copy in the cache or the user's original, which must not be deleted. */
 function getFileUri({ path, contentUri, filePath }: SharedFile): string | undefined {
-  const fileUri = `file://${filePath?.split('/').map(encodeURIComponent).join('/')}`;
-  return path ?? (fileUri.startsWith(Paths.cache.uri) ? fileUri : contentUri);
-}
-
-function requestAndroidShare(): void {
-  ShareIntentModule?.getShareIntent('');
+  if (!filePath) return path ?? contentUri;
+  const fileUri = `file://${filePath.split('/').map(encodeURIComponent).join('/')}`;
+  return fileUri.startsWith(Paths.cache.uri) ? fileUri : contentUri;
 }
 
 function parseShare(payload: string | NativeShare): IncomingValue {
@@ -39,27 +36,42 @@ function parseShare(payload: string | NativeShare): IncomingValue {
  * pattern before any size check, and drops Android's `contentUri`.
  */
 export function subscribeToIncomingValues(listener: IncomingValueListener): () => void {
+  function deliverShare(value: IncomingValue): void {
+    void ShareIntentModule?.clearShareIntent(SHARE_KEY);
+    listener(value);
+  }
+
+  /** Makes the module send the stored share, if any, as an `onChange` event. Android ignores `url`. */
+  async function requestShare(url = ''): Promise<void> {
+    try {
+      await ShareIntentModule?.getShareIntent(url);
+    } catch {
+      // Android rejects a file that it cannot query, and keeps it stored.
+      deliverShare({ type: 'unreadable' });
+    }
+  }
+
   function handleUrl(url: string): void {
-    if (isInspectLink(url)) listener({ type: 'text', text: getLinkText(url) });
-    else if (Platform.OS === 'ios' && isShareExtensionLink(url)) ShareIntentModule?.getShareIntent(url);
-    else return;
     clearInitialURL();
+    if (isInspectLink(url)) listener({ type: 'text', text: getLinkText(url) });
+    else if (Platform.OS === 'ios' && isShareExtensionLink(url)) void requestShare(url);
+  }
+
+  /** Android announces no share: `plugins/withSingleIntentDelivery.js` stores it before the app resumes. */
+  function handleAppState(state: AppStateStatus): void {
+    if (Platform.OS === 'android' && state === 'active') void requestShare();
   }
 
   const subscriptions = [
     addEventListener('url', ({ url }) => handleUrl(url)),
-    ShareIntentModule?.addListener('onChange', ({ value }) => {
-      void ShareIntentModule?.clearShareIntent(SHARE_KEY);
-      listener(parseShare(value));
-    }),
+    AppState.addEventListener('change', handleAppState),
+    ShareIntentModule?.addListener('onChange', ({ value }) => deliverShare(parseShare(value))),
     ShareIntentModule?.addListener('onError', () => listener({ type: 'unreadable' })),
-    // Android stores the share that creates an activity, and sends no event for it until asked.
-    Platform.OS === 'android' ? AppState.addEventListener('focus', requestAndroidShare) : null,
   ];
 
   const initialUrl = getLinkingURL();
   if (initialUrl !== null) handleUrl(initialUrl);
-  if (Platform.OS === 'android') requestAndroidShare();
+  if (Platform.OS === 'android') void requestShare();
 
   return () => subscriptions.forEach((subscription) => subscription?.remove());
 }

@@ -28,8 +28,8 @@ const REQUEST_OPTIONS = {
     NfcAdapter.FLAG_READER_NFC_V,
 };
 
-/** Keeps tags away from Android until `signal` aborts. It would open the link on a tag still held to the phone. */
-function holdReaderMode(signal: AbortSignal): Promise<void> {
+/** Suspends Android's tag dispatch until `signal` aborts. It would open the link on a tag that is still in range. */
+function enableReaderMode(signal: AbortSignal): Promise<void> {
   // Unregistering fails only if the activity is gone, which ends reader mode too.
   signal.addEventListener('abort', () => void NfcManager.unregisterTagEvent().catch(() => {}));
   return NfcManager.registerTagEvent(REQUEST_OPTIONS);
@@ -62,7 +62,7 @@ export const deviceNfc: Nfc = {
     try {
       await NfcManager.start();
       if (!(await NfcManager.isEnabled())) return { status: 'disabled' };
-      if (Platform.OS === 'android' && !signal.aborted) await holdReaderMode(signal);
+      if (Platform.OS === 'android' && !signal.aborted) await enableReaderMode(signal);
       return signal.aborted ? { status: 'canceled' } : await runSession(signal);
     } catch (error) {
       if (error instanceof NfcError.UserCancel) return { status: 'canceled' };

@@ -83,6 +83,17 @@ describe('Scan', () => {
     expect(screen.getByTestId(SCANNER_TEST_ID)).toBeOnTheScreen();
   });
 
+  test('offers Settings after a refusal, although Android could prompt again', async () => {
+    services.camera.getPermission.mockResolvedValue('undetermined');
+    services.camera.requestPermission.mockResolvedValue('denied');
+    await openScan();
+    await press('Continue');
+
+    await returnToApp();
+
+    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  });
+
   test('rechecks a denied permission on return from Settings', async () => {
     services.camera.getPermission.mockResolvedValueOnce('denied');
     await openScan();
@@ -147,13 +158,19 @@ describe('NFC', () => {
     expect(getHeading(headline)).toBeOnTheScreen();
   });
 
-  test('reads again after NFC is switched on in Settings', async () => {
+  test('opens Settings when NFC is switched off', async () => {
     await readTag({ status: 'disabled' });
+
     await press('Open Settings');
+
+    expect(services.nfc.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('reads again on return from Settings', async () => {
+    await readTag({ status: 'disabled' });
 
     await returnToApp();
 
-    expect(services.nfc.openSettings).toHaveBeenCalledTimes(1);
     expect(services.nfc.readTag).toHaveBeenCalledTimes(2);
   });
 });

@@ -14,7 +14,7 @@ test('rejects a copy that the native clipboard reports as failed', async () => {
   await expect(deviceClipboard.writeText('value')).rejects.toThrow('setStringAsync returned false');
 });
 
-test('plays a light impact for a tap, and ignores a missing vibration motor', () => {
+test('plays a light impact for a tap, also if the native call rejects', () => {
   impactAsync.mockRejectedValue(new Error('no vibrator'));
 
   deviceHaptics.playTap();

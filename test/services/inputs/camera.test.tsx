@@ -36,12 +36,12 @@ test.each([
   expect(onScan.mock.calls.flat()).toEqual(expectedTexts);
 });
 
-test('returns the permission status', async () => {
-  Camera.getCameraPermissionsAsync.mockResolvedValue({
-    status: 'denied',
-    granted: false,
-    canAskAgain: false,
-  });
+test.each([
+  ['a grant', 'granted', { status: 'granted', granted: true, canAskAgain: true }],
+  ['a final refusal', 'denied', { status: 'denied', granted: false, canAskAgain: false }],
+  ['an expired one-time grant', 'undetermined', { status: 'denied', granted: false, canAskAgain: true }],
+])('reports %s as %s', async (_description, expectedPermission, response) => {
+  Camera.getCameraPermissionsAsync.mockResolvedValue(response);
 
-  expect(await deviceCamera.getPermission()).toBe('denied');
+  expect(await deviceCamera.getPermission()).toBe(expectedPermission);
 });

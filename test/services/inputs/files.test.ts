@@ -55,11 +55,14 @@ function mockManipulator(photo) {
     let crop;
     let size = { width: photo.width, height: photo.height };
     const context = {
-      crop: ({ originX, originY, width, height }) => (
-        (crop = { x: originX, y: originY, width, height }),
-        context
-      ),
-      resize: (outputSize) => ((size = outputSize), context),
+      crop({ originX, originY, width, height }) {
+        crop = { x: originX, y: originY, width, height };
+        return context;
+      },
+      resize(outputSize) {
+        size = outputSize;
+        return context;
+      },
       release() {},
       renderAsync: async () => ({
         ...size,
@@ -96,10 +99,17 @@ test('asks for a copy of a document only on Android, because iOS makes its own',
   expect(getDocumentAsync).toHaveBeenCalledWith({ copyToCacheDirectory: Platform.OS === 'android' });
 });
 
-test("decodes a UTF-16 file under Expo's runtime and deletes the copy", async () => {
+test("decodes a UTF-16 file under Expo's runtime", async () => {
   mockDisk.set(TEXT_URI, Buffer.from('\ufeffGrüße\r\n', 'utf16le'));
 
   expect(await deviceFiles.consumeFile(TEXT_URI)).toEqual({ type: 'text', text: 'Grüße\n' });
+});
+
+test('deletes the copy after reading it', async () => {
+  mockDisk.set(TEXT_URI, Buffer.from('text'));
+
+  await deviceFiles.consumeFile(TEXT_URI);
+
   expect(mockDisk.size).toBe(0);
 });
 
