@@ -25,7 +25,8 @@ type PhotoOptions = {
 
 const { abs, ceil, cos, floor, hypot, imul, max, min, sin, PI } = Math;
 
-const SAMPLE_OFFSETS = [1 / 6, 1 / 2, 5 / 6];
+/** Each pixel of a label averages three by three samples. */
+const SAMPLE_STEP = 1 / 3;
 const RGB_COLOR_TYPE = 2;
 const RGBA_COLOR_TYPE = 6;
 const NOISE_AMPLITUDE = 8;
@@ -53,25 +54,29 @@ function drawLabel({ data, width, height }: PNG, label: Label): void {
   const radius = (hypot(columnCount, rowCount) / 2 + 2 * quietZone) * moduleSize;
   const [cosine, sine] = [cos((degrees * PI) / 180) / moduleSize, sin((degrees * PI) / 180) / moduleSize];
 
+  const getAlong = (x: number, y: number): number => (x - centerX) * cosine + (y - centerY) * sine;
+  const getAcross = (x: number, y: number): number => (y - centerY) * cosine - (x - centerX) * sine;
+
+  function measureInkCoverage(x: number, y: number): number {
+    let darkSampleCount = 0;
+    for (let sampleY = y + SAMPLE_STEP / 2; sampleY < y + 1; sampleY += SAMPLE_STEP) {
+      for (let sampleX = x + SAMPLE_STEP / 2; sampleX < x + 1; sampleX += SAMPLE_STEP) {
+        const row = modules[floor(getAcross(sampleX, sampleY) + rowCount / 2)];
+        if (row?.[floor(getAlong(sampleX, sampleY) + columnCount / 2)]) darkSampleCount += 1;
+      }
+    }
+    return darkSampleCount * SAMPLE_STEP ** 2;
+  }
+
   for (let y = max(0, floor(centerY - radius)); y < min(height, centerY + radius); y += 1) {
     for (let x = max(0, floor(centerX - radius)); x < min(width, centerX + radius); x += 1) {
-      let inkCoverage = 0;
-      let isOnLabel = false;
-      for (const offsetY of SAMPLE_OFFSETS) {
-        for (const offsetX of SAMPLE_OFFSETS) {
-          const along = (x + offsetX - centerX) * cosine + (y + offsetY - centerY) * sine;
-          const across = (y + offsetY - centerY) * cosine - (x + offsetX - centerX) * sine;
-          isOnLabel = abs(along) < columnCount / 2 + quietZone && abs(across) < rowCount / 2 + quietZone;
-          if (modules[floor(across + rowCount / 2)]?.[floor(along + columnCount / 2)]) inkCoverage += 1 / 9;
-        }
-      }
-      if (!isOnLabel) continue;
+      if (abs(getAlong(x + 0.5, y + 0.5)) >= columnCount / 2 + quietZone) continue;
+      if (abs(getAcross(x + 0.5, y + 0.5)) >= rowCount / 2 + quietZone) continue;
+      const inkCoverage = measureInkCoverage(x, y);
       const offset = (y * width + x) * 4;
-      data[offset] =
-        data[offset + 1] =
-        data[offset + 2] =
-          paper === null ? ink : paper + (ink - paper) * inkCoverage;
-      data[offset + 3] = paper === null ? min(255, 255 * inkCoverage) : 255;
+      const luminance = paper === null ? ink : paper + (ink - paper) * inkCoverage;
+      data[offset] = data[offset + 1] = data[offset + 2] = luminance;
+      data[offset + 3] = paper === null ? 255 * inkCoverage : 255;
     }
   }
 }

@@ -1,7 +1,9 @@
-/** One luminance byte for each pixel, row by row. */
-export type GrayImage = { width: number; height: number; pixels: Uint8ClampedArray };
+export type Size = { width: number; height: number };
 
-export type Rectangle = { x: number; y: number; width: number; height: number };
+/** One luminance byte for each pixel, row by row. */
+export type GrayImage = Size & { pixels: Uint8ClampedArray };
+
+export type Rectangle = Size & { x: number; y: number };
 
 export const WHITE = 255;
 

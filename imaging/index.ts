@@ -1,10 +1,8 @@
 import { decodePng } from './decodePng';
 import { findRegions } from './findRegions';
-import type { GrayImage, Rectangle } from './grayImage';
+import type { GrayImage, Rectangle, Size } from './grayImage';
 import { readRegions, readWholeImage } from './readRegions';
-import { addMargin, getBounds } from './region';
-
-export type Size = { width: number; height: number };
+import { addMargin, getBounds, type Region } from './region';
 
 /** An image that the platform can crop and scale, which is far faster there than in JavaScript. */
 export type ImageSource = Size & {
@@ -27,25 +25,31 @@ async function renderImage(source: ImageSource, crop: Rectangle, scale: number):
   return decodePng(await source.renderPng(crop, outputSize));
 }
 
+/** Renders the likeliest `regions` again in detail, because downscaling blurs a small code in a large photo. */
+async function readDetails(source: ImageSource, regions: Region[], overviewScale: number): Promise<string[]> {
+  const crops = regions
+    .map((region) => getBounds(addMargin(region), 1 / overviewScale, source))
+    .filter((crop) => getScale(crop, MAX_DETAIL_PIXEL_COUNT) >= MIN_DETAIL_ENLARGEMENT * overviewScale)
+    .slice(0, MAX_DETAIL_COUNT);
+  const texts: string[] = [];
+  for (const crop of crops) {
+    const detail = await renderImage(source, crop, getScale(crop, MAX_DETAIL_PIXEL_COUNT));
+    texts.push(...readRegions(detail, findRegions(detail)));
+  }
+  return [...new Set(texts)];
+}
+
 /** Returns the text of each barcode in `source`, or an empty list. */
 export async function findCodes(source: ImageSource): Promise<string[]> {
   const wholeImage = { x: 0, y: 0, width: source.width, height: source.height };
   const overviewScale = getScale(source, MAX_OVERVIEW_PIXEL_COUNT);
   const overview = await renderImage(source, wholeImage, overviewScale);
   const regions = findRegions(overview);
-  const texts = readRegions(overview, regions);
-  if (texts.length > 0) return texts;
+  const overviewTexts = readRegions(overview, regions);
+  if (overviewTexts.length > 0) return overviewTexts;
 
-  // Scaling down blurs a small code in a large photo, so the likeliest regions are rendered again in detail.
-  const detailCrops = regions
-    .map((region) => getBounds(addMargin(region), 1 / overviewScale, wholeImage))
-    .filter((crop) => getScale(crop, MAX_DETAIL_PIXEL_COUNT) >= MIN_DETAIL_ENLARGEMENT * overviewScale)
-    .slice(0, MAX_DETAIL_COUNT);
-  for (const crop of detailCrops) {
-    const detail = await renderImage(source, crop, getScale(crop, MAX_DETAIL_PIXEL_COUNT));
-    texts.push(...readRegions(detail, findRegions(detail)));
-  }
-  if (texts.length > 0) return [...new Set(texts)];
+  const detailTexts = await readDetails(source, regions, overviewScale);
+  if (detailTexts.length > 0) return detailTexts;
 
   const text = readWholeImage(overview);
   return text === null ? [] : [text];

@@ -1,4 +1,4 @@
-import { createGrayImage, type GrayImage, type Rectangle, WHITE } from './grayImage';
+import { createGrayImage, type GrayImage, type Rectangle, type Size, WHITE } from './grayImage';
 
 /** A rotated rectangle that may hold a code. If it `hasBars`, its width runs across them. */
 export type Region = {
@@ -33,7 +33,7 @@ export function containsCenter(outer: Region, inner: Region): boolean {
 }
 
 /** Returns the bounding box of `region`, multiplied by `scale` and clipped to `limit`, in whole pixels. */
-export function getBounds(region: Region, scale: number, limit: Rectangle): Rectangle {
+export function getBounds(region: Region, scale: number, limit: Size): Rectangle {
   const [cos, sin] = [Math.abs(Math.cos(region.angle)), Math.abs(Math.sin(region.angle))];
   const halfWidth = (region.width * cos + region.height * sin) / 2;
   const halfHeight = (region.width * sin + region.height * cos) / 2;

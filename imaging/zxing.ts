@@ -24,7 +24,7 @@ function createBitmap({ width, height, pixels }: GrayImage): BinaryBitmap {
   return new BinaryBitmap(new HybridBinarizer(new RGBLuminanceSource(pixels, width, height)));
 }
 
-/** Returns null in place of the exception that a ZXing call throws when it finds no valid code. */
+/** Returns null instead of the exception that a ZXing call throws when it finds no valid code. */
 export function attemptRead<Result>(read: () => Result): Result | null {
   try {
     return read();

@@ -4,21 +4,25 @@ import { encodeModules } from './encodeModules';
 
 const URL_TEXT = 'https://example.com/a?b=1';
 const EAN_13 = '4006381333931';
+const MARGIN_MODULES = 12;
 
-function createLabel(symbology: string, text: string, placement = {}, encoderOptions = {}) {
-  return {
-    modules: encodeModules(symbology, text, encoderOptions),
-    centerX: 240,
-    centerY: 180,
-    moduleSize: 3,
-    ...placement,
-  };
+function createLabel(symbology: string, text: string, placement) {
+  return { modules: encodeModules(symbology, text), centerX: 240, centerY: 180, ...placement };
 }
 
 function scanPhoto(labels, options = {}) {
   return findCodes(
     createImageSource(drawPhoto({ width: 480, height: 360, background: 'white', labels, ...options })),
   );
+}
+
+/** Scans a photo that is only slightly larger than the code, because the time grows with the pixel count. */
+function scanCloseUp(symbology: string, text: string, encoderOptions = {}) {
+  const modules = encodeModules(symbology, text, encoderOptions);
+  const moduleSize = 3;
+  const width = (modules[0].length + 2 * MARGIN_MODULES) * moduleSize;
+  const height = (modules.length + 2 * MARGIN_MODULES) * moduleSize;
+  return scanPhoto([{ modules, centerX: width / 2, centerY: height / 2, moduleSize }], { width, height });
 }
 
 describe('symbologies', () => {
@@ -35,13 +39,11 @@ describe('symbologies', () => {
     ['code39', 'AB-123'],
     ['interleaved2of5', '15400141288763'],
   ])('reads %s', async (symbology, text) => {
-    expect(await scanPhoto([createLabel(symbology, text)])).toEqual([text]);
+    expect(await scanCloseUp(symbology, text)).toEqual([text]);
   });
 
   test('reads code93', async () => {
-    expect(await scanPhoto([createLabel('code93', 'AB-123', {}, { includecheck: true })])).toEqual([
-      'AB-123',
-    ]);
+    expect(await scanCloseUp('code93', 'AB-123', { includecheck: true })).toEqual(['AB-123']);
   });
 
   test.each([
@@ -50,31 +52,27 @@ describe('symbologies', () => {
     ['01234543', '012340000053'],
     ['01234565', '012345000065'],
   ])('reads UPC-E %s as the UPC-A number %s', async (upcE, upcA) => {
-    expect(await scanPhoto([createLabel('upce', upcE)])).toEqual([upcA]);
+    expect(await scanCloseUp('upce', upcE)).toEqual([upcA]);
   });
 
   test('keeps the field separator in GS1-128', async () => {
-    const label = createLabel('gs1-128', '(10)AB1(21)7', { moduleSize: 2.4 });
-
-    expect(await scanPhoto([label])).toEqual([']C110AB1\x1d217']);
+    expect(await scanCloseUp('gs1-128', '(10)AB1(21)7')).toEqual([']C110AB1\x1d217']);
   });
 });
 
 describe('text encodings', () => {
   test.each(['qrcode', 'datamatrix', 'azteccode', 'pdf417'])('reads UTF-8 in %s', async (symbology) => {
-    expect(await scanPhoto([createLabel(symbology, 'Grüße 東京')])).toEqual(['Grüße 東京']);
+    expect(await scanCloseUp(symbology, 'Grüße 東京')).toEqual(['Grüße 東京']);
   });
 
   test('reads Shift JIS in a QR code', async () => {
     const shiftJisBytes = Buffer.from('51522083828366838b', 'hex').toString('latin1');
 
-    expect(await scanPhoto([createLabel('qrcode', shiftJisBytes, {}, { binarytext: true })])).toEqual([
-      'QR モデル',
-    ]);
+    expect(await scanCloseUp('qrcode', shiftJisBytes, { binarytext: true })).toEqual(['QR モデル']);
   });
 
   test('reads Latin-1 in a QR code', async () => {
-    expect(await scanPhoto([createLabel('qrcode', 'café', {}, { binarytext: true })])).toEqual(['café']);
+    expect(await scanCloseUp('qrcode', 'café', { binarytext: true })).toEqual(['café']);
   });
 });
 
