@@ -27,8 +27,6 @@ const { abs, ceil, cos, floor, hypot, imul, max, min, sin, PI } = Math;
 
 /** Each pixel of a label averages three by three samples. */
 const SAMPLE_STEP = 1 / 3;
-const RGB_COLOR_TYPE = 2;
-const RGBA_COLOR_TYPE = 6;
 const NOISE_AMPLITUDE = 8;
 const UNCOMPRESSED: PackerOptions = { filterType: 0, deflateLevel: 0 };
 
@@ -99,9 +97,8 @@ export function drawPhoto({ width, height, background, labels }: PhotoOptions): 
 
 /** Stands in for the platform's cropping and scaling, with a box filter. */
 export function createImageSource(photo: PNG, pngOptions = UNCOMPRESSED): ImageSource {
-  const colorType = photo.data[3] === 255 ? RGB_COLOR_TYPE : RGBA_COLOR_TYPE;
   const encodePng = (image: PNG): Uint8Array<ArrayBuffer> =>
-    new Uint8Array(PNG.sync.write(image, { ...pngOptions, colorType }));
+    new Uint8Array(PNG.sync.write(image, { ...pngOptions }));
   return {
     width: photo.width,
     height: photo.height,
