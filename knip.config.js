@@ -6,6 +6,7 @@ module.exports = {
     'scripts/runOnHermes.ts',
     'scripts/hermes/polyfills.ts',
     'test/hermes/entry.ts',
+    'benchmark/*Entry.ts',
   ],
   // These are referred to by path or by name in a string, in scripts/hermes.
   ignoreDependencies: ['hermes-engine-cli', '@babel/plugin-transform-unicode-property-regex'],

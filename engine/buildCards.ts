@@ -119,7 +119,7 @@ function buildValueCards(value: InputValue, scope: Scope): Card[] {
   if (isRecognized || scope.parentKind === embeddedValuesDetector.kind) return cards;
 
   const embeddedCards = applyDetectors([embeddedValuesDetector], value, scope).filter(
-    (card) => card.children.length > 0,
+    (card) => card.children.length > 0 || card.secrets.length > 0,
   );
   return embeddedCards.length > 0 ? embeddedCards : cards;
 }

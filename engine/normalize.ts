@@ -1,4 +1,4 @@
-import { isUnopenedBracket } from './shared/textCandidates';
+import { endsInUnopenedParenthesis } from './shared/textCandidates';
 
 /** Zero-width, soft hyphen and bidirectional control characters that come along with copied text. */
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
@@ -31,7 +31,7 @@ function removeTrailingPunctuation(text: string): string {
 
 /** Removes the end of a remark in parentheses whose start was not copied. */
 function removeUnopenedParenthesis(text: string): string {
-  return text.endsWith(')') && isUnopenedBracket(text, ')') ? text.slice(0, -1) : text;
+  return endsInUnopenedParenthesis(text) ? text.slice(0, -1) : text;
 }
 
 function removeEnclosingPair(text: string, closingCharacters: Record<string, string>): string {

@@ -5,7 +5,7 @@ const MATCH_COST = 300;
 
 /** The part of a URL that goes through the URL parser is slow, and the rest of a long query is not. */
 function estimateUrlCost(length: number): number {
-  return 0.15 * length + 1.3 * Math.min(length, 16_384);
+  return 0.15 * length + 2 * Math.min(length, 16_384);
 }
 
 /**
@@ -16,8 +16,9 @@ const COST_FUNCTIONS: Partial<Record<Kind, (length: number) => number>> = {
   url: estimateUrlCost,
   'wrapped-url': estimateUrlCost,
   'signed-url': estimateUrlCost,
-  'x509-certificate': (length) => 2000 + length,
-  'certificate-request': (length) => 2000 + length,
+  'x509-certificate': () => 1600,
+  'certificate-request': () => 1600,
+  cron: () => 2000,
   base58: (length) => 0.0005 * length ** 2,
   protobuf: (length) => 2 * length,
   cbor: (length) => 2 * length,

@@ -1,7 +1,7 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { Gunzip, Inflate } from 'fflate';
-import type { WorkBudget } from '@/engine/workBudget';
+import type { DetectOptions } from '@/engine/detector';
 import { encodeAdler32, encodeCrc32 } from './compressionChecksums';
 
 export type CompressionFormat = 'gzip' | 'zlib' | 'deflate';
@@ -67,8 +67,7 @@ function feedStream(
 export function decompress(
   input: Uint8Array,
   format: CompressionFormat,
-  maxOutputBytes: number,
-  workBudget?: WorkBudget,
+  { maxOutputBytes, workBudget }: Pick<DetectOptions, 'maxOutputBytes' | 'workBudget'>,
 ): DecompressionResult {
   const fflate = require('fflate') as typeof import('fflate');
   const stream = format === 'gzip' ? new fflate.Gunzip() : new fflate.Inflate();
@@ -82,7 +81,7 @@ export function decompress(
   const streamInput = format === 'zlib' ? input.subarray(ZLIB_HEADER_SIZE) : input;
   const status = feedStream(stream, streamInput, maxOutputBytes, chunks);
   const bytes = concatBytes(...chunks).subarray(0, maxOutputBytes);
-  workBudget?.charge(bytes.length * COST_PER_OUTPUT_BYTE);
+  workBudget.charge(bytes.length * COST_PER_OUTPUT_BYTE);
   if (status !== 'complete' || format === 'deflate') return { bytes, status };
 
   // fflate verifies no checksum. It is searched for because a line break or padding may follow the trailer.

@@ -21,11 +21,15 @@ const UNINFORMATIVE_WORD =
   /^(?:\d[\d:]{0,7}(?:\.\d+)?[a-z]{0,3}|#[1-9]\d*|\d{1,6}-\d{1,6}|[a-z_/-]+|[A-Z_/-]+|HTTP\/[\d.]+)$/;
 
 /** Brackets are counted only in a bounded ending of `text`. */
-export function isUnopenedBracket(text: string, character: string): boolean {
+function isUnopenedBracket(text: string, character: string): boolean {
   const openingBracket = OPENING_BRACKETS[character];
   if (openingBracket === undefined) return false;
   const ending = text.slice(-MAX_BRACKETED_LENGTH);
   return ending.split(character).length > ending.split(openingBracket).length;
+}
+
+export function endsInUnopenedParenthesis(text: string): boolean {
+  return text.endsWith(')') && isUnopenedBracket(text, ')');
 }
 
 /** Removes the punctuation of the surrounding sentence from the end of `text`. */

@@ -12,7 +12,8 @@ const LABEL_PATTERNS = [
   /\[([A-Za-z][\w ,'-]{0,60})\]\(/,
 ];
 
-/** These two are matched only to skip them. Ordinary words are most of any text. */
+/** These three are matched only to skip them. Ordinary words are most of any text. */
+const NUMBER_RUN = /(?:\d{1,3}[ ,;]){24,100}/;
 const ORDINARY_RUN = /(?:[a-z\u00c0-\u1fff]{1,19}[,.]?[ \n](?!=)){1,100}/;
 const ORDINARY_WORD = /[A-Za-z\u00c0-\u1fff][a-z\u00c0-\u1fff]{0,18}[.:!?]?(?:[\s,;"')\]]|$)/;
 
@@ -37,8 +38,8 @@ const PHRASE_PATTERNS = [
   // Coordinates, in decimal degrees and in degrees, minutes and seconds.
   /-?\d\d?\.\d{3,15}, ?-?\d{1,3}\.\d{3,15}/,
   /\d\d?(?:\.\d{1,9})?°[\d\s.'"′″]{0,20}[NS],? {0,2}\d{1,3}(?:\.\d{1,9})?°[\d\s.'"′″]{0,20}[EW]/,
-  // A cron schedule. The first lookahead rejects a long list of numbers without backtracking.
-  /(?![\d/, -]{21})(?=[\d/, -]{0,20}\*)(?:[\d*/,-]{1,20} ){4}[\d*/,-]{1,20}(?![^\s"'`])/,
+  // A cron schedule.
+  /(?=[\d/, -]{0,20}\*)(?:[\d*/,-]{1,20} ){4}[\d*/,-]{1,20}(?![^\s"'`])/,
 ];
 
 /** A URL, also when defanged as `hxxps[://]`. */
@@ -71,6 +72,7 @@ const MIN_CHARACTER_COST = 0.05;
 const TOKEN_PATTERN = new RegExp(
   `${TOKEN_START.source}(?:${[
     ORDINARY_RUN.source,
+    NUMBER_RUN.source,
     joinPatterns(LABEL_PATTERNS),
     `(${joinPatterns(PHRASE_PATTERNS)})`,
     ORDINARY_WORD.source,

@@ -61,6 +61,16 @@ describe('normalization', () => {
   });
 });
 
+describe('a closing parenthesis after a URL', () => {
+  test.each(['https://example.com/a).', 'https://example.com/a)'])('is removed from %s', (input) => {
+    expect(findCard(input, 'url').fields[0].value).toBe('https://example.com/a');
+  });
+
+  test('is kept if the URL opens it', () => {
+    expect(findCard('https://example.com/a_(b).', 'url').fields[0].value).toBe('https://example.com/a_(b)');
+  });
+});
+
 describe('ranking', () => {
   test('shows both readings of 13 digits that are a GTIN and a time', () => {
     expect(getTopLevelKinds('1785649288567').sort()).toEqual(['gtin', 'unix-timestamp']);
@@ -150,6 +160,29 @@ describe('secrets', () => {
     const card = findCard('{"password":"correct-horse-7","note":"a\u200bb"}', 'hidden-unicode');
 
     expect(card.secrets).toEqual(['correct-horse-7']);
+  });
+
+  test('lists a secret in text that has no other value', () => {
+    expect(inspect('login failed with password=correct-horse-7')[0].secrets).toEqual(['correct-horse-7']);
+  });
+
+  test('masks every field that shows the bytes of a secret member', () => {
+    const bytes = Buffer.from('\x00\xffcorrect horse battery\x01\xfe', 'latin1');
+
+    const { fields, secrets } = findCard(
+      `{"kind":"Secret","data":{"password":"${bytes.toString('base64')}"}}`,
+      'base64',
+    );
+
+    expect(secrets).toEqual(expect.arrayContaining([fields[0].value, fields[1].value]));
+  });
+
+  test('masks the structure of a secret member in a binary format', () => {
+    const message = Buffer.from('\x08\x01\x12\x15correct horse battery');
+
+    const { fields, secrets } = findCard(`{"password":"${message.toString('base64')}"}`, 'protobuf');
+
+    expect(secrets).toContain(fields[0].value);
   });
 
   test('masks what a secret member decodes to', () => {

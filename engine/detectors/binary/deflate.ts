@@ -18,16 +18,13 @@ function hasReservedBlockType(bytes: Uint8Array): boolean {
 
 function endsWithInput(bytes: Uint8Array, options: DetectOptions): boolean {
   // The end-of-block code can be all zero bits, so a stream without its last byte can still seem complete.
-  return (
-    decompress(bytes.subarray(0, -2), 'deflate', options.maxOutputBytes, options.workBudget).status !==
-    'complete'
-  );
+  return decompress(bytes.subarray(0, -2), 'deflate', options).status !== 'complete';
 }
 
 /** Raw DEFLATE (RFC 1951) has no signature or checksum, so its only evidence is the output. */
 function detectDeflate(value: InputValue, options: DetectOptions): Detection | null {
   if (typeof value === 'string' || value.length < MIN_STREAM_SIZE || hasReservedBlockType(value)) return null;
-  const result = decompress(value, 'deflate', options.maxOutputBytes, options.workBudget);
+  const result = decompress(value, 'deflate', options);
   if (result.status === 'corrupt' || result.bytes.length < MIN_OUTPUT_RATIO * value.length) return null;
 
   const { output, ...description } = describeDecompression(value, result);

@@ -32,10 +32,7 @@ function detectGzip(value: InputValue, options: DetectOptions): Detection | null
     return null;
   const view = new DataView(value.buffer, value.byteOffset, value.length);
   const modifiedSeconds = view.getUint32(TIME_OFFSET, true);
-  const description = describeDecompression(
-    value,
-    decompress(value, 'gzip', options.maxOutputBytes, options.workBudget),
-  );
+  const description = describeDecompression(value, decompress(value, 'gzip', options));
   return {
     ...description,
     confidence: Confidence.certain,

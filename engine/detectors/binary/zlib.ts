@@ -15,7 +15,7 @@ function hasZlibHeader(bytes: Uint8Array): boolean {
 
 function detectZlib(value: InputValue, options: DetectOptions): Detection | null {
   if (typeof value === 'string' || value.length < MIN_STREAM_SIZE || !hasZlibHeader(value)) return null;
-  const result = decompress(value, 'zlib', options.maxOutputBytes, options.workBudget);
+  const result = decompress(value, 'zlib', options);
   const { output, ...description } = describeDecompression(value, result);
   if (result.status === 'complete') return { ...description, confidence: Confidence.certain };
 

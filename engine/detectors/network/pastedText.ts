@@ -1,4 +1,5 @@
 import { Confidence, type ConfidenceLevel } from '@/engine/confidence';
+import { endsInUnopenedParenthesis } from '@/engine/shared/textCandidates';
 
 const PASTE_NOISE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]|&amp;/;
 
@@ -7,5 +8,6 @@ const PASTE_NOISE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]
  * HTML escape, it stays below `certain`, so that the reading of a cleaned or decoded variant wins.
  */
 export function rateOpenEndedValue(text: string): ConfidenceLevel {
-  return ',;.'.includes(text.slice(-1)) || PASTE_NOISE.test(text) ? Confidence.likely : Confidence.certain;
+  const endsInPunctuation = ',;.'.includes(text.slice(-1)) || endsInUnopenedParenthesis(text);
+  return endsInPunctuation || PASTE_NOISE.test(text) ? Confidence.likely : Confidence.certain;
 }

@@ -98,8 +98,8 @@ export function readJwtPayload(segment: string, isDeflated: boolean, options: De
   const encodedBytes = decodeTruncatedBase64(segment);
   if (!encodedBytes) return { ...EMPTY_PAYLOAD, notices: [createError('Payload is not valid Base64')] };
 
-  const bytes = isDeflated ? decompress(encodedBytes, 'deflate', options.maxOutputBytes).bytes : encodedBytes;
-  const document = scanJson(utf8toStringLoose(bytes));
+  const bytes = isDeflated ? decompress(encodedBytes, 'deflate', options).bytes : encodedBytes;
+  const document = scanJson(utf8toStringLoose(bytes), options.workBudget);
   if (document.type === 'object') return describeClaims(segment, document, options);
 
   const { fields, nestedValues } = describeDecodedBytes(bytes.length > 0 ? bytes : encodedBytes);

@@ -30,11 +30,11 @@ const BASE62_ALPHABET = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrs
 /** Before version 1.0, itsdangerous counted seconds from 2011. */
 const ITSDANGEROUS_EPOCH_SECONDS = 1_293_840_000;
 
-function decodeJsonPayload(segment: string, { maxOutputBytes }: DetectOptions): string | null {
+function decodeJsonPayload(segment: string, options: DetectOptions): string | null {
   const isCompressed = segment.startsWith('.');
   const bytes = decodeBase64(isCompressed ? segment.slice(1) : segment);
   if (!bytes) return null;
-  const payload = decodeReadableText(isCompressed ? decompress(bytes, 'zlib', maxOutputBytes).bytes : bytes);
+  const payload = decodeReadableText(isCompressed ? decompress(bytes, 'zlib', options).bytes : bytes);
   return payload && JSON_START.test(payload.text) ? payload.text : null;
 }
 

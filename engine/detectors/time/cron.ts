@@ -11,6 +11,8 @@ import { describeSchedule, findNextRuns } from './cronSchedule';
 import { type CronExpression, parseCronLine } from './cronSyntax';
 
 const MAX_LENGTH = 1000;
+/** croner searches centuries ahead for a date such as 31 February. */
+const FAILED_SEARCH_COST = 18_000;
 const RUN_LABELS = ['Next run', '2nd run', '3rd run', '4th run', '5th run'];
 const START_PATTERN = /^(?:[\d*@]|H[ /(]|cron\(|(?:CRON_)?TZ=)/;
 /** `2 * 3 * 4` is a valid schedule, but more often arithmetic. */
@@ -59,6 +61,7 @@ function describeRuns(
     return { details: ['offset by Jenkins'], fields: compact([createField('Run times', note)]) };
   }
   const runs = findNextRuns(expression, RUN_LABELS.length, options);
+  if (runs?.length === 0) options.workBudget.charge(FAILED_SEARCH_COST);
   return {
     verdict: createRunsVerdict(runs),
     details: runs?.[0] ? [`next ${formatRelativeTime(runs[0], options.now)}`] : [],
