@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ValueFormat } from '@/types/field';
-import { escapeInvisibleCharacters } from '@/utils/escape';
+import { sanitizeDisplayText } from '@/utils/displayText';
 import { tokenizeSyntax } from '@/utils/syntax';
 import type { ColorName } from '@/utils/theme';
 import { AppText } from './AppText';
@@ -19,7 +19,7 @@ export function CodeText({ text, format = 'text', size = 'label', ...props }: Co
   const { colors } = useTheme();
   return (
     <AppText font="code" size={size} textBreakStrategy="simple" {...props}>
-      {tokenizeSyntax(escapeInvisibleCharacters(text), format).map((token, index) =>
+      {tokenizeSyntax(sanitizeDisplayText(text), format).map((token, index) =>
         token.color === null ? (
           token.text
         ) : (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Notice, Severity } from '@/types/notice';
-import { escapeInvisibleCharacters } from '@/utils/escape';
+import { sanitizeDisplayText } from '@/utils/displayText';
 import { SPACING } from '@/utils/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -18,7 +18,7 @@ export function NoticeLine({ severity, message }: Notice): ReactElement {
     <View style={styles.line}>
       <Icon name={ICONS_BY_SEVERITY[severity]} size="small" color={severity} />
       <AppText size="value" color={severity} style={styles.message}>
-        {escapeInvisibleCharacters(message)}
+        {sanitizeDisplayText(message)}
       </AppText>
     </View>
   );

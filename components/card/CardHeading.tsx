@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/base/AppText';
 import { NoticeLine } from '@/components/base/NoticeLine';
 import type { Card } from '@/engine';
-import { escapeInvisibleCharacters } from '@/utils/escape';
+import { sanitizeDisplayText } from '@/utils/displayText';
 import { joinPhrases } from '@/utils/phrases';
 
 /** A longer headline is set in a smaller size. */
@@ -20,9 +20,9 @@ export function CardHeading({ card }: { card: Card }): ReactElement {
         size={largeText.length > MAX_LARGE_HEADLINE_LENGTH ? 'title' : 'headline'}
         color={verdict?.severity ?? 'text'}
       >
-        {escapeInvisibleCharacters(largeText)}
+        {sanitizeDisplayText(largeText)}
       </AppText>
-      {smallText !== '' && <AppText color="secondary">{escapeInvisibleCharacters(smallText)}</AppText>}
+      {smallText !== '' && <AppText color="secondary">{sanitizeDisplayText(smallText)}</AppText>}
       {notices.map((notice, index) => notice !== verdict && <NoticeLine key={index} {...notice} />)}
     </>
   );

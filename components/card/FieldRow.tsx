@@ -7,7 +7,7 @@ import { ErrorLine } from '@/components/base/NoticeLine';
 import { Section } from '@/components/base/Section';
 import { useCreateInspection } from '@/hooks/useCreateInspection';
 import type { Field } from '@/types/field';
-import { escapeInvisibleCharacters } from '@/utils/escape';
+import { sanitizeDisplayText } from '@/utils/displayText';
 import { truncateText } from '@/utils/format';
 import { SPACING } from '@/utils/theme';
 import { FieldValue } from './FieldValue';
@@ -27,7 +27,7 @@ const MAX_LABEL_LENGTH = 80;
 export function FieldRow({ field, inspectionId, secrets = [], onOpen }: FieldRowProps): ReactElement {
   const createInspection = useCreateInspection();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const label = escapeInvisibleCharacters(truncateText(field.label, MAX_LABEL_LENGTH));
+  const label = sanitizeDisplayText(truncateText(field.label, MAX_LABEL_LENGTH));
 
   async function inspectField(): Promise<void> {
     setErrorMessage(await createInspection({ input: field.value, source: 'child', parentId: inspectionId }));

@@ -5,7 +5,7 @@ import { CodeBlock } from '@/components/base/CodeBlock';
 import { CodeText } from '@/components/base/CodeText';
 import { LinkButton } from '@/components/base/LinkButton';
 import type { Field } from '@/types/field';
-import { escapeInvisibleCharacters } from '@/utils/escape';
+import { sanitizeDisplayText } from '@/utils/displayText';
 import { createExcerpt } from '@/utils/excerpt';
 import { formatCount } from '@/utils/format';
 import { SPACING } from '@/utils/theme';
@@ -36,7 +36,7 @@ export function FieldValue({ field, label, secrets, onOpen }: FieldValueProps): 
 
   return (
     <>
-      {displayText !== undefined && !hasMask && <AppText>{escapeInvisibleCharacters(displayText)}</AppText>}
+      {displayText !== undefined && !hasMask && <AppText>{sanitizeDisplayText(displayText)}</AppText>}
       {format === 'text' ? (
         <CodeText
           text={text}

@@ -5,7 +5,7 @@ import { CodeText } from '@/components/base/CodeText';
 import { TouchTarget } from '@/components/base/TouchTarget';
 import type { HistoryEntry } from '@/storage/history/entry';
 import { formatEntryPreview, formatEntryTitle } from '@/storage/history/formatEntry';
-import { escapeInvisibleCharacters } from '@/utils/escape';
+import { sanitizeDisplayText } from '@/utils/displayText';
 import { SPACING } from '@/utils/theme';
 
 type EntryRowProps = AccessibilityProps & {
@@ -21,7 +21,7 @@ export function EntryRow({ entry, timeLabel, style, ...props }: EntryRowProps): 
   const preview = formatEntryPreview(entry);
   return (
     <TouchTarget
-      aria-label={`${title}, ${timeLabel}, ${escapeInvisibleCharacters(preview)}`}
+      aria-label={`${title}, ${timeLabel}, ${sanitizeDisplayText(preview)}`}
       style={[styles.row, style]}
       {...props}
     >

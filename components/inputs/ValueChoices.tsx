@@ -11,7 +11,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCreateInspection } from '@/hooks/useCreateInspection';
 import type { LabeledValue } from '@/types/inputs';
 import type { InspectionSource } from '@/types/inspection';
-import { escapeInvisibleCharacters } from '@/utils/escape';
+import { sanitizeDisplayText } from '@/utils/displayText';
 import { createExcerpt } from '@/utils/excerpt';
 import { SPACING } from '@/utils/theme';
 
@@ -35,7 +35,7 @@ function ValueRow({ label, text, onPress }: LabeledValue & { onPress: () => void
     <Section>
       <TouchTarget onPress={onPress} accessibilityHint="Inspects this value" style={styles.row}>
         <AppText size="label" color="secondary" numberOfLines={1}>
-          {escapeInvisibleCharacters(label)}
+          {sanitizeDisplayText(label)}
         </AppText>
         <AppText size="row">{kindLabel}</AppText>
         <CodeText text={excerpt} color="secondary" numberOfLines={EXCERPT_SIZE.lineCount} />

@@ -5,7 +5,7 @@ import { CodeBlock } from '@/components/base/CodeBlock';
 import { NoticeLine } from '@/components/base/NoticeLine';
 import { TouchTarget } from '@/components/base/TouchTarget';
 import { type Card, getKindLabel } from '@/engine';
-import { escapeInvisibleCharacters } from '@/utils/escape';
+import { sanitizeDisplayText } from '@/utils/displayText';
 import { createExcerpt } from '@/utils/excerpt';
 import { joinPhrases } from '@/utils/phrases';
 import { SPACING } from '@/utils/theme';
@@ -42,7 +42,7 @@ export function CardRow({ card, isTopLevel, caption, onPress }: CardRowProps): R
     <TouchTarget onPress={onPress} accessibilityHint="Opens the details">
       {caption !== '' && (
         <AppText size="label" color="secondary" numberOfLines={1} ellipsizeMode="head">
-          {escapeInvisibleCharacters(caption)}
+          {sanitizeDisplayText(caption)}
         </AppText>
       )}
       <View style={styles.header}>
@@ -55,12 +55,12 @@ export function CardRow({ card, isTopLevel, caption, onPress }: CardRowProps): R
         {verdict && (
           <>
             <AppText size={summarySize} color={verdict.severity}>
-              {escapeInvisibleCharacters(verdict.message)}
+              {sanitizeDisplayText(verdict.message)}
             </AppText>
             {' · '}
           </>
         )}
-        {escapeInvisibleCharacters(joinPhrases([headline, ...details]))}
+        {sanitizeDisplayText(joinPhrases([headline, ...details]))}
       </AppText>
       {card.notices.map((notice, index) => notice !== verdict && <NoticeLine key={index} {...notice} />)}
       <CardContent card={card} isTopLevel={isTopLevel} />

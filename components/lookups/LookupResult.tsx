@@ -7,7 +7,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { parseReport } from '@/network/report';
 import type { ActionResult } from '@/types/action';
 import { compact } from '@/utils/compact';
-import { escapeInvisibleCharacters } from '@/utils/escape';
+import { sanitizeDisplayText } from '@/utils/displayText';
 import { formatInteger } from '@/utils/format';
 import { SPACING } from '@/utils/theme';
 import { formatDateTime } from '@/utils/time';
@@ -35,7 +35,7 @@ export function LookupResult({ result }: { result: ActionResult }): ReactElement
 
   return (
     <View style={styles.result}>
-      {errorMessage !== null && <AppText color="error">{escapeInvisibleCharacters(errorMessage)}</AppText>}
+      {errorMessage !== null && <AppText color="error">{sanitizeDisplayText(errorMessage)}</AppText>}
       {report?.headline ? (
         <AppText role="heading" size="row">
           {report.headline}
@@ -43,7 +43,7 @@ export function LookupResult({ result }: { result: ActionResult }): ReactElement
       ) : null}
       {report?.detail ? (
         <AppText size="value" color="secondary">
-          {escapeInvisibleCharacters(report.detail)}
+          {sanitizeDisplayText(report.detail)}
         </AppText>
       ) : null}
       <AppText size="label" color="secondary">

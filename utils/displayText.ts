@@ -19,7 +19,7 @@ function formatEscape(character: string): string {
  * Makes inspected text safe to display. A character that could hide or reorder text becomes an escape such as
  * `\u202E`, and right-to-left words are enclosed in marks so that the punctuation around them stays in order.
  */
-export function escapeInvisibleCharacters(text: string): string {
+export function sanitizeDisplayText(text: string): string {
   return text
     .replaceAll('\r\n', '\n')
     .replace(INVISIBLE_CHARACTER, formatEscape)
