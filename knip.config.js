@@ -5,7 +5,6 @@ module.exports = {
     'plugins/*.js',
     'scripts/runOnHermes.ts',
     'scripts/hermes/polyfills.ts',
-    'test/hermes/entry.ts',
     'benchmark/*Entry.ts',
   ],
   // These are referred to by path or by name in a string, in scripts/hermes.
