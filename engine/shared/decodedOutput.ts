@@ -6,7 +6,7 @@ import type { Kind } from '@/engine/registry';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
 import { createBytesField, createField, createInspectableField } from './fields';
-import { decodeReadableText } from './readableText';
+import { decodeReadableText, decodeWindows1252Text } from './readableText';
 
 /** The parts of a detection that every encoding shares. `output` is text whenever it is readable. */
 export type DecodedOutput = Required<
@@ -18,6 +18,7 @@ export type DecodedOutput = Required<
 /** Longer text is shown as the card's content instead of its headline. */
 const MAX_QUOTED_LENGTH = 80;
 const STRING_SEARCH_SIZE = 4096;
+const PROTOBUF_STRING_TAG = 0x0a;
 const DECODED_TEXT_LABEL = 'Decoded text';
 
 const BINARY_FORMAT_NAMES: Partial<Record<Kind, string>> = {
@@ -82,9 +83,16 @@ export function describeDecodedText(text: string): DecodedOutput {
   return describeOutput(text, formatCount(text.length, 'character'));
 }
 
+/** A Protobuf message with one string is readable, because its tag is a line feed and its length a character. */
+function isProtobufString(bytes: Uint8Array): boolean {
+  return bytes[0] === PROTOBUF_STRING_TAG && bytes[1] === bytes.length - 2;
+}
+
 /** Describes the output of an encoding that yields bytes, such as Base64. */
 export function describeDecodedBytes(bytes: Uint8Array): DecodedOutput {
-  const readableText = decodeReadableText(bytes);
+  const readableText = isProtobufString(bytes)
+    ? null
+    : (decodeReadableText(bytes) ?? decodeWindows1252Text(bytes));
   return describeOutput(
     readableText?.text ?? bytes,
     formatCount(bytes.length, 'byte'),

@@ -63,6 +63,14 @@ function feedStream(
   return isStreamFinished(stream) ? 'complete' : 'truncated';
 }
 
+/** The checksum is searched for, because a line break or zero padding may follow the trailer. */
+function hasTrailerChecksum(input: Uint8Array, checksum: Uint8Array): boolean {
+  let end = input.length;
+  while (input[end - 1] === 0) end -= 1;
+  const trailer = input.subarray(Math.max(end - TRAILER_SEARCH_SIZE, 0), end + checksum.length);
+  return latin1toString(trailer).includes(latin1toString(checksum));
+}
+
 /** Decompresses `input` in time and memory that are bounded by its size and `maxOutputBytes`. Never throws. */
 export function decompress(
   input: Uint8Array,
@@ -82,13 +90,12 @@ export function decompress(
   const status = feedStream(stream, streamInput, maxOutputBytes, chunks);
   const bytes = concatBytes(...chunks).subarray(0, maxOutputBytes);
   workBudget.charge(bytes.length * COST_PER_OUTPUT_BYTE);
-  if (status !== 'complete' || format === 'deflate') return { bytes, status };
+  if (format === 'deflate' || status === 'limitReached') return { bytes, status };
 
-  // fflate verifies no checksum. It is searched for because a line break or padding may follow the trailer.
-  const checksum =
-    format === 'gzip'
-      ? encodeCrc32(concatBytes(...chunks.slice(lastMemberChunkIndex)))
-      : encodeAdler32(bytes);
-  const hasChecksum = latin1toString(input.subarray(-TRAILER_SEARCH_SIZE)).includes(latin1toString(checksum));
-  return { bytes, status: hasChecksum ? 'complete' : 'checksumMismatch' };
+  // fflate verifies no checksum, and it takes the padding after a gzip trailer for a corrupt member.
+  const lastMember = concatBytes(...chunks.slice(lastMemberChunkIndex));
+  if (status !== 'complete' && lastMember.length === 0) return { bytes, status };
+  const checksum = format === 'gzip' ? encodeCrc32(lastMember) : encodeAdler32(lastMember);
+  if (hasTrailerChecksum(input, checksum)) return { bytes, status: 'complete' };
+  return { bytes, status: status === 'complete' ? 'checksumMismatch' : status };
 }

@@ -1,7 +1,7 @@
 import { Confidence } from '@/engine/confidence';
 import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { MAX_STRUCTURE_SIZE } from './dataNode';
-import { describeStructure } from './describeStructure';
+import { describeOversizedStructure, describeStructure } from './describeStructure';
 import { isPlausibleContainer } from './structureEvidence';
 
 /** The initial bytes of arrays, maps and tags. */
@@ -18,10 +18,13 @@ const KNOWN_PREFIXES: [prefix: number[], name: string][] = [
 ];
 
 function detectCbor(value: InputValue): Detection | null {
-  if (typeof value === 'string' || value.length < MIN_SIZE || value.length > MAX_STRUCTURE_SIZE) return null;
+  if (typeof value === 'string' || value.length < MIN_SIZE) return null;
   const initialByte = value[0] ?? 0;
   if (initialByte < CONTAINER_RANGE.min || initialByte > CONTAINER_RANGE.max) return null;
-  const { parseCbor } = require('./parseCbor') as typeof import('./parseCbor');
+  const { parseCbor, startsAsCbor } = require('./parseCbor') as typeof import('./parseCbor');
+  if (value.length > MAX_STRUCTURE_SIZE)
+    return startsAsCbor(value) ? describeOversizedStructure(value.length) : null;
+
   const root = parseCbor(value);
   const name = KNOWN_PREFIXES.find(([prefix]) => prefix.every((byte, index) => value[index] === byte))?.[1];
   if (!root || (name === undefined && !isPlausibleContainer(root))) return null;

@@ -8,7 +8,7 @@ export type DataNode =
 
 export type DataEntry = [key: DataNode, value: DataNode];
 
-/** Larger data is left as bytes, because parsing and formatting it would block the screen. */
+/** Larger data is identified but left as bytes, because parsing and formatting it would block the screen. */
 export const MAX_STRUCTURE_SIZE = 64 * 1024;
 export const MAX_STRUCTURE_DEPTH = 24;
 

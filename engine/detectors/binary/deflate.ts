@@ -3,7 +3,7 @@ import type { Detection, DetectOptions, Detector, InputValue } from '@/engine/de
 import { decompress } from '@/engine/shared/decompress';
 import { describeDecompression } from './describeDecompression';
 
-const MIN_STREAM_SIZE = 8;
+const MIN_STREAM_SIZE = 6;
 const BLOCK_TYPE_MASK = 0b110;
 /** Random bytes can start with a short valid stream, but not with one of this size. */
 const MIN_LONG_STREAM_SIZE = 32;
@@ -16,9 +16,11 @@ function hasReservedBlockType(bytes: Uint8Array): boolean {
   return ((bytes[0] ?? 0) & BLOCK_TYPE_MASK) === BLOCK_TYPE_MASK;
 }
 
-function endsWithInput(bytes: Uint8Array, options: DetectOptions): boolean {
+/** Whether the stream needs the last bytes of the input, rather than ending by chance before them. */
+function endsWithInput(bytes: Uint8Array, outputSize: number, options: DetectOptions): boolean {
   // The end-of-block code can be all zero bits, so a stream without its last byte can still seem complete.
-  return decompress(bytes.subarray(0, -2), 'deflate', options).status !== 'complete';
+  const shortened = decompress(bytes.subarray(0, -2), 'deflate', options);
+  return shortened.status !== 'complete' || shortened.bytes.length < outputSize;
 }
 
 /** Raw DEFLATE (RFC 1951) has no signature or checksum, so its only evidence is the output. */
@@ -29,12 +31,12 @@ function detectDeflate(value: InputValue, options: DetectOptions): Detection | n
 
   const { output, ...description } = describeDecompression(value, result);
   const isComplete = result.status === 'complete';
-  if (typeof output !== 'string') return isComplete ? { ...description, confidence: Confidence.none } : null;
-  const distinctCount = new Set(output.slice(0, SAMPLE_LENGTH)).size;
-  if (distinctCount < MIN_DISTINCT_COUNTS[isComplete ? 'complete' : 'partial']) return null;
+  const distinctCount = typeof output === 'string' ? new Set(output.slice(0, SAMPLE_LENGTH)).size : 0;
+  if (distinctCount < MIN_DISTINCT_COUNTS[isComplete ? 'complete' : 'partial'])
+    return isComplete ? { ...description, confidence: Confidence.none } : null;
 
   const isLong = value.length >= MIN_LONG_STREAM_SIZE;
-  if (isComplete && !isLong && !endsWithInput(value, options)) return null;
+  if (isComplete && !isLong && !endsWithInput(value, result.bytes.length, options)) return null;
   return { ...description, confidence: isComplete && isLong ? Confidence.certain : Confidence.likely };
 }
 

@@ -1,5 +1,6 @@
 import { toHex } from '@exodus/bytes/hex.js';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import { Confidence } from '@/engine/confidence';
 import type { Detection, NestedValue } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
 import { createMember } from '@/engine/shared/members';
@@ -7,7 +8,7 @@ import { createWarning } from '@/engine/shared/notices';
 import { decodeReadableText } from '@/engine/shared/readableText';
 import { compact } from '@/utils/compact';
 import { formatCount, formatInteger } from '@/utils/format';
-import type { DataNode } from './dataNode';
+import { type DataNode, MAX_STRUCTURE_SIZE } from './dataNode';
 
 const INDENT = '  ';
 const MAX_MEMBER_COUNT = 1000;
@@ -93,5 +94,15 @@ export function describeStructure(root: DataNode, size: number): Omit<Detection,
         : [],
     nestedValues: members.slice(0, MAX_MEMBER_COUNT),
     secrets: members.filter((member) => member.isSecret).flatMap(listSecretSpellings),
+  };
+}
+
+/** For data above `MAX_STRUCTURE_SIZE` whose first bytes fit the format. */
+export function describeOversizedStructure(size: number): Detection {
+  return {
+    confidence: Confidence.likely,
+    verdict: createWarning(`Too large to decode (${MAX_STRUCTURE_SIZE / 1024} KB max)`),
+    headline: formatCount(size, 'byte'),
+    fields: compact([createField('Size', formatCount(size, 'byte'))]),
   };
 }

@@ -11,6 +11,7 @@ const MAX_VARINT_SIZE = 10;
 const MAX_FIELD_NUMBER = 2047;
 /** The tag of a length-delimited field 1 is a line feed, so such a message can look like text. */
 const LINE_FEED = 0x0a;
+const SAMPLE_FIELD_COUNT = 200;
 
 function readVarint(reader: Reader): bigint | null {
   let value = 0n;
@@ -76,16 +77,30 @@ export function createMessageNode(fields: ProtobufField[]): DataNode {
   return { type: 'map', entries };
 }
 
-/** Reads the Protocol Buffers wire format without a schema. Returns null unless every byte is in a field. */
-export function parseProtobuf(bytes: Uint8Array, depth = 0): ProtobufField[] | null {
+function readField(reader: Reader, depth: number): ProtobufField | null {
+  const tag = Number(readVarint(reader) ?? 0);
+  const number = Math.floor(tag / 8);
+  const value = number >= 1 && number <= MAX_FIELD_NUMBER ? readValue(reader, tag % 8, depth) : null;
+  return value && { number, value };
+}
+
+function readFields(bytes: Uint8Array, depth: number, maxCount: number): ProtobufField[] | null {
   const reader = { bytes, offset: 0 };
   const fields: ProtobufField[] = [];
-  while (reader.offset < bytes.length) {
-    const tag = Number(readVarint(reader) ?? 0);
-    const number = Math.floor(tag / 8);
-    const value = number >= 1 && number <= MAX_FIELD_NUMBER ? readValue(reader, tag % 8, depth) : null;
-    if (!value) return null;
-    fields.push({ number, value });
+  while (reader.offset < bytes.length && fields.length < maxCount) {
+    const field = readField(reader, depth);
+    if (!field) return null;
+    fields.push(field);
   }
   return fields;
+}
+
+/** Reads the Protocol Buffers wire format without a schema. Returns null unless every byte is in a field. */
+export function parseProtobuf(bytes: Uint8Array, depth = 0): ProtobufField[] | null {
+  return readFields(bytes, depth, Infinity);
+}
+
+/** Reads only the first fields of a large message, and no nested messages. Returns null if one is malformed. */
+export function parseFirstFields(bytes: Uint8Array): ProtobufField[] | null {
+  return readFields(bytes, MAX_STRUCTURE_DEPTH, SAMPLE_FIELD_COUNT);
 }

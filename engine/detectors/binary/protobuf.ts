@@ -2,8 +2,8 @@ import { Confidence, type ConfidenceLevel } from '@/engine/confidence';
 import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { formatCount } from '@/utils/format';
 import { type DataNode, MAX_STRUCTURE_SIZE } from './dataNode';
-import { describeStructure } from './describeStructure';
-import { createMessageNode, parseProtobuf, type ProtobufField } from './parseProtobuf';
+import { describeOversizedStructure, describeStructure } from './describeStructure';
+import { createMessageNode, parseFirstFields, parseProtobuf, type ProtobufField } from './parseProtobuf';
 import { countPrintableCharacters } from './structureEvidence';
 
 const GRPC_HEADER_SIZE = 5;
@@ -35,9 +35,18 @@ function rateMessage(fields: ProtobufField[], message: DataNode, distinctCount: 
   return fields[0]?.number === 1 && fields[0].value.type !== 'bytes' ? Confidence.possible : Confidence.none;
 }
 
+/** Repeated bytes parse as a run of numbers, whereas large messages get their size from strings and messages. */
+function startsAsMessage(bytes: Uint8Array): boolean {
+  const fields = parseFirstFields(bytes);
+  return fields !== null && hasDenseNumbers(fields) && fields.some(({ value }) => value.type !== 'literal');
+}
+
 function detectProtobuf(value: InputValue): Detection | null {
-  if (typeof value === 'string' || value.length > MAX_STRUCTURE_SIZE) return null;
+  if (typeof value === 'string') return null;
   const messageBytes = removeGrpcHeader(value);
+  if (value.length > MAX_STRUCTURE_SIZE)
+    return startsAsMessage(messageBytes) ? describeOversizedStructure(value.length) : null;
+
   const fields = parseProtobuf(messageBytes);
   if (!fields) return null;
 

@@ -8,6 +8,7 @@ import { removePartialCharacter } from '@/engine/shared/readableText';
 import { compact } from '@/utils/compact';
 import { scoreEnglish } from './englishScore';
 import { isAscii, isMixedCase, isWordLike, raiseConfidence, rateOutput } from './outputEvidence';
+import { describeTruncatedBytes } from './truncation';
 
 /** One token, or the start of wrapped lines or of groups of four. Prose fails within its first words. */
 const BASE64_START = /^(?:[\w+/-]{16}|[\w+/-]{2,15}={0,3}$|(?:[\w+/-]{4}\s){3})/;
@@ -15,6 +16,10 @@ const FOREIGN_CHARACTER = /[^\w+/=\s-]/;
 const HEX_RUN = /^(?:[\da-f]{32}|(?!AAAA)[\dA-F]{32}|[\da-f]{12,31}$|[\dA-F]{12,31}$)/;
 const UUID_START = /^[\da-f]{8}-[\da-f]{4}-/;
 const ELLIPSIS = /^(?:\.{3}|…)$/;
+/** Laravel's `APP_KEY` and other settings mark their encoding like this. */
+const PREFIX = 'base64:';
+const PLUS_SIGN_NOTICE = createWarning('Spaces were read as +');
+const GROUP_LENGTH = 4;
 const MIN_TRUNCATED_LENGTH = 24;
 const MIN_PADDED_RANDOM_LENGTH = 12;
 /** The length of 16 bytes. Shorter random tokens are usually identifiers. */
@@ -56,35 +61,43 @@ function endsInPartialCharacter(bytes: Uint8Array): boolean {
 
 function detectTruncatedBase64(text: string): Detection | null {
   const bytes = text.length >= MIN_TRUNCATED_LENGTH ? decodeTruncatedBase64(text) : null;
-  if (!bytes) return null;
+  return bytes && describeTruncatedBytes(bytes);
+}
 
-  const { output, ...description } = describeDecodedBytes(bytes);
+/** Form decoding turns `+` into a space. Wrapped Base64 differs in that it breaks between groups. */
+function hasSpacesForPlusSigns(text: string): boolean {
+  const firstSpaceIndex = text.indexOf(' ');
+  return (
+    firstSpaceIndex % GROUP_LENGTH > 0 && text.length % GROUP_LENGTH === 0 && !/[\n_+-]|  |= /.test(text)
+  );
+}
+
+function describeBase64(text: string): Detection | null {
+  const bytes = decodeBase64(text);
+  if (!bytes || (!text.endsWith('=') && endsInPartialCharacter(bytes))) return detectTruncatedBase64(text);
+
+  const { output, fields, ...description } = describeDecodedBytes(bytes);
+  const isUrlSafe = text.includes('-') || text.includes('_');
   return {
     ...description,
-    confidence: rateOutput(output) === Confidence.certain ? Confidence.likely : Confidence.none,
-    notices: [createWarning('The end is cut off or damaged')],
+    confidence: rateBase64(text, output),
+    fields: compact([...fields, createField('Alphabet', isUrlSafe ? 'URL-safe' : 'Standard')]),
   };
 }
 
 function detectBase64(value: InputValue): Detection | null {
-  if (typeof value !== 'string' || !BASE64_START.test(value)) return null;
-  if (HEX_RUN.test(value) || UUID_START.test(value)) return null;
-  const foreignIndex = value.search(FOREIGN_CHARACTER);
+  if (typeof value !== 'string') return null;
+  const text = value.startsWith(PREFIX) ? value.slice(PREFIX.length) : value;
+  if (!BASE64_START.test(text) || HEX_RUN.test(text) || UUID_START.test(text)) return null;
+  const foreignIndex = text.search(FOREIGN_CHARACTER);
   if (foreignIndex !== -1) {
-    return ELLIPSIS.test(value.slice(foreignIndex))
-      ? detectTruncatedBase64(value.slice(0, foreignIndex))
+    return ELLIPSIS.test(text.slice(foreignIndex))
+      ? detectTruncatedBase64(text.slice(0, foreignIndex))
       : null;
   }
-  const bytes = decodeBase64(value);
-  if (!bytes || (!value.endsWith('=') && endsInPartialCharacter(bytes))) return detectTruncatedBase64(value);
-
-  const { output, fields, ...description } = describeDecodedBytes(bytes);
-  const isUrlSafe = value.includes('-') || value.includes('_');
-  return {
-    ...description,
-    confidence: rateBase64(value, output),
-    fields: compact([...fields, createField('Alphabet', isUrlSafe ? 'URL-safe' : 'Standard')]),
-  };
+  if (!hasSpacesForPlusSigns(text)) return describeBase64(text);
+  const detection = describeBase64(text.replaceAll(' ', '+'));
+  return detection && { ...detection, notices: [...(detection.notices ?? []), PLUS_SIGN_NOTICE] };
 }
 
 export const base64Detector: Detector<'base64'> = { kind: 'base64', label: 'Base64', detect: detectBase64 };

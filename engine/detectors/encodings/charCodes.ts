@@ -13,6 +13,8 @@ const CONVERSION = /String\.fromC(?:harCode|odePoint)|\[char(?:\[\])?\]|n?cha?r[
 const CONVERSION_START = /^(?:String\.fromC|\[char|n?cha?r[w$]?\()/i;
 const CODE_POINT_START = /^U\+[\da-f]{4}/i;
 const ARRAY_PREFIX = /^(?:Uint8Array\(\d+\) |\[\]byte|bytes(?=\())/;
+/** What `JSON.stringify` gives for a Node.js Buffer. */
+const BUFFER_JSON = /^\{\s*"type": ?"Buffer",\s*"data": ?\[([\d\s,]+)\]\s*\}$/;
 /** The first code of text or of a compressed stream has at least two digits. */
 const LIST_START = /^[[({\s]{0,16}-?\d{2,6}[\s,;]/;
 const OCTAL_LIST_START = /^\D{0,16}[0-3]\d\d\D/;
@@ -95,6 +97,9 @@ function detectNumberList(text: string, workBudget: WorkBudget): Detection | nul
 
 function detectCharCodes(value: InputValue, { workBudget }: DetectOptions): Detection | null {
   if (typeof value !== 'string') return null;
+  const bufferCodes = BUFFER_JSON.exec(value)?.[1];
+  if (bufferCodes !== undefined && workBudget.reserve(bufferCodes.length * LIST_COST_PER_CHARACTER))
+    return createDetection(describeList(bufferCodes, 10), 'Node.js Buffer', true);
   if (CODE_POINT_START.test(value)) return detectCodePoints(value);
   return CONVERSION_START.test(value)
     ? detectConversion(value)

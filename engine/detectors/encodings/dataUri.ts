@@ -8,6 +8,7 @@ import { createError, createWarning } from '@/engine/shared/notices';
 import { decodePercentBytes, decodePercentEncoding } from '@/engine/shared/percentEncoding';
 import { compact } from '@/utils/compact';
 import { decodeCharset } from './charset';
+import { TRUNCATION_NOTICE } from './truncation';
 
 /** RFC 2397: `data:[<media type>][;base64],<data>`. */
 const DATA_URI_HEADER = /^data:([\w.+-]{1,127}\/[\w.+-]{1,127})?(;[^,\n]{0,512})?,/i;
@@ -58,7 +59,7 @@ function detectDataUri(value: InputValue): Detection | null {
     fields: [...headerFields, ...fields],
     preview: createImagePreview(readImageHeader(bytes), bytes),
     notices: compact([
-      !completeBytes && createWarning('The end is cut off or damaged'),
+      !completeBytes && TRUNCATION_NOTICE,
       containsScript(mediaType, output) && createWarning('Contains a script that a browser would run'),
     ]),
   };

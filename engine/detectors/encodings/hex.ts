@@ -5,12 +5,13 @@ import { describeDecodedBytes } from '@/engine/shared/decodedOutput';
 import { createWarning } from '@/engine/shared/notices';
 import { isWordLike, raiseConfidence, rateOutput } from './outputEvidence';
 
-/** A Node.js Buffer, an SQL blob, a PostgreSQL bytea, and an array declaration as `xxd -i` prints it. */
+/** A Node.js Buffer, an SQL blob, a PostgreSQL bytea, an array in C or Go, and a byte list after a label. */
 const WRAPPERS = [
   /^<?Buffer ([\da-f ]+)>?$/,
   /^x'([\da-f]+)'$/i,
   /^\\x([\da-f]{4,})$/i,
-  /^[a-z][\w [\]=]{1,80}\{\s*(0x[^}]+)\};?(?:\n.{1,80})?$/,
+  /^[a-z[][\w [\]=]{1,80}\{\s*(0x[^}]+)\};?(?:\n.{1,80})?$/,
+  /^[a-z][a-z_ ]{2,30}: (?=[\d ]{0,48}[a-f])((?:[\da-f]{2} ){7}[\da-f\s]+)$/i,
 ];
 const HEX_START = /^(?:0x[\da-f]|[\da-f]{2})/i;
 const FOREIGN_CHARACTER = /[^\da-fx\s:,;-]/i;
@@ -42,8 +43,11 @@ function joinGroups(text: string): string | null {
 
 function rateDecimalDigits(output: InputValue, isSeparated: boolean): ConfidenceLevel {
   if (typeof output !== 'string' || output.length < MIN_DECIMAL_WORD_SIZE) return Confidence.none;
-  if (isWordLike(output))
-    return output.length > MAX_DECIMAL_NUMBER_SIZE ? Confidence.certain : Confidence.possible;
+  if (isWordLike(output)) {
+    if (output.length <= MAX_DECIMAL_NUMBER_SIZE) return Confidence.possible;
+    // A list of two-digit numbers may be decimal character codes.
+    return isSeparated ? Confidence.likely : Confidence.certain;
+  }
   return !isSeparated && output.length >= MIN_DECIMAL_TEXT_SIZE ? Confidence.certain : Confidence.none;
 }
 

@@ -5,8 +5,12 @@ import { createWarning } from '@/engine/shared/notices';
 import { formatCount } from '@/utils/format';
 import { type Hexdump, parseHexdump } from './parseHexdump';
 
-/** An offset and a first group, within the few lines that a command prompt or a column header takes. */
-const FIRST_ROW = /^[ \t]{0,16}(?:0x)?[\da-f]{3,15}0(?::| -)?[ \t]{1,4}[\da-f]{2}/im;
+/**
+ * An offset and a first group, a row of `od -c`, or a row of GDB. It is searched for within the few lines that a
+ * command prompt or a column header takes.
+ */
+const FIRST_ROW =
+  /^(?:[ \t]{0,16}(?:0x)?[\da-f]{3,15}0(?::| -)?[ \t]{1,4}[\da-f]{2}|[\da-f]{6}0 {2}|0x[\da-f]{4,16}(?: <.{1,200}>)?:\s+0x)/im;
 const HEADER_SEARCH_LENGTH = 400;
 const COST_PER_OUTPUT_BYTE = 0.3;
 

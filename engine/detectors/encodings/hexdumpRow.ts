@@ -11,15 +11,6 @@ const BYTE_GROUPS =
 const WORD_GROUPS = /^(?:[\da-f]{2}){2,32}(?: (?:[\da-f]{2}){1,8}){0,31}(?!\S)/i;
 /** `xxd -e` aligns an incomplete last group to the right. */
 const RIGHT_ALIGNED_GROUP = /^(?: {3}[\da-f]{6}| {5}[\da-f]{4}| {7}[\da-f]{2})(?= {2})/i;
-const BIT_ROW = /^[\da-f]+:(?: [01]{8}){5}/;
-const WIDE_ROW = /^[\da-f]+(?: {4}[\da-f]{4}){2}/;
-
-/** Rewrites the bits of `xxd -b` and the wide columns of `hexdump -x` as ordinary groups. */
-export function normalizeGroups(text: string): string {
-  if (BIT_ROW.test(text))
-    return text.replace(/ [01]{8}(?= |$)/gm, (bits) => ` ${parseInt(bits, 2).toString(16).padStart(2, '0')}`);
-  return WIDE_ROW.test(text) ? text.replaceAll('    ', ' ') : text;
-}
 
 export function parseRow(line: string): Row | null {
   const [start, offset, delimiter] = ROW_START.exec(line) ?? [];
@@ -48,11 +39,11 @@ export function matchesTextColumn(row: Row, isLittleEndian: boolean): boolean {
 
 /** Plain `hexdump`, `od -x` and `xxd -e` print little-endian words. */
 export function hasLittleEndianWords(row: Row): boolean {
-  if (hasByteGroups(row)) return false;
+  if (BYTE_GROUPS.test(row.groups)) return false;
   if (row.textColumn.trim() === '') return !row.hasColon;
   return !matchesTextColumn(row, false) && matchesTextColumn(row, true);
 }
 
-export function hasByteGroups(row: Row): boolean {
-  return BYTE_GROUPS.test(row.groups);
+export function formatHexGroup(value: number, digitCount: number): string {
+  return ` ${value.toString(16).padStart(digitCount, '0')}`;
 }

@@ -5,7 +5,7 @@ import { decodeBase64 } from '@/engine/shared/base64';
 import { describeDecodedText } from '@/engine/shared/decodedOutput';
 import { createField } from '@/engine/shared/fields';
 import { createWarning } from '@/engine/shared/notices';
-import { decodePercentBytes } from '@/engine/shared/percentEncoding';
+import { decodeQuotedPrintableBytes } from '@/engine/shared/quotedPrintable';
 import { compact } from '@/utils/compact';
 import { decodeCharset } from './charset';
 
@@ -13,8 +13,13 @@ import { decodeCharset } from './charset';
 const ENCODED_WORD = /=\?([\w.:-]{1,40})(?:\*[\w-]{1,35})?\?([bq])\?([^?\n]{0,8192})\?=/gi;
 const UNFOLDED_LINE_BREAK = /\n(?![ \t]|=\?)/;
 /** Encoded words occur only in headers, which mail servers limit to about this size. */
-const MAX_LENGTH = 128 * 1024;
+const MAX_DECODED_LENGTH = 128 * 1024;
 const MAX_LISTED_CHARSET_COUNT = 8;
+
+const DAMAGED_WORD_NOTICE = createWarning(
+  'A word is damaged or uses an unknown character set, and is left encoded',
+);
+const LIMIT_NOTICE = createWarning('Only the words in the first 128 KB were decoded');
 
 /** Adjacent words in one character set, with the plain text before them. */
 type WordRun = { prefix: string; source: string; charset: string; byteString: string | null };
@@ -23,7 +28,7 @@ function decodeWord(encoding: string, payload: string): string | null {
   const bytes =
     encoding.toUpperCase() === 'B'
       ? decodeBase64(payload)
-      : decodePercentBytes(payload.replaceAll('%', '%25').replaceAll('_', ' ').replaceAll('=', '%'));
+      : decodeQuotedPrintableBytes(payload.replaceAll('_', ' '));
   return bytes && latin1toString(bytes);
 }
 
@@ -31,10 +36,9 @@ function decodeWord(encoding: string, payload: string): string | null {
 function findWordRuns(text: string): { runs: WordRun[]; suffix: string } {
   const runs: WordRun[] = [];
   let offset = 0;
-  for (const { 0: source, 1: label = '', 2: encoding = '', 3: payload = '', index } of text.matchAll(
-    ENCODED_WORD,
-  )) {
-    const gap = text.slice(offset, index);
+  for (const match of text.slice(0, MAX_DECODED_LENGTH).matchAll(ENCODED_WORD)) {
+    const [source, label = '', encoding = '', payload = ''] = match;
+    const gap = text.slice(offset, match.index);
     const charset = label.toUpperCase();
     const byteString = decodeWord(encoding, payload);
     const previousRun = gap.trim() === '' ? runs[runs.length - 1] : undefined;
@@ -50,13 +54,13 @@ function findWordRuns(text: string): { runs: WordRun[]; suffix: string } {
     } else {
       runs.push({ prefix: previousRun ? '' : gap, source, charset, byteString });
     }
-    offset = index + source.length;
+    offset = match.index + source.length;
   }
   return { runs, suffix: text.slice(offset) };
 }
 
 function detectMimeWord(value: InputValue): Detection | null {
-  if (typeof value !== 'string' || value.length > MAX_LENGTH || !value.includes('=?')) return null;
+  if (typeof value !== 'string' || !value.includes('=?')) return null;
   const { runs, suffix } = findWordRuns(value);
   if (runs.length === 0) return null;
 
@@ -68,13 +72,14 @@ function detectMimeWord(value: InputValue): Detection | null {
   );
   const charsets = [...new Set(runs.map(({ charset }) => charset))].slice(0, MAX_LISTED_CHARSET_COUNT);
   const isOneHeader = !UNFOLDED_LINE_BREAK.test(value) && !/^[[{<]/.test(value);
+  const isLimitReached = value.length > MAX_DECODED_LENGTH && suffix.search(ENCODED_WORD) !== -1;
   return {
     ...description,
+    // The words that are left would look like another layer.
+    nestedValues: isLimitReached ? [] : description.nestedValues,
     confidence: isOneHeader ? Confidence.certain : Confidence.likely,
     fields: compact([...description.fields, createField('Character set', charsets.join(', '))]),
-    notices: texts.includes(null)
-      ? [createWarning('A word is damaged or uses an unknown character set, and is left encoded')]
-      : [],
+    notices: compact([texts.includes(null) && DAMAGED_WORD_NOTICE, isLimitReached && LIMIT_NOTICE]),
   };
 }
 

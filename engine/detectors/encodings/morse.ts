@@ -2,6 +2,7 @@ import { Confidence } from '@/engine/confidence';
 import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { describeDecodedText } from '@/engine/shared/decodedOutput';
 import { createWarning } from '@/engine/shared/notices';
+import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
 
 /** ITU-R M.1677-1, with the customary codes for `!`, `&`, `;`, `_` and `$`. Each entry is a character and its code. */
@@ -20,7 +21,7 @@ const FOREIGN_CHARACTER = /[^.·•∙⋅…_−–—\s/|-]/;
 const WORD_SEPARATOR = /[/|\n]| {2}/;
 const UNKNOWN_CHARACTER = '\ufffd';
 /** Hours of Morse code. Hermes cannot hold a replacement for each character of a much longer text. */
-const MAX_LENGTH = 128 * 1024;
+const MAX_DECODED_LENGTH = 128 * 1024;
 const MAX_UNKNOWN_RATIO = 0.2;
 const MIN_SYMBOL_COUNT = 6;
 const MIN_CERTAIN_LETTER_COUNT = 5;
@@ -46,8 +47,8 @@ function splitWords(text: string): string[][] {
 }
 
 function detectMorse(value: InputValue): Detection | null {
-  if (typeof value !== 'string' || value.length > MAX_LENGTH || FOREIGN_CHARACTER.test(value)) return null;
-  const text = normalizeSymbols(value);
+  if (typeof value !== 'string' || FOREIGN_CHARACTER.test(value)) return null;
+  const text = normalizeSymbols(value.slice(0, MAX_DECODED_LENGTH));
   if (!text.includes('.') || !text.includes('-') || text.replace(/[^.-]+/g, '').length < MIN_SYMBOL_COUNT)
     return null;
 
@@ -63,10 +64,11 @@ function detectMorse(value: InputValue): Detection | null {
   return {
     ...describeDecodedText(words.join(' ')),
     confidence: isCertain ? Confidence.certain : Confidence.likely,
-    notices:
-      unknownCount > 0
-        ? [createWarning(`${formatCount(unknownCount, 'unknown code')}, shown as ${UNKNOWN_CHARACTER}`)]
-        : [],
+    notices: compact([
+      unknownCount > 0 &&
+        createWarning(`${formatCount(unknownCount, 'unknown code')}, shown as ${UNKNOWN_CHARACTER}`),
+      value.length > MAX_DECODED_LENGTH && createWarning('Only the first 128 KB were decoded'),
+    ]),
   };
 }
 

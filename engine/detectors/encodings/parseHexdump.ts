@@ -1,13 +1,6 @@
 import { fromHex } from '@exodus/bytes/hex.js';
-import {
-  hasByteGroups,
-  hasLittleEndianWords,
-  matchesTextColumn,
-  normalizeGroups,
-  parseRow,
-  readDigits,
-  type Row,
-} from './hexdumpRow';
+import { normalizeLayout } from './hexdumpLayouts';
+import { hasLittleEndianWords, matchesTextColumn, parseRow, readDigits, type Row } from './hexdumpRow';
 
 export type Hexdump = {
   bytes: Uint8Array;
@@ -17,19 +10,24 @@ export type Hexdump = {
 };
 
 const REPEAT_MARKER = '*';
-const OFFSET_RADIXES = [16, 8, 10];
-const OD_OFFSET_LENGTH = 7;
+const OD_OFFSET = /^[0-7]{7}$/;
 
-/** Finds the radix in which the second offset follows the first row. */
+/** Whether the offset of `nextRow` in `radix` follows `row`, whose last word may be padded with a byte. */
+function isConsecutive(row: Row, nextRow: Row, radix: number): boolean {
+  const size = readDigits(row, false).length / 2;
+  const distance = parseInt(nextRow.offset, radix) - parseInt(row.offset, radix);
+  return distance === size || (distance === size - 1 && hasLittleEndianWords(row));
+}
+
+/** Finds the radix of the offsets from the first two rows that have no repeat marker between them. */
 function findOffsetRadix(lines: string[], firstRow: Row): number {
-  const rowSize = readDigits(firstRow, false).length / 2;
-  const nextOffset = parseRow(lines[1] ?? '')?.offset ?? '';
-  const radix = OFFSET_RADIXES.find((candidate) => {
-    const distance = parseInt(nextOffset, candidate) - parseInt(firstRow.offset, candidate);
-    return distance === rowSize || (distance === rowSize - 1 && hasLittleEndianWords(firstRow));
-  });
-  const isOdByteRow = firstRow.offset.length === OD_OFFSET_LENGTH && hasByteGroups(firstRow);
-  return radix ?? (isOdByteRow && !firstRow.hasColon ? 8 : 16);
+  const index = lines[1]?.trim() === REPEAT_MARKER ? 2 : 0;
+  const [row, nextRow] = lines.slice(index, index + 2).map(parseRow);
+  const isOdByteRow =
+    OD_OFFSET.test(firstRow.offset) && !firstRow.hasColon && !hasLittleEndianWords(firstRow);
+  const defaultRadix = isOdByteRow ? 8 : 16;
+  if (!row || !nextRow) return defaultRadix;
+  return [defaultRadix, 16, 8, 10].find((radix) => isConsecutive(row, nextRow, radix)) ?? defaultRadix;
 }
 
 function joinRows(lines: string[], firstRow: Row, radix: number, maxSize: number): Hexdump {
@@ -72,11 +70,11 @@ function joinRows(lines: string[], firstRow: Row, radix: number, maxSize: number
 }
 
 /**
- * Reads the output of `xxd`, `hexdump`, `od`, tcpdump, Wireshark or OpenSSL. Returns null unless consecutive
+ * Reads the output of `xxd`, `hexdump`, `od`, tcpdump, Wireshark, GDB or OpenSSL. Returns null unless consecutive
  * offsets, the text column or a zero offset with a colon confirm that `text` is a dump.
  */
 export function parseHexdump(source: string, maxSize: number): Hexdump | null {
-  const text = normalizeGroups(source);
+  const text = normalizeLayout(source);
   const firstRow = parseRow(text.split('\n', 1)[0] ?? '');
   if (!firstRow?.groups) return null;
   const lines = text.split('\n').filter((line) => line.trim() !== '');

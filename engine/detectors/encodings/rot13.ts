@@ -6,6 +6,7 @@ import { scoreEnglish } from './englishScore';
 
 const ROTATED_URL = /^uggcf?:\/\//;
 const RANDOM_TOKEN_PART = /[A-Z]{2}[a-z]|[a-z][A-Z]{2}|(?:\d[A-Za-z]{1,8}){4}/;
+const WORD_BOUNDARY = / |_[a-z]{2,12}_/;
 const MIN_LENGTH = 7;
 const SAMPLE_LENGTH = 160;
 const MAX_INPUT_SCORE = 0.5;
@@ -31,7 +32,7 @@ function rotateLetters(text: string): string {
 
 /** Hex digits rotate to the common letters n to s, and random tokens have no words to compare. */
 function consistsOfWords(sample: string): boolean {
-  return /[g-z]/i.test(sample) && (sample.includes(' ') || !RANDOM_TOKEN_PART.test(sample));
+  return /[g-z]/i.test(sample) && (WORD_BOUNDARY.test(sample) || !RANDOM_TOKEN_PART.test(sample));
 }
 
 function detectRot13(value: InputValue): Detection | null {

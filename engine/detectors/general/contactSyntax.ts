@@ -1,4 +1,4 @@
-import { decodePercentEncoding } from '@/engine/shared/percentEncoding';
+import { decodeQuotedPrintable } from '@/engine/shared/quotedPrintable';
 import { parseSchemeFields, resolveEscapes, splitAtUnescaped } from './escapedFields';
 
 /** `name` is in upper case and uses vCard's vocabulary. `types` are lower-case qualifiers such as "work". */
@@ -28,9 +28,7 @@ function parseProperty(line: string): ContactProperty | null {
   const [header, name, parameters = ''] = PROPERTY_PATTERN.exec(line) ?? [];
   if (header === undefined || name === undefined) return null;
   const rawValue = line.slice(header.length);
-  const escapedValue = /QUOTED-PRINTABLE/i.test(parameters)
-    ? decodePercentEncoding(rawValue.replaceAll('%', '%25').replaceAll('=', '%'))
-    : rawValue;
+  const escapedValue = /QUOTED-PRINTABLE/i.test(parameters) ? decodeQuotedPrintable(rawValue) : rawValue;
   return {
     name: name.toUpperCase(),
     types: parameters.toLowerCase().match(TYPE_PATTERN) ?? [],

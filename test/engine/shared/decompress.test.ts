@@ -46,3 +46,9 @@ test('stops at a long run of blocks without output', () => {
 
   expect(decompress(input, 'deflate', OPTIONS).status).toBe('corrupt');
 });
+
+test('ignores zero padding after a gzip file', () => {
+  const input = Buffer.concat([gzipSync(LONG_TEXT), Buffer.alloc(512)]);
+
+  expect(decompress(input, 'gzip', OPTIONS).status).toBe('complete');
+});

@@ -29,3 +29,15 @@ test('rejects a short stream that leaves input unread', () => {
     ),
   ).toEqual(['hex']);
 });
+
+test('reads a short stream whose last code is mostly zero bits', () => {
+  expect(getDecodedText(encodeBase64(deflateRawSync('done ✅ 🚀')), 'deflate')).toBe('done ✅ 🚀');
+});
+
+test('reads repetitive output that is recognized', () => {
+  expect(getKindChain(encodeBase64(deflateRawSync('1700000000')))).toEqual([
+    'base64',
+    'deflate',
+    'unix-timestamp',
+  ]);
+});

@@ -1,3 +1,4 @@
+import { getNoticeMessages } from '@/test/engine/support/decodedOutput';
 import { findCard, getFieldValues, getKindChain } from '@/test/engine/support/inspect';
 
 function parseStructure(hex: string) {
@@ -25,4 +26,10 @@ test('rejects a value with a byte left over', () => {
 
 test('rejects an array longer than the input', () => {
   expect(getKindChain('dd ff ff ff ff a1 61')).toEqual(['hex']);
+});
+
+test('names data above 64 KB and says that it is too large', () => {
+  expect(getNoticeMessages(`dc2710${'81a46e616d65a161'.repeat(10_000)}`, 'msgpack')).toEqual([
+    'Too large to decode (64 KB max)',
+  ]);
 });

@@ -1,3 +1,4 @@
+import { encodeBase64, getNoticeMessages } from '@/test/engine/support/decodedOutput';
 import { findCard, getFieldValues, getKindChain } from '@/test/engine/support/inspect';
 
 function parseStructure(hex: string) {
@@ -21,4 +22,18 @@ test('inspects a string field', () => {
 
 test('rejects a message with a byte left over', () => {
   expect(getKindChain('0a05416c696365109601ff')).toEqual(['hex']);
+});
+
+test('reads a message whose one string makes all its bytes readable', () => {
+  expect(getKindChain(encodeBase64('\n$7c9e6679-7425-40de-944b-e07fc1f90ae7'))).toEqual([
+    'base64',
+    'protobuf',
+    'uuid',
+  ]);
+});
+
+test('names data above 64 KB and says that it is too large', () => {
+  expect(getNoticeMessages('0a05416c696365'.repeat(10_000), 'protobuf')).toEqual([
+    'Too large to decode (64 KB max)',
+  ]);
 });

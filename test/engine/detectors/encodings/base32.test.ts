@@ -1,5 +1,5 @@
 import { getDecodedText } from '@/test/engine/support/decodedOutput';
-import { getTopLevelKinds } from '@/test/engine/support/inspect';
+import { getKindChain, getTopLevelKinds } from '@/test/engine/support/inspect';
 
 test.each([
   ['padded text', 'MZXW6YTBOI======', 'foobar'],
@@ -18,3 +18,14 @@ test.each(['DATABASE', 'html5sec', 'ORDER2024ABC', 'MZXW6YTBOJ======'])(
     expect(getTopLevelKinds(input)).not.toContain('base32');
   },
 );
+
+test('decodes the start of a value that is cut off', () => {
+  expect(getDecodedText('KJSXG5DBOJ2CAZLWMVZHSIDXN5ZGWZLSEB2', 'base32')).toBe('Restart every worker');
+});
+
+test('decodes a long value that has no digit', () => {
+  expect(getKindChain('GAYTCMJQGEYDCIBQGEYTCMBQGEYSAMBRGEYDAMJQGEQDAMJRGEYDAMJQ')).toEqual([
+    'base32',
+    'binary',
+  ]);
+});

@@ -80,3 +80,28 @@ test.each([
 ])('does not read %j as Base64', (input) => {
   expect(getTopLevelKinds(input)).not.toContain('base64');
 });
+
+test.each([
+  ['Windows-1252', Buffer.from('Le dépôt est fermé', 'latin1'), 'Le dépôt est fermé'],
+  ['UTF-16BE without a BOM', Buffer.from(SENTENCE, 'utf16le').swap16(), SENTENCE],
+  ['Cyrillic UTF-16LE without a BOM', Buffer.from('Сервер не отвечает', 'utf16le'), 'Сервер не отвечает'],
+])('decodes text in %s', (_encoding, bytes, expected) => {
+  expect(getDecodedText(encodeBase64(bytes), 'base64')).toBe(expected);
+});
+
+test('does not take MessagePack strings for Windows-1252 text', () => {
+  expect(getKindChain(encodeBase64(Buffer.from('\x92\xa7primary\xa7replica', 'latin1')))).toEqual([
+    'base64',
+    'msgpack',
+  ]);
+});
+
+test('decodes a value after the base64: prefix', () => {
+  expect(getDecodedText(`base64:${encodeBase64(SENTENCE)}`, 'base64')).toBe(SENTENCE);
+});
+
+test('restores a plus that form decoding turned into a space', () => {
+  const text = 'redirect the output > log';
+
+  expect(getDecodedText(encodeBase64(text).replace('+', ' '), 'base64')).toBe(text);
+});

@@ -17,3 +17,12 @@ test('shows groups that are not text as bytes', () => {
 test.each(['1010', '10101010', '100 101 110', '010010000110100'])('does not read %j as binary', (input) => {
   expect(getTopLevelKinds(input)).not.toContain('binary');
 });
+
+test('leaves out a last byte that is cut off', () => {
+  expect(
+    getDecodedText(
+      '01010010 01100101 01110011 01110100 01100001 01110010 01110100 00100000 01110100 01101000 01100101 00100000 01101010 01101111 01100',
+      'binary',
+    ),
+  ).toBe('Restart the jo');
+});

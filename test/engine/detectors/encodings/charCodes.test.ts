@@ -25,3 +25,11 @@ test.each(['[65, 70, 75, 80, 85, 90]', '[100, 101, 102, 103, 104]', '2020, 2021,
     expect(getTopLevelKinds(input)).not.toContain('char-codes');
   },
 );
+
+test('decodes the JSON of a Node.js Buffer', () => {
+  expect(getDecodedText(JSON.stringify(Buffer.from(SENTENCE)), 'char-codes')).toBe(SENTENCE);
+});
+
+test('prefers decimal codes to hex when their output is recognized', () => {
+  expect(getKindChain(Buffer.from('72 101 108 108 111').join(' '))).toEqual(['char-codes', 'char-codes']);
+});

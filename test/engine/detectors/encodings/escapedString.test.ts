@@ -29,3 +29,15 @@ test('leaves a log line with escapes in a quoted part to be searched for values'
 
   expect(inspect(line)[0].children.map(({ kind }) => kind)).toEqual(['ipv4', 'http-date']);
 });
+
+test('decodes the code point escapes of Perl', () => {
+  expect(getDecodedText('\\x{414}\\x{430}', 'escaped-string')).toBe('Да');
+});
+
+test('leaves out a last escape that is cut off', () => {
+  expect(getDecodedText('caf\\u00e9 cr\\u00', 'escaped-string')).toBe('café cr');
+});
+
+test('does not read TeX commands as escapes', () => {
+  expect(getTopLevelKinds('\\textbf{note} \\newline \\times')).not.toContain('escaped-string');
+});

@@ -38,3 +38,10 @@ test.each(['decade', 'deadbeef', 'a1b2c3d', '12 34 56 78', '4242424242424242', '
     expect(getTopLevelKinds(input)).not.toContain('hex');
   },
 );
+
+test.each([
+  ['a Go byte slice', '[]byte{0x48, 0x65, 0x6c, 0x6c, 0x6f}', 'Hello'],
+  ['a byte list after a label', 'payload: 48 65 6c 6c 6f 20 74 68 65 72 65 21', 'Hello there!'],
+])('decodes %s', (_form, input, expected) => {
+  expect(getDecodedText(input, 'hex')).toBe(expected);
+});

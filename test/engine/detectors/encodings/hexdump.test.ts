@@ -46,6 +46,46 @@ test.each([
     TEXT,
   ],
   [
+    'od',
+    '0000000 066101 020154 064143 061545 071553 070040 071541 062563\n0000020 020144 067564 060544 000171\n0000027\n',
+    TEXT,
+  ],
+  [
+    'od -b',
+    '0000000 101 154 154 040 143 150 145 143 153 163 040 160 141 163 163 145\n0000020 144 040 164 157 144 141 171\n0000027\n',
+    TEXT,
+  ],
+  [
+    'od -c',
+    '0000000   A   l   l       c   h   e   c   k   s       p   a   s   s   e\n0000020   d       t   o   d   a   y\n0000027\n',
+    TEXT,
+  ],
+  [
+    'od -tu1',
+    '0000000  65 108 108  32  99 104 101  99 107 115  32 112  97 115 115 101\n0000020 100  32 116 111 100  97 121\n0000027\n',
+    TEXT,
+  ],
+  [
+    'od -tx1c',
+    '0000000  41  6c  6c  20  63  68  65  63  6b  73  20  70  61  73  73  65\n          A   l   l       c   h   e   c   k   s       p   a   s   s   e\n0000020  64  20  74  6f  64  61  79\n          d       t   o   d   a   y\n0000027\n',
+    TEXT,
+  ],
+  [
+    'hexdump -c',
+    '0000000   A   l   l       c   h   e   c   k   s       p   a   s   s   e\n0000010   d       t   o   d   a   y                                    \n0000017\n',
+    TEXT,
+  ],
+  [
+    'od -c of macOS',
+    '0000000    A   l   l       c   h   e   c   k   s       p   a   s   s   e\n0000020    d       t   o   d   a   y                                    \n0000027\n',
+    TEXT,
+  ],
+  [
+    'GDB',
+    '0x404004 <note+0>:\t0x41\t0x6c\t0x6c\t0x20\t0x63\t0x68\t0x65\t0x63\n0x40400c <note+8>:\t0x6b\t0x73\t0x20\t0x70\t0x61\t0x73\t0x73\t0x65\n0x404014 <note+16>:\t0x64\t0x20\t0x74\t0x6f\t0x64\t0x61\t0x79',
+    TEXT,
+  ],
+  [
     'a dump after its command',
     '$ xxd notes\n00000000: 416c 6c20 6368 6563 6b73 2070 6173 7365  All checks passe\n00000010: 6420 746f 6461 79                        d today\n',
     TEXT,
@@ -100,4 +140,28 @@ test('warns about a missing row', () => {
 
 test.each(['2020 12 31', '1990 2000 2010\n2020 2030 2040'])('does not read %j as a hex dump', (input) => {
   expect(getTopLevelKinds(input)).not.toContain('hexdump');
+});
+
+test('decodes the escapes and octal bytes of od -c', () => {
+  expect(getDecodedText('0000000   c   a   f 303 251  \\t   n   o   i   r  \\n\n0000013\n', 'hexdump')).toBe(
+    'café\tnoir\n',
+  );
+});
+
+test('restores a space that was trimmed from the end of an od -c row', () => {
+  expect(
+    getDecodedText(
+      '0000000   f   i   f   t   e   e   n       l   e   t   t   e   r   s\n0000020   e   n   d\n0000023\n',
+      'hexdump',
+    ),
+  ).toBe('fifteen letters end');
+});
+
+test('finds octal offsets after a repeated first row', () => {
+  expect(
+    getDecodedText(
+      '0000000 4141 4141 4141 4141 4141 4141 4141 4141\n*\n0000100 6c41 206c 6863 6365 736b 7020 7361 6573\n0000120 2064 6f74 6164 0079\n0000127\n',
+      'hexdump',
+    ),
+  ).toBe(`${'A'.repeat(64)}${TEXT}`);
 });

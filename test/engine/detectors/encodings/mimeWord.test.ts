@@ -24,3 +24,15 @@ test('warns about an unknown character set', () => {
 test.each(['=?utf-8?x?abc?=', 'is a =? b'])('does not read %j as a MIME word', (input) => {
   expect(getTopLevelKinds(input)).not.toContain('mime-word');
 });
+
+test('decodes the header of a message above 128 KB', () => {
+  const message = `Subject: =?utf-8?q?caf=C3=A9?=\n\n${'Long body. '.repeat(13_000)}`;
+
+  expect(getDecodedText(message, 'mime-word')).toMatch(/^Subject: café/);
+});
+
+test('warns about words after the first 128 KB', () => {
+  expect(getNoticeMessages('=?utf-8?q?word?= '.repeat(8000), 'mime-word')).toEqual([
+    'Only the words in the first 128 KB were decoded',
+  ]);
+});

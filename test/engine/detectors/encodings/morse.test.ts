@@ -23,3 +23,9 @@ test('warns about an unknown code', () => {
 test.each(['...', '- - -', '-.-', '| --- | --- |', '../../..'])('does not read %j as Morse code', (input) => {
   expect(getTopLevelKinds(input)).not.toContain('morse');
 });
+
+test('warns that only the first 128 KB are decoded', () => {
+  expect(getNoticeMessages('.- -... '.repeat(17_000), 'morse')).toEqual([
+    'Only the first 128 KB were decoded',
+  ]);
+});

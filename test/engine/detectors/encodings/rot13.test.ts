@@ -23,3 +23,7 @@ test.each(['The build is green', 'Szczęśliwego nowego roku', 'kubectl get svc'
     expect(getTopLevelKinds(input)).not.toContain('rot13');
   },
 );
+
+test('decodes words joined by underscores after a mixed-case prefix', () => {
+  expect(getDecodedText('qrzbPGS{guvf_vf_gur_nafjre}', 'rot13')).toBe('demoCTF{this_is_the_answer}');
+});

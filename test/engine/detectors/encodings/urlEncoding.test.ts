@@ -21,10 +21,21 @@ test('keeps the plus of Base64', () => {
   expect(getDecodedText('q83v+SNFZ4k%3D', 'url-encoding')).toBe('q83v+SNFZ4k=');
 });
 
-test('offers the other reading of a plus', () => {
+test('says how a plus was read', () => {
   expect(getFieldValues(findCard('Hello+there%21', 'url-encoding'))).toMatchObject({
-    'With + kept': 'Hello+there!',
+    'Plus signs': 'Read as spaces',
   });
+});
+
+test('shows no spelling of a password that is not masked', () => {
+  const { fields, secrets } = findCard('{"password":"p%40ss+word123"}', 'url-encoding');
+  const spellings = fields.map((field) => field.value).filter((value) => value.includes('word123'));
+
+  expect(secrets).toEqual(expect.arrayContaining(spellings));
+});
+
+test('leaves out a last character that is cut off', () => {
+  expect(getDecodedText(encodeURIComponent('Привет').slice(0, -2), 'url-encoding')).toBe('Приве');
 });
 
 test('decodes double encoding as two layers', () => {
