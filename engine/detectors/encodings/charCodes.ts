@@ -79,8 +79,13 @@ function detectConversion(value: string): Detection | null {
   return codes.length > 0 ? createDetection(describeCodePoints(codes), 'Conversion calls', true) : null;
 }
 
-function describeList(text: string, radix: number): DecodedOutput | null {
-  return describeCodes((text.match(/-?\d+/g) ?? []).map((token) => parseInt(token, radix)));
+function parseList(text: string, radix: number): number[] {
+  return (text.match(/-?\d+/g) ?? []).map((token) => parseInt(token, radix));
+}
+
+/** Scripts without spaces take three bytes for a character, a pattern that other numbers rarely follow. */
+function isMultibyteText(output: InputValue, codeCount: number): boolean {
+  return typeof output === 'string' && codeCount > 2 * output.length && isWordLike(output);
 }
 
 function detectNumberList(text: string, workBudget: WorkBudget): Detection | null {
@@ -88,9 +93,11 @@ function detectNumberList(text: string, workBudget: WorkBudget): Detection | nul
   if (text.split(/\d+/, MIN_LIST_LENGTH + 1).length <= MIN_LIST_LENGTH) return null;
   if (!workBudget.reserve(text.length * LIST_COST_PER_CHARACTER)) return null;
 
-  const decimal = describeList(text, 10);
-  if (decimal && spellsWords(decimal.output)) return createDetection(decimal, 'Decimal', true);
-  const octal = OCTAL_LIST_START.test(text) && !/[89-]/.test(text) ? describeList(text, 8) : null;
+  const codes = parseList(text, 10);
+  const decimal = describeCodes(codes);
+  if (decimal && (spellsWords(decimal.output) || isMultibyteText(decimal.output, codes.length)))
+    return createDetection(decimal, 'Decimal', true);
+  const octal = OCTAL_LIST_START.test(text) && !/[89-]/.test(text) ? describeCodes(parseList(text, 8)) : null;
   if (octal && spellsWords(octal.output)) return createDetection(octal, 'Octal', true);
   return createDetection(decimal, 'Decimal', false);
 }
@@ -99,7 +106,7 @@ function detectCharCodes(value: InputValue, { workBudget }: DetectOptions): Dete
   if (typeof value !== 'string') return null;
   const bufferCodes = BUFFER_JSON.exec(value)?.[1];
   if (bufferCodes !== undefined && workBudget.reserve(bufferCodes.length * LIST_COST_PER_CHARACTER))
-    return createDetection(describeList(bufferCodes, 10), 'Node.js Buffer', true);
+    return createDetection(describeCodes(parseList(bufferCodes, 10)), 'Node.js Buffer', true);
   if (CODE_POINT_START.test(value)) return detectCodePoints(value);
   return CONVERSION_START.test(value)
     ? detectConversion(value)

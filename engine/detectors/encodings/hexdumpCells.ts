@@ -12,6 +12,8 @@ const THREE_DIGIT_CELL = / \d{3}\b/;
 const OFFSET_LENGTH = 7;
 const CELL_WIDTH = 4;
 const MAX_CELL_COUNT = 16;
+/** More lines than a real dump of 1 MB has. It bounds the work on a text that only starts like one. */
+const MAX_LINE_COUNT = 32_768;
 
 const BYTES_BY_ESCAPE: Record<string, number> = {
   '\\0': 0,
@@ -51,7 +53,9 @@ function convertRow(line: string, nextLine: string, parseCell: (cell: string) =>
 }
 
 function convertRows(text: string, numberRadix: number): string {
-  const lines = text.split('\n').filter((line) => line !== '' && !CONTINUATION_ROW.test(line));
+  const lines = text
+    .split('\n', MAX_LINE_COUNT)
+    .filter((line) => line !== '' && !CONTINUATION_ROW.test(line));
   const hasNumberCells = lines.some((line) => TWO_DIGIT_CELL.test(line));
   const parseCell = hasNumberCells
     ? (cell: string): number => parseInt(cell, numberRadix)

@@ -10,7 +10,7 @@ import { compact } from '@/utils/compact';
 import { decodeCharset } from './charset';
 
 /** RFC 2047, with the optional language of RFC 2231. */
-const ENCODED_WORD = /=\?([\w.:-]{1,40})(?:\*[\w-]{1,35})?\?([bq])\?([^?\n]{0,8192})\?=/gi;
+const ENCODED_WORD = /=\?([\w.:-]{1,40})(?:\*[\w-]{1,35})?\?([bq])\?([^?\n]*)\?=/gi;
 const UNFOLDED_LINE_BREAK = /\n(?![ \t]|=\?)/;
 /** Encoded words occur only in headers, which mail servers limit to about this size. */
 const MAX_DECODED_LENGTH = 128 * 1024;

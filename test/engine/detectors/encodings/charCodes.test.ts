@@ -33,3 +33,7 @@ test('decodes the JSON of a Node.js Buffer', () => {
 test('prefers decimal codes to hex when their output is recognized', () => {
   expect(getKindChain(Buffer.from('72 101 108 108 111').join(' '))).toEqual(['char-codes', 'char-codes']);
 });
+
+test('decodes the UTF-8 bytes of a script without spaces', () => {
+  expect(getDecodedText(Buffer.from('接続できません').join(' '), 'char-codes')).toBe('接続できません');
+});

@@ -36,3 +36,9 @@ test('warns about words after the first 128 KB', () => {
     'Only the words in the first 128 KB were decoded',
   ]);
 });
+
+test('decodes a word far above the 75 characters that RFC 2047 allows', () => {
+  const text = 'long '.repeat(2000);
+
+  expect(getDecodedText(`=?utf-8?q?${text.replaceAll(' ', '_')}?=`, 'mime-word')).toBe(text);
+});
