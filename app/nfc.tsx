@@ -5,7 +5,7 @@ import { MessageScreen } from '@/components/layout/MessageScreen';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { useServices } from '@/contexts/ServicesContext';
 import { goBack } from '@/hooks/navigation';
-import { useNfcRead } from '@/hooks/useNfcRead';
+import { useNfcRead } from '@/hooks/inputs/useNfcRead';
 import { formatCount } from '@/utils/format';
 
 const TITLE = 'Read NFC';
@@ -31,7 +31,7 @@ const FAILURES = {
 
 export default function NfcScreen(): ReactElement {
   const { nfc } = useServices();
-  const { result, readAgain } = useNfcRead();
+  const { result, restartRead } = useNfcRead();
 
   if (result === null || result.status === 'canceled') {
     return (
@@ -55,7 +55,7 @@ export default function NfcScreen(): ReactElement {
   }
   if (result.status === 'read') {
     return (
-      <ScreenLayout title={TITLE} footer={<TextButton label="Read again" onPress={readAgain} />}>
+      <ScreenLayout title={TITLE} footer={<TextButton label="Read again" onPress={restartRead} />}>
         <ValueChoices
           headline={`${formatCount(result.records.length, 'record')} found`}
           values={result.records}
@@ -68,7 +68,7 @@ export default function NfcScreen(): ReactElement {
     <MessageScreen
       title={TITLE}
       {...FAILURES[result.status]}
-      action={{ label: 'Try again', onPress: readAgain }}
+      action={{ label: 'Try again', onPress: restartRead }}
     />
   );
 }

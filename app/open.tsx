@@ -7,8 +7,8 @@ import { MessageScreen } from '@/components/layout/MessageScreen';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { goHome } from '@/hooks/navigation';
-import { useOpenFile } from '@/hooks/useOpenFile';
-import { useReceivedItem } from '@/hooks/useReceivedItem';
+import { useOpenFile } from '@/hooks/inputs/useOpenFile';
+import { useReceivedItem } from '@/hooks/inputs/useReceivedItem';
 import { formatCount } from '@/utils/format';
 
 const PROGRESS_MESSAGES = {
@@ -21,13 +21,13 @@ const PROGRESS_MESSAGES = {
 export default function OpenScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const receivedItem = useReceivedItem(id);
-  const { state, pickFile, chooseAgain } = useOpenFile(receivedItem);
+  const { state, pickFile, resetSelection } = useOpenFile(receivedItem);
   const title = receivedItem ? 'Inspect' : 'Open File/Photo';
 
   if (state.step === 'failed') {
     const action = receivedItem
       ? { label: 'Go to Home', onPress: goHome }
-      : { label: 'Choose again', onPress: chooseAgain };
+      : { label: 'Choose again', onPress: resetSelection };
     return <MessageScreen title={title} {...state.failure} action={action} />;
   }
   return (

@@ -7,7 +7,7 @@ import { FeatureList } from '@/components/pro/FeatureList';
 import { PurchaseControls } from '@/components/pro/PurchaseControls';
 import { useEntitlement } from '@/contexts/EntitlementContext';
 import { goBack } from '@/hooks/navigation';
-import { usePurchase } from '@/hooks/usePurchase';
+import { usePurchase } from '@/hooks/lookups/usePurchase';
 
 export default function ProScreen(): ReactElement {
   const { origin } = useLocalSearchParams<{ origin?: 'lookup' }>();

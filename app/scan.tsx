@@ -3,7 +3,7 @@ import { LiveScanner } from '@/components/inputs/LiveScanner';
 import { MessageScreen } from '@/components/layout/MessageScreen';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { useServices } from '@/contexts/ServicesContext';
-import { useCameraPermission } from '@/hooks/useCameraPermission';
+import { useCameraPermission } from '@/hooks/inputs/useCameraPermission';
 
 const TITLE = 'Scan Code';
 const CAMERA_USAGE = 'Legible uses the camera only to read barcodes and QR codes. Nothing is recorded.';

@@ -1,4 +1,4 @@
-/** Selects syntax colouring. A `bytes` value is contiguous lower-case hex and is displayed as a hex view. */
+/** Selects syntax coloring. A `bytes` value is contiguous lower-case hex and is displayed as a hex view. */
 export type ValueFormat = 'text' | 'json' | 'xml' | 'bytes';
 
 export type Field = {

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CardDetail } from '@/components/card/CardDetail';
 import { InspectionLoader } from '@/components/inspect/InspectionLoader';
-import { findCardByPath } from '@/hooks/cardLocation';
+import { findCardByPath } from '@/hooks/inspect/cardLocation';
 
 export default function CardDetailScreen(): ReactElement {
   const { id, path = '0' } = useLocalSearchParams<{ id: string; path?: string }>();

@@ -2,7 +2,7 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DeletionConfirmation } from '@/components/history/DeletionConfirmation';
 import { formatHistoryLimit } from '@/components/settings/settingLabels';
-import { useRetentionChange } from '@/hooks/useRetentionChange';
+import { useRetentionChange } from '@/hooks/history/useRetentionChange';
 import { HISTORY_LIMIT_CHOICES } from '@/types/settings';
 
 export default function ConfirmHistoryLimitScreen(): ReactElement {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DeletionConfirmation } from '@/components/history/DeletionConfirmation';
-import { useRetentionChange } from '@/hooks/useRetentionChange';
+import { useRetentionChange } from '@/hooks/history/useRetentionChange';
 
 export default function ConfirmHistoryOffScreen(): ReactElement {
   const { countDeletions, applyChanges } = useRetentionChange();

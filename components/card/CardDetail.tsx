@@ -12,7 +12,7 @@ import { ColorSwatch } from '@/components/previews/ColorSwatch';
 import { ImagePreview } from '@/components/previews/ImagePreview';
 import { ValidityTimeline } from '@/components/previews/ValidityTimeline';
 import { type Card, getKindLabel } from '@/engine';
-import { type CardLocation, openValue } from '@/hooks/cardLocation';
+import { type CardLocation, openValue } from '@/hooks/inspect/cardLocation';
 import { SPACING } from '@/utils/theme';
 import { CardHeading } from './CardHeading';
 import { FieldRow } from './FieldRow';

@@ -5,7 +5,7 @@ import { CopyButton } from '@/components/base/CopyButton';
 import { LinkButton } from '@/components/base/LinkButton';
 import { ErrorLine } from '@/components/base/NoticeLine';
 import { Section } from '@/components/base/Section';
-import { useCreateInspection } from '@/hooks/useCreateInspection';
+import { useCreateInspection } from '@/hooks/inspect/useCreateInspection';
 import type { Field } from '@/types/field';
 import { sanitizeDisplayText } from '@/utils/displayText';
 import { truncateText } from '@/utils/format';

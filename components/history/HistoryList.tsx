@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/base/EmptyState';
 import { Icon } from '@/components/base/Icon';
 import { UnderlinedInput } from '@/components/base/UnderlinedInput';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useHistorySearch } from '@/hooks/useHistorySearch';
+import { useHistorySearch } from '@/hooks/history/useHistorySearch';
 import type { HistoryEntry } from '@/storage/history/entry';
 import { formatDayTitle, groupEntriesByDay } from '@/storage/history/formatEntry';
 import { SPACING } from '@/utils/theme';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { BlockButton } from '@/components/base/BlockButton';
 import { Icon } from '@/components/base/Icon';
 import { ErrorLine } from '@/components/base/NoticeLine';
-import { usePaste } from '@/hooks/usePaste';
+import { usePaste } from '@/hooks/inputs/usePaste';
 
 export function PasteButton(): ReactElement {
   const { errorMessage, isPasting, pasteClipboard } = usePaste();

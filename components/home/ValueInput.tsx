@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/base/IconButton';
 import { ErrorLine } from '@/components/base/NoticeLine';
 import { UnderlinedInput } from '@/components/base/UnderlinedInput';
-import { useCreateInspection } from '@/hooks/useCreateInspection';
+import { useCreateInspection } from '@/hooks/inspect/useCreateInspection';
 import type { InspectionSource } from '@/types/inspection';
 import { SPACING } from '@/utils/theme';
 

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/base/IconButton';
 import { ErrorLine } from '@/components/base/NoticeLine';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { useServices } from '@/contexts/ServicesContext';
-import { useScanInspection } from '@/hooks/useScanInspection';
+import { useScanInspection } from '@/hooks/inputs/useScanInspection';
 import { FIXED_COLORS, SPACING } from '@/utils/theme';
 import { ScanFrame } from './ScanFrame';
 

@@ -8,7 +8,7 @@ import { TouchTarget } from '@/components/base/TouchTarget';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { flattenCards, getKindLabel, inspectValue } from '@/engine';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useCreateInspection } from '@/hooks/useCreateInspection';
+import { useCreateInspection } from '@/hooks/inspect/useCreateInspection';
 import type { LabeledValue } from '@/types/inputs';
 import type { InspectionSource } from '@/types/inspection';
 import { sanitizeDisplayText } from '@/utils/displayText';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LinkButton } from '@/components/base/LinkButton';
 import { useTheme } from '@/contexts/ThemeContext';
 import { type Card, getKindLabel, hasProblem } from '@/engine';
-import { type CardLocation, getChildLocation, openCard } from '@/hooks/cardLocation';
+import { type CardLocation, getChildLocation, openCard } from '@/hooks/inspect/cardLocation';
 import { compact } from '@/utils/compact';
 import { SPACING } from '@/utils/theme';
 import { CardRow } from './CardRow';

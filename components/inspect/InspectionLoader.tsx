@@ -3,7 +3,7 @@ import { EmptyState } from '@/components/base/EmptyState';
 import { MessageScreen } from '@/components/layout/MessageScreen';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { goHome } from '@/hooks/navigation';
-import { type DecodedInspection, useInspection } from '@/hooks/useInspection';
+import { type DecodedInspection, useInspection } from '@/hooks/inspect/useInspection';
 
 type InspectionLoaderProps = {
   id: string;

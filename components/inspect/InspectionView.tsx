@@ -6,7 +6,7 @@ import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { getKindLabel } from '@/engine';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { DecodedInspection } from '@/hooks/useInspection';
+import type { DecodedInspection } from '@/hooks/inspect/useInspection';
 import { SPACING } from '@/utils/theme';
 import { CardTree } from './CardTree';
 import { RawInput } from './RawInput';

@@ -5,7 +5,7 @@ import { CodeText } from '@/components/base/CodeText';
 import { Icon } from '@/components/base/Icon';
 import { LinkButton } from '@/components/base/LinkButton';
 import { TouchTarget } from '@/components/base/TouchTarget';
-import { openValue } from '@/hooks/cardLocation';
+import { openValue } from '@/hooks/inspect/cardLocation';
 import { openInspection } from '@/hooks/navigation';
 import type { Inspection, InspectionSource } from '@/types/inspection';
 import { createExcerpt } from '@/utils/excerpt';

@@ -5,7 +5,7 @@ import { MessageScreen } from './MessageScreen';
 
 /** Replaces a screen or layout that threw while rendering. */
 export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
-  function recover(): void {
+  function restartAtHome(): void {
     goHome();
     void retry();
   }
@@ -15,7 +15,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
       title="Legible"
       headline="Something went wrong"
       message="This screen could not be shown. Your history is safe, and no report was sent anywhere."
-      action={{ label: 'Go to Home', onPress: recover }}
+      action={{ label: 'Go to Home', onPress: restartAtHome }}
     />
   );
 }

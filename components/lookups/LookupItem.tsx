@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { ErrorLine, NoticeLine } from '@/components/base/NoticeLine';
-import { useNetworkAction } from '@/hooks/useNetworkAction';
+import { useNetworkAction } from '@/hooks/lookups/useNetworkAction';
 import { findDestination } from '@/network/destination';
 import type { ActionType, LookupRequest } from '@/types/action';
 import { SPACING } from '@/utils/theme';

@@ -7,7 +7,7 @@ import { TouchTarget } from '@/components/base/TouchTarget';
 import { useEntitlement } from '@/contexts/EntitlementContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { Purchase } from '@/hooks/usePurchase';
+import type { Purchase } from '@/hooks/lookups/usePurchase';
 import type { Notice } from '@/types/notice';
 import { SPACING } from '@/utils/theme';
 

@@ -4,7 +4,7 @@ import { CodeBlock } from '@/components/base/CodeBlock';
 import { CopyButton } from '@/components/base/CopyButton';
 import { TextButton } from '@/components/base/TextButton';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { openQrCode, type ValueLocation } from '@/hooks/cardLocation';
+import { openQrCode, type ValueLocation } from '@/hooks/inspect/cardLocation';
 import type { Field } from '@/types/field';
 import { getBlockText, splitIntoBlocks } from '@/utils/codeLines';
 import { sanitizeDisplayText } from '@/utils/displayText';

@@ -23,9 +23,9 @@ function createStoreScenario(behavior: StoreBehavior): Scenario {
   };
 }
 
-function createNetworkScenario(respond: Responder): Scenario {
+function createNetworkScenario(createResponse: Responder): Scenario {
   return (services) => {
-    services.networkActions = createFakeNetworkActions(respond);
+    services.networkActions = createFakeNetworkActions(createResponse);
   };
 }
 

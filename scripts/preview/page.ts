@@ -23,7 +23,7 @@ export async function openPreview(
 }
 
 /** Presses the first visible control with the accessible `name`. */
-export async function press(
+export async function pressControl(
   page: Page,
   name: string | RegExp,
   role: 'button' | 'tab' | 'switch' | 'radio' = 'button',
@@ -33,7 +33,7 @@ export async function press(
 
 export async function pasteValue(page: Page, value: string): Promise<void> {
   await page.evaluate((text) => navigator.clipboard.writeText(text), value);
-  await press(page, 'Paste');
+  await pressControl(page, 'Paste');
 }
 
 export async function waitForText(page: Page, text: string | RegExp): Promise<void> {

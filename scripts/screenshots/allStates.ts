@@ -19,7 +19,7 @@ export async function openState(
 ): Promise<Page> {
   const scenarios = [...(state.scenarios ?? []), ...(options.scenarios ?? [])];
   const page = await openPreview(browser, baseUrl, { ...options, path: state.path, scenarios });
-  await state.prepare?.(page);
+  await state.preparePage?.(page);
   await page.waitForTimeout(RENDER_DELAY_MILLISECONDS);
   return page;
 }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from 'playwright-core';
 import { createLargeJson, createLayeredSample, createSampleJwt, encodeBase64 } from '@/dev/sampleValues';
-import { pasteValue, press, waitForText } from '@/scripts/preview/page';
+import { pasteValue, pressControl, waitForText } from '@/scripts/preview/page';
 import type { ScreenState } from './screenState';
 
 const LOOK_ALIKE_URL = 'https://xn--exmple-4nf.com/login?next=aHR0cHM6Ly9leGFtcGxlLm9yZw&t=1799755200';
@@ -17,23 +17,23 @@ function encodeRepeatedly(text: string, layerCount: number): string {
 
 /** Pastes `value`, then presses each of `controlNames`. */
 function createState(name: string, value: string, ...controlNames: (string | RegExp)[]): ScreenState {
-  async function prepare(page: Page): Promise<void> {
+  async function preparePage(page: Page): Promise<void> {
     await pasteValue(page, value);
     await waitForText(page, /^Pasted/);
-    for (const controlName of controlNames) await press(page, controlName);
+    for (const controlName of controlNames) await pressControl(page, controlName);
   }
-  return { name, prepare };
+  return { name, preparePage };
 }
 
 export const CORE_STATES: ScreenState[] = [
   { name: 'home-empty' },
-  { name: 'home-typing', prepare: (page) => page.getByLabel('Type a value').fill('#ff6b35') },
+  { name: 'home-typing', preparePage: (page) => page.getByLabel('Type a value').fill('#ff6b35') },
   {
     name: 'home-clipboard-refused',
     scenarios: ['clipboard-refused'],
-    prepare: (page) => press(page, 'Paste'),
+    preparePage: (page) => pressControl(page, 'Paste'),
   },
-  { name: 'home-too-large', prepare: (page) => pasteValue(page, 'a'.repeat(1_100_000)) },
+  { name: 'home-too-large', preparePage: (page) => pasteValue(page, 'a'.repeat(1_100_000)) },
   createState('inspect-one-card', '8.8.8.8'),
   createState('inspect-jwt', createSampleJwt(-3)),
   createState('inspect-several', LOOK_ALIKE_URL),
@@ -48,7 +48,7 @@ export const CORE_STATES: ScreenState[] = [
   {
     name: 'inspect-decoding',
     scenarios: ['paint-stalled'],
-    prepare: (page) => pasteValue(page, createLargeJson(500)),
+    preparePage: (page) => pasteValue(page, createLargeJson(500)),
   },
   { name: 'inspect-deleted', path: '/inspect/deleted' },
   createState('card-jwt-expired', createSampleJwt(-3), /^JWT/),

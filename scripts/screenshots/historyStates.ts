@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { pasteValue, press, waitForText } from '@/scripts/preview/page';
+import { pasteValue, pressControl, waitForText } from '@/scripts/preview/page';
 import type { ScreenState } from './screenState';
 
 async function swipeSecondRow(page: Page): Promise<void> {
@@ -21,43 +21,43 @@ async function failToSave(page: Page): Promise<void> {
 function createHistoryState(
   name: string,
   scenarios: string[],
-  prepare?: ScreenState['prepare'],
+  preparePage?: ScreenState['preparePage'],
 ): ScreenState {
-  return { name: `history-${name}`, path: '/history', scenarios, prepare };
+  return { name: `history-${name}`, path: '/history', scenarios, preparePage };
 }
 
 /** Opens Settings, then presses each of `controls`. */
 function createSettingsState(
   name: string,
   scenarios: string[],
-  ...controls: [name: string | RegExp, role?: Parameters<typeof press>[2]][]
+  ...controls: [name: string | RegExp, role?: Parameters<typeof pressControl>[2]][]
 ): ScreenState {
-  async function prepare(page: Page): Promise<void> {
-    for (const control of controls) await press(page, ...control);
+  async function preparePage(page: Page): Promise<void> {
+    for (const control of controls) await pressControl(page, ...control);
   }
-  return { name: `settings-${name}`, path: '/settings', scenarios, prepare };
+  return { name: `settings-${name}`, path: '/settings', scenarios, preparePage };
 }
 
 export const HISTORY_STATES: ScreenState[] = [
   { name: 'home-recent', scenarios: ['history'] },
   { name: 'home-history-off', scenarios: ['history-off'] },
-  { name: 'inspect-save-failure', scenarios: ['storage-full'], prepare: failToSave },
+  { name: 'inspect-save-failure', scenarios: ['storage-full'], preparePage: failToSave },
   createHistoryState('empty', []),
   createHistoryState('days', ['history']),
   createHistoryState('search', ['history'], (page) => page.getByLabel('Search').fill('json')),
   createHistoryState('search-no-match', ['history'], (page) => page.getByLabel('Search').fill('zebra')),
   createHistoryState('swiped', ['history'], swipeSecondRow),
-  createHistoryState('confirm-clear', ['history'], (page) => press(page, 'Clear all')),
+  createHistoryState('confirm-clear', ['history'], (page) => pressControl(page, 'Clear all')),
   createHistoryState('off', ['history-off']),
   createHistoryState('unreadable', ['history-unreadable']),
   createHistoryState('newer-format', ['history-newer-format']),
   {
     name: 'history-save-failure',
     scenarios: ['history', 'storage-full'],
-    async prepare(page) {
+    async preparePage(page) {
       await failToSave(page);
-      await press(page, 'Back');
-      await press(page, 'History', 'tab');
+      await pressControl(page, 'Back');
+      await pressControl(page, 'History', 'tab');
     },
   },
   createSettingsState('main', []),
@@ -74,9 +74,9 @@ export const HISTORY_STATES: ScreenState[] = [
   {
     name: 'settings-resolver-invalid',
     path: '/settings/custom-resolver',
-    async prepare(page) {
+    async preparePage(page) {
       await page.getByLabel('DNS-over-HTTPS address').fill('http://dns.example.com');
-      await press(page, 'Save');
+      await pressControl(page, 'Save');
     },
   },
 ];

@@ -1,4 +1,4 @@
-import { press, waitForText } from '@/scripts/preview/page';
+import { pressControl, waitForText } from '@/scripts/preview/page';
 import type { ScreenState } from './screenState';
 
 /** Starts on Home with `scenarios`, then presses each of `controlNames`. */
@@ -6,8 +6,8 @@ function createState(name: string, scenarios: string[], ...controlNames: (string
   return {
     name,
     scenarios,
-    async prepare(page) {
-      for (const controlName of controlNames) await press(page, controlName);
+    async preparePage(page) {
+      for (const controlName of controlNames) await pressControl(page, controlName);
     },
   };
 }
@@ -30,7 +30,7 @@ export const INPUT_STATES: ScreenState[] = [
   ...['url', 'image'].map((state): ScreenState => ({
     name: `share-${state}`,
     scenarios: [`share-${state}`],
-    prepare: (page) => waitForText(page, /^Shared/),
+    preparePage: (page) => waitForText(page, /^Shared/),
   })),
   ...['too-large', 'unreadable'].map((state) => createState(`share-${state}`, [`share-${state}`])),
 ];

@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { pasteValue, press } from '@/scripts/preview/page';
+import { pasteValue, pressControl } from '@/scripts/preview/page';
 import type { ScreenState } from './screenState';
 
 type SampleCard = { value: string; kind: RegExp };
@@ -19,10 +19,10 @@ function createLookupState(
   scenarios: string[],
   buttonName?: RegExp,
 ): ScreenState {
-  async function prepare(page: Page): Promise<void> {
+  async function preparePage(page: Page): Promise<void> {
     await pasteValue(page, card.value);
-    await press(page, card.kind);
-    if (buttonName) await press(page, buttonName);
+    await pressControl(page, card.kind);
+    if (buttonName) await pressControl(page, buttonName);
     await page.waitForTimeout(500);
     await page
       .getByRole('button', { name: buttonName ?? /\(network\)/ })
@@ -32,7 +32,7 @@ function createLookupState(
         buttonName ? ('start' as const) : ('center' as const),
       );
   }
-  return { name: `lookup-${name}`, scenarios, prepare };
+  return { name: `lookup-${name}`, scenarios, preparePage };
 }
 
 function createProState(name: string, scenarios: string[], buttonName?: string | RegExp): ScreenState {
@@ -40,7 +40,7 @@ function createProState(name: string, scenarios: string[], buttonName?: string |
     name: `pro-${name}`,
     scenarios,
     path: '/pro',
-    prepare: buttonName ? (page) => press(page, buttonName) : undefined,
+    preparePage: buttonName ? (page) => pressControl(page, buttonName) : undefined,
   };
 }
 

@@ -5,5 +5,5 @@ export type ScreenState = {
   name: string;
   scenarios?: string[];
   path?: string;
-  prepare?: (page: Page) => Promise<void>;
+  preparePage?: (page: Page) => Promise<void>;
 };

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 import { createSampleJwt } from '@/dev/sampleValues';
 import { createFakeServices } from '@/test/fakes/services';
 import { recordRequests } from '@/test/support/recordRequests';
-import { press, renderInspection } from '@/test/support/renderApp';
+import { pressControl, renderInspection } from '@/test/support/renderApp';
 
 test('shows the algorithm, the claims and "Expired" for a pasted JWT with a past expiry', async () => {
   await renderInspection(createSampleJwt(-3));
@@ -17,7 +17,7 @@ test('decodes a JWT without a request', async () => {
   const getRequests = recordRequests(services);
 
   await renderInspection(createSampleJwt(-3), services);
-  await press('JWT');
+  await pressControl('JWT');
 
   expect(getRequests()).toEqual([]);
 });

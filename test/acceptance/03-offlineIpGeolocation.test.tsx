@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { createFakeServices } from '@/test/fakes/services';
 import { recordRequests } from '@/test/support/recordRequests';
-import { press, renderInspection } from '@/test/support/renderApp';
+import { pressControl, renderInspection } from '@/test/support/renderApp';
 
 test('shows the country name and flag of a public IPv4 address', async () => {
   await renderInspection('8.8.8.8');
@@ -14,7 +14,7 @@ test('locates an address without a request', async () => {
   const getRequests = recordRequests(services);
 
   await renderInspection('8.8.8.8', services);
-  await press('IPv4 address');
+  await pressControl('IPv4 address');
 
   expect(getRequests()).toEqual([]);
 });

@@ -1,15 +1,15 @@
 import { screen } from 'expo-router/testing-library';
 import { SCANNER_TEST_ID } from '@/test/fakes/inputServices';
 import { createFakeServices } from '@/test/fakes/services';
-import { press, renderApp } from '@/test/support/renderApp';
+import { pressControl, renderApp } from '@/test/support/renderApp';
 
 test('explains a denied camera permission and offers Open Settings', async () => {
   const services = createFakeServices();
   services.camera.getPermission.mockResolvedValue('denied');
   await renderApp(services);
 
-  await press('Scan Code');
-  await press('Open Settings');
+  await pressControl('Scan Code');
+  await pressControl('Open Settings');
 
   expect(screen.getByText(/uses the camera only to read barcodes/)).toBeOnTheScreen();
   expect(screen.queryByTestId(SCANNER_TEST_ID)).toBeNull();

@@ -1,6 +1,6 @@
 import { createFakeServices } from '@/test/fakes/services';
 import { listAddressRows, restartApp, swipeRow } from '@/test/support/history';
-import { pasteValue, press, renderApp } from '@/test/support/renderApp';
+import { pasteValue, pressControl, renderApp } from '@/test/support/renderApp';
 
 test('deletes one of three inspections with a swipe, and it stays deleted after a restart', async () => {
   const ids = ['first', 'second', 'third'];
@@ -8,13 +8,13 @@ test('deletes one of three inspections with a swipe, and it stays deleted after 
   await renderApp(services);
   for (const value of ['10.0.0.1', '10.0.0.2', '10.0.0.3']) {
     await pasteValue(services, value);
-    await press('Back');
+    await pressControl('Back');
   }
-  await press('History', 'tab');
+  await pressControl('History', 'tab');
   expect(listAddressRows()).toEqual(['10.0.0.3', '10.0.0.2', '10.0.0.1']);
 
   await swipeRow('second', 120);
-  await press('Delete');
+  await pressControl('Delete');
   expect(listAddressRows()).toEqual(['10.0.0.3', '10.0.0.1']);
 
   await restartApp(services, 'History');

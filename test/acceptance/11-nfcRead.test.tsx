@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { decodeNdefRecords } from '@/services/inputs/ndef';
 import { createFakeServices } from '@/test/fakes/services';
-import { press, renderApp } from '@/test/support/renderApp';
+import { pressControl, renderApp } from '@/test/support/renderApp';
 
 const URI_RECORD = { tnf: 1, type: [0x55], payload: [0x04, ...Buffer.from('example.com/tag')] };
 
@@ -10,8 +10,8 @@ test("lists a tag's URI record and inspects it", async () => {
   services.nfc.readTag.mockResolvedValue({ status: 'read', records: decodeNdefRecords([URI_RECORD]) });
   await renderApp(services);
 
-  await press('Read NFC');
-  await press('https://example.com/tag');
+  await pressControl('Read NFC');
+  await pressControl('https://example.com/tag');
 
   expect(screen.getByRole('heading', { name: 'Inspect' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Domain' })).toHaveTextContent(/example\.com/);

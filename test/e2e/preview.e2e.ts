@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, before, beforeEach, describe, test } from 'node:test';
 import { createLargeJson, createLayeredSample, createSampleJwt } from '@/dev/sampleValues';
 import { launchBrowser } from '@/scripts/preview/browser';
-import { openPreview, pasteValue, press, waitForText } from '@/scripts/preview/page';
+import { openPreview, pasteValue, pressControl, waitForText } from '@/scripts/preview/page';
 import { startPreviewServer } from '@/scripts/preview/server';
 import { ALL_STATES, openState } from '@/scripts/screenshots/allStates';
 import { findLayoutFaults } from './findLayoutFaults';
@@ -47,15 +47,15 @@ describe('inspecting a value', () => {
 
   test('typed Base64 shows its formatted JSON in place', async () => {
     await page.getByLabel('Type a value').fill('eyJhIjoxfQ==');
-    await press(page, 'Inspect');
+    await pressControl(page, 'Inspect');
 
     assert.match(await readText(page.getByRole('button', { name: /^JSON/ })), /\{\n"a": 1\n\}/);
   });
 
   test('a copied field reaches the clipboard', async () => {
     await pasteValue(page, '#ff6b35');
-    await press(page, /^Colour/);
-    await press(page, 'Copy RGB');
+    await pressControl(page, /^Colour/);
+    await pressControl(page, 'Copy RGB');
 
     assert.equal(await page.evaluate(() => navigator.clipboard.readText()), 'rgb(255, 107, 53)');
   });
@@ -74,15 +74,15 @@ describe('inspecting a value', () => {
     await pasteValue(page, 'DE89370400440532013000');
     await waitForText(page, /Valid checksum/);
     await page.goto(`${server.url}/history`);
-    await press(page, /^IBAN/);
+    await pressControl(page, /^IBAN/);
 
     assert.match(await readText(page.getByRole('button', { name: /Valid checksum/ })), /Germany/);
   });
 
   test('the full view of a large value renders only its first part', async () => {
     await pasteValue(page, createLargeJson(9000));
-    await press(page, /^JSON/);
-    await press(page, /^Show all/);
+    await pressControl(page, /^JSON/);
+    await pressControl(page, /^Show all/);
     await waitForText(page, 'Request 5 completed');
 
     assert.equal(await page.getByText('Request 8999 completed').count(), 0);

@@ -1,6 +1,8 @@
 /** The size that plugins/withAsyncStorageSize.js sets. */
 export const DATABASE_SIZE_MEGABYTES = 100;
 
+export const STORAGE_ERROR = new Error('disk I/O error');
+
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_READABLE_ROW_BYTES = 2 * BYTES_PER_MEGABYTE;
 

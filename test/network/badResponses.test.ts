@@ -103,10 +103,10 @@ describe.each([
     ['rdap', 'example.com', 'Stopped: rdap.verisign.com redirects in a loop'],
     ['httpFetch', 'https://site.test/', 'Stopped: site.test redirects in a loop'],
   ])('a %s lookup stops in a redirect loop', async (action, target, expectedMessage) => {
-    const redirect = ({ url }, response) =>
+    const sendRedirect = ({ url }, response) =>
       response.writeHead(302, { location: url === '/a' ? '/b' : '/a' }).end();
 
-    const outcome = await lookUpAgainst(action, target, redirect, transport);
+    const outcome = await lookUpAgainst(action, target, sendRedirect, transport);
 
     expect(outcome.errorMessage).toBe(expectedMessage);
   });

@@ -15,11 +15,11 @@ function createAnswer(...records) {
 }
 
 /** `getBody` receives the queried type and name. Without a body, the resolver has no data. */
-function resolve(getBody, action = 'dns', target = 'example.com', options = {}) {
-  const respond = async ({ searchParams }) => ({
+function runDnsLookup(getBody, action = 'dns', target = 'example.com', options = {}) {
+  const createResponse = async ({ searchParams }) => ({
     body: (await getBody(searchParams.get('type'), searchParams.get('name'))) ?? NO_DATA,
   });
-  return runFakeLookup(action, target, respond, options);
+  return runFakeLookup(action, target, createResponse, options);
 }
 
 describe('DNS', () => {
@@ -57,7 +57,7 @@ describe('DNS', () => {
     ['CAA', '0 issue "ca.test"', '0 issue "ca.test"'],
     ['CAA', '\\# 14 00 05 69 73 73 75 65 63 61 2e 74 65 73 74', '0 issue "ca.test"'],
   ])('reads the %s data %s', async (recordType, data, expectedValue) => {
-    const outcome = await resolve((type) =>
+    const outcome = await runDnsLookup((type) =>
       type === recordType ? createAnswer(createRecord(type, data)) : null,
     );
 
@@ -69,7 +69,7 @@ describe('DNS', () => {
     [299, '4 min 59 s'],
     [90_000, '1 d 1 h'],
   ])('shows a TTL of %i as %s', async (TTL, expectedText) => {
-    const { report } = await resolve(() => createAnswer(createRecord('A', '203.0.113.34', { TTL })));
+    const { report } = await runDnsLookup(() => createAnswer(createRecord('A', '203.0.113.34', { TTL })));
 
     expect(report.fields[0].label).toBe(`A · ${expectedText}`);
   });
@@ -78,7 +78,7 @@ describe('DNS', () => {
     const alias = createRecord('CNAME', 'cdn.test.');
     const address = createRecord('A', '203.0.113.34', { name: 'cdn.test.' });
 
-    const outcome = await resolve((type) =>
+    const outcome = await runDnsLookup((type) =>
       type === 'A' ? createAnswer(address, alias) : createAnswer(alias),
     );
 
@@ -89,7 +89,7 @@ describe('DNS', () => {
   });
 
   test('reports NXDOMAIN as a name that does not exist', async () => {
-    const { report } = await resolve(() => NXDOMAIN);
+    const { report } = await runDnsLookup(() => NXDOMAIN);
 
     expect(report).toMatchObject({
       headline: 'No such name',
@@ -98,13 +98,16 @@ describe('DNS', () => {
   });
 
   test('reports NXDOMAIN behind an alias as a broken alias', async () => {
-    const { report } = await resolve(() => ({ ...NXDOMAIN, Answer: [createRecord('CNAME', 'gone.test.')] }));
+    const { report } = await runDnsLookup(() => ({
+      ...NXDOMAIN,
+      Answer: [createRecord('CNAME', 'gone.test.')],
+    }));
 
     expect(report.headline).toBe('Broken alias');
   });
 
   test('reports empty answers as no data', async () => {
-    const { report } = await resolve(() => NO_DATA);
+    const { report } = await runDnsLookup(() => NO_DATA);
 
     expect(report).toMatchObject({
       headline: 'No records',
@@ -113,7 +116,7 @@ describe('DNS', () => {
   });
 
   test('reports SERVFAIL for every type as an error', async () => {
-    const { errorMessage } = await resolve(() => SERVFAIL);
+    const { errorMessage } = await runDnsLookup(() => SERVFAIL);
 
     expect(errorMessage).toContain('(SERVFAIL)');
   });
@@ -125,7 +128,7 @@ describe('DNS', () => {
     const getBody = (type) =>
       type === 'TXT' ? getTxtBody() : createAnswer(createRecord('A', '203.0.113.34'));
 
-    const outcome = await resolve(getBody, 'dns', 'example.com', { timeoutMilliseconds: 200 });
+    const outcome = await runDnsLookup(getBody, 'dns', 'example.com', { timeoutMilliseconds: 200 });
 
     expect(listFields(outcome)).toEqual([['A · 5 min', '203.0.113.34']]);
     expect(outcome.report.notices).toEqual([
@@ -134,7 +137,7 @@ describe('DNS', () => {
   });
 
   test('says when the resolver validated the answers', async () => {
-    const { report } = await resolve(() => ({ ...NO_DATA, AD: true }));
+    const { report } = await runDnsLookup(() => ({ ...NO_DATA, AD: true }));
 
     expect(report.notices).toEqual([{ severity: 'success', message: 'DNSSEC validated by the resolver' }]);
   });
@@ -166,7 +169,7 @@ describe('reverse DNS', () => {
     const getBody = (type, name) =>
       name === expectedName ? createAnswer(createRecord(type, 'host.test.', { name })) : NXDOMAIN;
 
-    const outcome = await resolve(getBody, 'reverseDns', address);
+    const outcome = await runDnsLookup(getBody, 'reverseDns', address);
 
     expect(listFields(outcome)).toEqual([['PTR · 5 min', 'host.test']]);
   });
@@ -174,7 +177,7 @@ describe('reverse DNS', () => {
 
 describe('the wildcard check', () => {
   function checkWildcard(getBody) {
-    return resolve(getBody, 'wildcardCheck', 'example.test');
+    return runDnsLookup(getBody, 'wildcardCheck', 'example.test');
   }
 
   test('queries a new random 16-character label each time', async () => {

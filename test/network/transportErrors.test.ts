@@ -12,9 +12,9 @@ test.each([
   ],
   ['UnexpectedException: Netzwerkfehler (at ExpoModulesCore/Promise.swift:56)', /failed: Netzwerkfehler$/],
 ])('explains the platform error "%s"', async (platformMessage, expectedMessage) => {
-  const fail = () => Promise.reject(new Error(`fetch failed: ${platformMessage}`));
+  const rejectRequest = () => Promise.reject(new Error(`fetch failed: ${platformMessage}`));
 
-  const { errorMessage } = await runFakeLookup('httpFetch', 'https://site.test/', fail);
+  const { errorMessage } = await runFakeLookup('httpFetch', 'https://site.test/', rejectRequest);
 
   expect(errorMessage).toMatch(expectedMessage);
 });

@@ -1,7 +1,18 @@
 import { act, screen } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { advanceTime, press, renderApp } from './renderApp';
+import { listAddressInspections, seedHistory } from '@/dev/sampleHistory';
+import { loadIndex } from '@/storage/history/loadIndex';
+import { createFakeServices } from '@/test/fakes/services';
+import { advanceTime, pressControl, renderApp } from './renderApp';
+
+/** Renders `path` over a history of 10.0.0.0 (the newest, `sample-0`), 10.0.0.1 and so on. */
+export async function renderWithHistory(path: string, inspectionCount = 3) {
+  const services = createFakeServices();
+  await seedHistory(services.storage, listAddressInspections(inspectionCount));
+  await renderApp(services, path);
+  return services;
+}
 
 /** Drags the History row of the inspection `id` to the left by `distance`. */
 export async function swipeRow(id: string, distance: number) {
@@ -20,10 +31,14 @@ export async function swipeRow(id: string, distance: number) {
 export async function restartApp(services, tabName: string) {
   screen.unmount();
   await renderApp(services);
-  await press(tabName, 'tab');
+  await pressControl(tabName, 'tab');
 }
 
 /** Returns the previews of the visible rows whose input is an IPv4 address. */
 export function listAddressRows() {
   return screen.queryAllByText(/^\d+\.\d+\.\d+\.\d+$/).map((text) => text.props.children.join(''));
+}
+
+export async function listStoredSources(services) {
+  return (await loadIndex(services.storage)).entries.map(({ source }) => source);
 }

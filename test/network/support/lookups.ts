@@ -14,11 +14,11 @@ export function runLookup(fetchFunction, action, target, options = {}) {
 }
 
 /** Runs one lookup over a fake transport, and adds the URLs that it requested to the outcome. */
-export async function runFakeLookup(action, target, respond: Responder, options = {}) {
+export async function runFakeLookup(action, target, createResponse: Responder, options = {}) {
   const urls: URL[] = [];
   const fetchFunction = createFakeFetch((url, method) => {
     urls.push(url);
-    return respond(url, method);
+    return createResponse(url, method);
   });
   return { ...(await runLookup(fetchFunction, action, target, options)), urls };
 }

@@ -14,13 +14,13 @@ import { createInspection, openHistory } from '@/test/storage/support/history';
 const NOW = new Date(2027, 0, 15, 12, 0);
 const CONNECTION_STRING = 'postgres://app:correct-horse-7@db.example.com/orders';
 
-function inspect(input: string) {
+function inspectInput(input: string) {
   return inspectValue(input, { now: NOW, timeZone: 'utc' });
 }
 
 async function createEntry(input: string, parent?) {
   const { store } = await openHistory();
-  const cards = inspect(input);
+  const cards = inspectInput(input);
   const detectedKinds = flattenCards(cards).map((card) => card.kind);
   await store.addInspection(
     createInspection('a', { input, detectedKinds }),
@@ -40,12 +40,12 @@ describe('a row', () => {
 
   test("shows the first card's summary when the input holds a secret", async () => {
     expect(formatEntryPreview(await createEntry(CONNECTION_STRING))).toBe(
-      inspect(CONNECTION_STRING)[0].summary,
+      inspectInput(CONNECTION_STRING)[0].summary,
     );
   });
 
   test('masks a secret of its parent that is inspected on its own', async () => {
-    const entry = await createEntry('correct-horse-7', { cards: inspect(CONNECTION_STRING) });
+    const entry = await createEntry('correct-horse-7', { cards: inspectInput(CONNECTION_STRING) });
 
     expect(formatEntryPreview(entry)).toBe('••••••••');
   });

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import { useCreateInspection } from './useCreateInspection';
+import { useCreateInspection } from '@/hooks/inspect/useCreateInspection';
 
 type ScanInspection = { errorMessage: string | null; inspectScannedText: (text: string) => Promise<void> };
 

@@ -3,7 +3,7 @@ import { useDebounce } from 'use-debounce';
 import type { HistoryEntry } from '@/storage/history/entry';
 import { searchEntries } from '@/storage/history/searchEntries';
 import { formatCount } from '@/utils/format';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const DEBOUNCE_MILLISECONDS = 200;
 

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useHistory, useHistoryState } from '@/contexts/HistoryContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSettings } from '@/contexts/SettingsContext';
-import { isClipboardSeen, markClipboardSeen } from './seenClipboard';
+import { isClipboardSeen, markClipboardSeen } from '@/hooks/seenClipboard';
 
 type AutoReadOptions = { shouldSkip: () => boolean; onText: (text: string) => void };
 

@@ -1,12 +1,12 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import type { NfcReadResult } from '@/types/inputs';
-import { goBack } from './navigation';
+import { goBack } from '@/hooks/navigation';
 
 type NfcRead = {
   /** Null while waiting for a tag. */
   result: NfcReadResult | null;
-  readAgain: () => void;
+  restartRead: () => void;
 };
 
 /** Reads a tag, and releases NFC when the screen closes. Cancel on the iOS sheet closes the screen. */
@@ -14,7 +14,7 @@ export function useNfcRead(): NfcRead {
   const { nfc, haptics, subscribeToAppFocus } = useServices();
   const [result, setResult] = useState<NfcReadResult | null>(null);
   const [attemptNumber, setAttemptNumber] = useState(1);
-  const readAgain = useCallback(() => {
+  const restartRead = useCallback(() => {
     setResult(null);
     setAttemptNumber((number) => number + 1);
   }, []);
@@ -32,9 +32,9 @@ export function useNfcRead(): NfcRead {
 
   // The user may have switched NFC on in Settings or in the quick settings panel.
   useEffect(
-    () => (result?.status === 'disabled' ? subscribeToAppFocus(readAgain) : undefined),
-    [result, subscribeToAppFocus, readAgain],
+    () => (result?.status === 'disabled' ? subscribeToAppFocus(restartRead) : undefined),
+    [result, subscribeToAppFocus, restartRead],
   );
 
-  return { result, readAgain };
+  return { result, restartRead };
 }

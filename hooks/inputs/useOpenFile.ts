@@ -10,7 +10,7 @@ import {
   TOO_LARGE_FAILURE,
   UNREADABLE_FILE_FAILURE,
 } from './inputFailures';
-import { useCreateInspection } from './useCreateInspection';
+import { useCreateInspection } from '@/hooks/inspect/useCreateInspection';
 import type { ReceivedItem } from './useReceivedItem';
 
 type FileSource = Extract<InspectionSource, 'photo' | 'file' | 'share'>;
@@ -24,7 +24,7 @@ type OpenFileState =
 type OpenFile = {
   state: OpenFileState;
   pickFile: (source: 'photo' | 'file') => Promise<void>;
-  chooseAgain: () => void;
+  resetSelection: () => void;
 };
 
 function getInitialState(receivedItem: ReceivedItem | undefined): OpenFileState {
@@ -94,5 +94,5 @@ export function useOpenFile(receivedItem: ReceivedItem | undefined): OpenFile {
     if (receivedItem && 'uri' in receivedItem) void openReceivedFile(receivedItem.uri);
   }, [receivedItem]);
 
-  return { state, pickFile, chooseAgain: () => setState({ step: 'choosing' }) };
+  return { state, pickFile, resetSelection: () => setState({ step: 'choosing' }) };
 }

@@ -6,7 +6,7 @@ import { flattenCards } from '@/engine';
 import { describeInspection } from '@/storage/history/describeInspection';
 import type { Inspection, InspectionSource } from '@/types/inspection';
 import { INPUT_TOO_LARGE_MESSAGE, isInputTooLarge } from '@/utils/inputSize';
-import { openInspection } from './navigation';
+import { openInspection } from '@/hooks/navigation';
 import { createInspectionQuery, decodeInput, getCachedCards, isLargeInput } from './useInspection';
 
 type InspectionRequest = {
