@@ -1,13 +1,24 @@
+/**
+ * Builds the card tree by mutual recursion: `buildCardsForValue` finds the matches for a value, `readMatch` makes
+ * a card of each, and `buildNestedCards` starts again for each value inside a match.
+ */
 import type { Notice } from '@/types/notice';
-import { type Card, hasProblem } from './card';
+import type { Card } from './card';
 import { Confidence } from './confidence';
-import { createCard, type NestedResult } from './createCard';
+import { createCard } from './createCard';
 import type { Detector, InputValue, NestedValue } from './detector';
 import { embeddedValuesDetector } from './detectors/text/embeddedValues';
 import { hiddenUnicodeDetector } from './detectors/text/hiddenUnicode';
 import { plainTextDetector } from './detectors/text/plainText';
 import { MAX_CHAIN_LENGTH } from './limits';
-import { consumeBudget, createSecretNotices, mergeRepeatedValues } from './nestedValues';
+import {
+  getDecodedConfidence,
+  listCardsWithRole,
+  listChildCards,
+  listLimitNotices,
+  type NestedReading,
+} from './nestedReadings';
+import { consumeBudget, type CountedValue, createSecretNotices, mergeRepeatedValues } from './nestedValues';
 import { trimText } from './normalize';
 import { type Reading, selectBestReadings } from './rankCards';
 import { type Kind, VALUE_DETECTORS } from './registry';
@@ -19,6 +30,7 @@ type Scope = {
   state: InspectionState;
   depth: number;
   parentKind: Kind | null;
+  /** Whether the whole value is a secret, as a password and what it decodes to are. */
   isSecret: boolean;
   areHiddenCharactersReported: boolean;
 };
@@ -42,52 +54,48 @@ function hasFurtherLayer({ value }: NestedValue, state: InspectionState): boolea
   );
 }
 
-/** What to mask if the value of `match` is a secret. The content of a binary format, such as CBOR, repeats it. */
-function listMatchSecrets({ value, detection }: Match): string[] {
-  if (typeof value === 'string') return [value];
-  return detection.fields.filter((field) => field.isContent).map((field) => field.value);
+function isSecretValue({ isSecret, role }: NestedValue, parentScope: Scope): boolean {
+  return isSecret === true || (parentScope.isSecret && role === 'decoded');
 }
 
-/** Builds the card for `match` and, recursively, the cards for the values nested in it. */
-function readMatch(match: Match, scope: Scope): Reading {
-  const { state, depth } = scope;
-  const nestedValues = mergeRepeatedValues(match.detection.nestedValues ?? [], match.value);
-  const nested: NestedResult = {
-    children: [],
-    decodedConfidence: Confidence.none,
-    secrets: scope.isSecret ? listMatchSecrets(match) : [],
-    notices: createSecretNotices(nestedValues),
-  };
-  const companions: Card[] = [];
-  const limitNotices = new Set<Notice>();
+/** Returns the text to mask for `match`. The content field of a binary format, such as CBOR, repeats its value. */
+function listSecrets({ value, detection }: Match, nestedValues: NestedValue[], scope: Scope): string[] {
+  const nestedSecrets = nestedValues
+    .filter((nestedValue) => isSecretValue(nestedValue, scope))
+    .flatMap((nestedValue) => listDisplayedForms(nestedValue.value));
+  if (!scope.isSecret) return nestedSecrets;
+  const contentValues = detection.fields.filter((field) => field.isContent).map((field) => field.value);
+  return [...(typeof value === 'string' ? [value] : contentValues), ...nestedSecrets];
+}
 
-  for (const nestedValue of nestedValues) {
-    const { role, value, origin = null, occurrenceCount } = nestedValue;
-    const isSecret = nestedValue.isSecret === true || (scope.isSecret && role === 'decoded');
-    if (isSecret) nested.secrets.push(...listDisplayedForms(value));
-
-    if (!consumeBudget(nestedValue, state)) {
-      limitNotices.add(BUDGET_NOTICE);
-    } else if (depth === MAX_CHAIN_LENGTH) {
-      if (role !== 'companion' && hasFurtherLayer(nestedValue, state)) limitNotices.add(DEPTH_LIMIT_NOTICE);
-    } else {
-      const cards = buildNestedCards(nestedValue, {
-        ...scope,
-        depth: depth + 1,
-        parentKind: match.detector.kind,
-        isSecret,
-      });
-      if (role === 'decoded') nested.decodedConfidence = getHighestConfidence(cards);
-      if (role === 'companion' && depth === 1) companions.push(...cards);
-      else if (role !== 'companion' || cards.some(hasProblem)) {
-        nested.children.push(
-          ...cards.map((card) => ({ ...card, origin, occurrenceCount, isDecodedLayer: role === 'decoded' })),
-        );
-      }
-    }
+/** Reads one value inside `parent`, unless it exceeds the budget or the depth limit. */
+function readNestedValue(nestedValue: CountedValue, parent: Match, scope: Scope): NestedReading {
+  if (!consumeBudget(nestedValue, scope.state)) return { nestedValue, cards: [], limitNotice: BUDGET_NOTICE };
+  if (scope.depth === MAX_CHAIN_LENGTH) {
+    const isCutShort = nestedValue.role !== 'companion' && hasFurtherLayer(nestedValue, scope.state);
+    return { nestedValue, cards: [], limitNotice: isCutShort ? DEPTH_LIMIT_NOTICE : undefined };
   }
-  nested.notices.push(...limitNotices);
-  const card = createCard(match, nested);
+  const cards = buildNestedCards(nestedValue, {
+    ...scope,
+    depth: scope.depth + 1,
+    parentKind: parent.detector.kind,
+    isSecret: isSecretValue(nestedValue, scope),
+  });
+  return { nestedValue, cards };
+}
+
+/** Builds the card for `match`, with the cards of its nested values as children. */
+function readMatch(match: Match, scope: Scope): Reading {
+  const isTopLevel = scope.depth === 1;
+  const nestedValues = mergeRepeatedValues(match.detection.nestedValues ?? [], match.value);
+  const readings = nestedValues.map((nestedValue) => readNestedValue(nestedValue, match, scope));
+  const card = createCard(match, {
+    children: readings.flatMap((reading) => listChildCards(reading, isTopLevel)),
+    decodedConfidence: getDecodedConfidence(readings),
+    secrets: listSecrets(match, nestedValues, scope),
+    notices: [...createSecretNotices(nestedValues), ...listLimitNotices(readings)],
+  });
+  const companions = isTopLevel ? listCardsWithRole(readings, 'companion') : [];
   // The host of a URL is as certain as the URL, even if the name alone could be a file name.
   return {
     card,
@@ -96,45 +104,51 @@ function readMatch(match: Match, scope: Scope): Reading {
   };
 }
 
-/** Hidden characters are frequent in wrongly decoded bytes, so they are no evidence for a decoding. */
-function getHighestConfidence(cards: Card[]): number {
-  const evidenceCards = cards.filter((card) => card.kind !== hiddenUnicodeDetector.kind);
-  return Math.max(Confidence.none, ...evidenceCards.map((card) => card.confidence));
-}
-
 function applyDetectors(detectors: readonly Detector[], value: InputValue, scope: Scope): Card[] {
   return runDetectors(detectors, value, scope.state).map((match) => readMatch(match, scope).card);
 }
 
-/** Reads `value` as a whole or, failing that, as text with values in it. */
-function buildValueCards(value: InputValue, scope: Scope): Card[] {
+/** Returns the best cards for `value` as a whole, followed by their companions. */
+function buildWholeValueCards(value: InputValue, scope: Scope): Card[] {
   const readings = selectBestReadings(
     findMatches(value, scope.state).map((match) => readMatch(match, scope)),
   );
-  const cards = [
-    ...readings.map(({ card }) => card),
-    ...(readings.find(({ companions }) => companions.length > 0)?.companions ?? []),
-  ];
-  const isRecognized = (cards[0]?.confidence ?? Confidence.none) >= Confidence.likely;
-  if (isRecognized || scope.parentKind === embeddedValuesDetector.kind) return cards;
+  const companions = readings.find((reading) => reading.companions.length > 0)?.companions ?? [];
+  return [...readings.map(({ card }) => card), ...companions];
+}
 
-  const embeddedCards = applyDetectors([embeddedValuesDetector], value, scope).filter(
-    (card) => card.children.length > 0 || card.secrets.length > 0,
-  );
-  return embeddedCards.length > 0 ? embeddedCards : cards;
+/** Returns the card for `value` as free text, or null if it holds no recognized value and no secret. */
+function buildFreeTextCard(value: InputValue, scope: Scope): Card | null {
+  // A value that was found in free text has been searched already.
+  if (scope.parentKind === embeddedValuesDetector.kind) return null;
+  const [card] = applyDetectors([embeddedValuesDetector], value, scope);
+  if (!card) return null;
+  const holdsSecret = card.secrets.length > 0 && !scope.isSecret;
+  return card.children.length > 0 || holdsSecret ? card : null;
+}
+
+/** Reads `value` as a whole or, failing that, as free text. */
+function buildContentCards(value: InputValue, scope: Scope): Card[] {
+  const cards = buildWholeValueCards(value, scope);
+  const isRecognized = cards.some((card) => card.confidence >= Confidence.likely);
+  const freeTextCard = isRecognized ? null : buildFreeTextCard(value, scope);
+  return freeTextCard ? [freeTextCard] : cards;
 }
 
 /** Reads `value`, and reports hidden characters in it unless a card for the enclosing text does. */
-function buildCardsWithHiddenCharacters(value: InputValue, scope: Scope): Card[] {
-  if (scope.areHiddenCharactersReported) return buildValueCards(value, scope);
+function buildCardsForValue(value: InputValue, scope: Scope): Card[] {
+  if (scope.areHiddenCharactersReported) return buildContentCards(value, scope);
   const hiddenCards = applyDetectors([hiddenUnicodeDetector], value, scope);
-  const valueCards = buildValueCards(value, {
+  const contentCards = buildContentCards(value, {
     ...scope,
     areHiddenCharactersReported: hiddenCards.length > 0,
   });
   // The card for hidden characters repeats the text, and with it any secret that the other cards found.
-  const secrets = valueCards.flatMap((card) => card.secrets);
-  return [...valueCards, ...hiddenCards.map((card) => ({ ...card, secrets: [...card.secrets, ...secrets] }))];
+  const secrets = contentCards.flatMap((card) => card.secrets);
+  return [
+    ...contentCards,
+    ...hiddenCards.map((card) => ({ ...card, secrets: [...card.secrets, ...secrets] })),
+  ];
 }
 
 function buildNestedCards({ role, value: rawValue, expectedKind }: NestedValue, scope: Scope): Card[] {
@@ -149,7 +163,7 @@ function buildNestedCards({ role, value: rawValue, expectedKind }: NestedValue, 
     if (expectedCards.length > 0) return expectedCards;
   }
   const minConfidence = role === 'decoded' ? Confidence.possible : Confidence.likely;
-  return buildCardsWithHiddenCharacters(value, scope).filter((card) => card.confidence >= minConfidence);
+  return buildCardsForValue(value, scope).filter((card) => card.confidence >= minConfidence);
 }
 
 /** Builds the top-level cards for `input`. There is always at least one. */
@@ -162,7 +176,7 @@ export function buildCards(input: string, state: InspectionState): Card[] {
     areHiddenCharactersReported: false,
   };
   const text = trimText(input);
-  const cards = buildCardsWithHiddenCharacters(text, scope);
+  const cards = buildCardsForValue(text, scope);
   const recognizedCards = cards.filter((card) => card.confidence >= Confidence.possible);
   if (recognizedCards.length > 0) return recognizedCards;
   const unlikelyCards = cards.filter((card) => card.confidence === Confidence.unlikely);

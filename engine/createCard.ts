@@ -7,7 +7,7 @@ import { MAX_HEADLINE_LENGTH } from './limits';
 import type { Match } from './runDetectors';
 
 /** What the engine found below a match. */
-export type NestedResult = {
+type NestedResult = {
   children: Card[];
   /** The highest confidence among the cards of the decoded output. */
   decodedConfidence: number;
