@@ -1,7 +1,9 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { differenceInYears } from 'date-fns/differenceInYears';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { TimeZone } from '@/types/settings';
+import { formatCount } from './format';
 
 /** Formats `date` in `timeZone` with a date-fns `pattern`. */
 export function formatInTimeZone(date: Date, timeZone: TimeZone, pattern: string): string {
@@ -21,6 +23,10 @@ export function formatDateTime(date: Date, timeZone: TimeZone): string {
 
 /** "3 days ago" or "in 2 hours". */
 export function formatRelativeTime(date: Date, now: Date): string {
+  // `formatDistanceStrict` counts 365 days to a year, so leap days would add years to a distant date.
+  const yearCount = differenceInYears(date, now);
+  if (yearCount > 0) return `in ${formatCount(yearCount, 'year')}`;
+  if (yearCount < 0) return `${formatCount(-yearCount, 'year')} ago`;
   return formatDistanceStrict(date, now, { addSuffix: true, roundingMethod: 'floor' });
 }
 
