@@ -1,3 +1,4 @@
+import { compact } from '@/utils/compact';
 import { parseQueryParameters } from './queryParameters';
 
 /** A value from free text. `name` is set if the value carries its own, as a query parameter does. */
@@ -9,16 +10,20 @@ const MAX_TRIM_COUNT = 8;
 const MAX_BRACKETED_LENGTH = 2000;
 const MIN_PATH_SEGMENT_LENGTH = 7;
 
+/** `/9j/` starts a JPEG in Base64. */
+const PATH_START = /^[.~]{0,2}\/(?!9j\/)/;
+
 /** A value after a prefix, as in `req-<UUID>`, `ip:10.0.0.1` and `root@10.0.0.1`. */
 const PREFIXED_VALUE =
   /^(?!arn:|urn:)[A-Za-z][\w./-]{0,100}?(?:[:/_-]([\dA-Fa-f]{8}(?:-[\dA-Fa-f]{4}){3}-[\dA-Fa-f]{12})|[:@](\d{1,3}(?:\.\d{1,3}){3}(?::\d+)?$|eyJ.+))/;
 
-/** An address range, or the source of `source->destination`. */
-const ADDRESS_PAIR = /^\d{1,3}(?:\.\d{1,3}){3}(?::\d+)?-/;
+/** An address range, the source of `source->destination`, dig's `address#port` or Java's `host/address:port`. */
+const ADDRESS_PAIR =
+  /^(\d{1,3}(?:\.\d{1,3}){3}(?::\d+)?)[#-]([^-]*)|^([\w.-]{1,253})\/(\d{1,3}(?:\.\d{1,3}){3}:\d+)$/;
 
-/** Times of day, quantities, issue and invoice numbers, and words joined by hyphens, underscores or slashes. */
+/** Times of day, quantities, issue and invoice numbers, joined words, and the names of protocols and namespaces. */
 const UNINFORMATIVE_WORD =
-  /^(?:\d[\d:]{0,7}(?:\.\d+)?[a-z]{0,3}|#[1-9]\d*|\d{1,6}-\d{1,6}|[a-z_/-]+|[A-Z_/-]+|HTTP\/[\d.]+)$/;
+  /^(?:\d[\d:]{0,7}(?:\.\d+)?[a-z]{0,3}|#[1-9]\d*|\d{1,6}-\d{1,6}|[a-z_/-]+|[A-Z_/-]+|HTTP\/[\d.]+|urn:(?:oasis|ietf):.*)$/;
 
 /** Brackets are counted only in a bounded ending of `text`. */
 function isUnopenedBracket(text: string, character: string): boolean {
@@ -57,6 +62,7 @@ function splitPath(target: string): Candidate[] {
     .split('/')
     .filter((segment) => segment.length >= MIN_PATH_SEGMENT_LENGTH && /\d/.test(segment));
   const candidates: Candidate[] = segments.map((value) => ({ value }));
+  if (path === target) return candidates;
   // A parameter keeps its spelling, so that its percent escapes get a card and a secret is masked in the text.
   const parameters = parseQueryParameters(target.slice(path.length));
   return candidates.concat(parameters.map(({ name, rawValue }) => ({ name, value: rawValue })));
@@ -66,9 +72,9 @@ function splitPath(target: string): Candidate[] {
 export function splitWord(rawWord: string): Candidate[] {
   const word = trimPunctuation(rawWord.startsWith('**') ? rawWord.slice(2) : rawWord);
   if (UNINFORMATIVE_WORD.test(word)) return [];
-  // `/9j/` starts a JPEG in Base64.
-  if (/^[.~]{0,2}\/(?!9j\/)/.test(word)) return splitPath(word);
-  if (ADDRESS_PAIR.test(word)) return word.split('-', 2).map((value) => ({ value }));
+  if (PATH_START.test(word)) return splitPath(word);
+  const addressPair = ADDRESS_PAIR.exec(word);
+  if (addressPair) return compact(addressPair.slice(1)).map((value) => ({ value }));
   const match = PREFIXED_VALUE.exec(word);
   return [{ value: match?.[1] ?? match?.[2] ?? word }];
 }

@@ -1,10 +1,11 @@
 import type { Detection, NestedValue } from '@/engine/detector';
 import type { WorkBudget } from '@/engine/workBudget';
 import { scanJson } from './jsonScanner';
-import { createMember, isSecretEntry, isSecretName, selectMembers } from './members';
+import { createMember, selectMembers } from './members';
 import { createWarning } from './notices';
-import { type Candidate, splitWord, trimPunctuation, trimUrl } from './textCandidates';
+import { type Candidate, splitWord, trimUrl } from './textCandidates';
 import { findNextToken, type TextToken } from './textPatterns';
+import { findUnlabeledPasswords, readLabeledSecret } from './textSecrets';
 
 type TextMembers = Required<Pick<Detection, 'nestedValues' | 'notices'>>;
 
@@ -18,8 +19,6 @@ const STATUS_AND_SIZE = /" \d{3} [\d-]{1,12} "$/;
 const OPTION_MARKS = '-–/';
 /** The second byte is zero, as in UTF-16LE text that starts with a Latin character. */
 const UTF16_BASE64_START = /^[A-Za-z\d][AQgw][AB][A-Za-z\d+/]{3}/;
-const QUOTED_SECRET = /(?<=["'])[^"'\n\\]{1,4096}(?=\\?["'])/y;
-const UNQUOTED_SECRET = /(?!Basic )[^\s"'&,;<>[{][^\s"'&,;<>]*/y;
 
 /** PowerShell accepts `-ec` and every prefix of `-EncodedCommand`. */
 function isEncodedCommand(name: string, value: string): boolean {
@@ -33,17 +32,6 @@ function readJson(text: string, offset: number, workBudget: WorkBudget): string 
   const excerpt = text.slice(offset, offset + MAX_JSON_LENGTH);
   const { error } = scanJson(excerpt, workBudget);
   return !error || error.expectation === 'end' ? excerpt.slice(0, error?.offset).trimEnd() : null;
-}
-
-/** Returns the value after `label` if it is a secret. In "invalid token: expired" it is only a word. */
-function readSecret(text: string, { text: name, end }: TextToken): string | null {
-  if (!isSecretName(name) && name !== 'Bearer') return null;
-  QUOTED_SECRET.lastIndex = end;
-  UNQUOTED_SECRET.lastIndex = end;
-  const quotedValue = QUOTED_SECRET.exec(text)?.[0];
-  const value = quotedValue ?? trimPunctuation(UNQUOTED_SECRET.exec(text)?.[0] ?? '');
-  const isProse = quotedValue === undefined && text[end - 1] !== '=' && /^[A-Za-z]?[a-z]*$/.test(value);
-  return !isProse && isSecretEntry('secret', value) ? value.replace(/^Bearer /, '') : null;
 }
 
 /** In an access log, a URL after the status and size is not the URL that was requested. */
@@ -83,7 +71,7 @@ function createLineNamer(text: string): (offset: number) => string | undefined {
  */
 export function findTextMembers(text: string, workBudget: WorkBudget, start = 0): TextMembers {
   const getLineName = createLineNamer(text);
-  const members: NestedValue[] = [];
+  const members = findUnlabeledPasswords(text);
   let label: TextToken | null = null;
   let remainingJsonCount = MAX_JSON_COUNT;
 
@@ -92,7 +80,7 @@ export function findTextMembers(text: string, workBudget: WorkBudget, start = 0)
     workBudget.charge(COST_PER_TOKEN);
     if (token.type === 'label') {
       label = token;
-      const secret = readSecret(text, token);
+      const secret = readLabeledSecret(text, token);
       if (secret === null) return token.end;
       members.push({ role: 'member', origin: token.text, value: secret, isSecret: true });
       return text.indexOf(secret, token.end) + secret.length;

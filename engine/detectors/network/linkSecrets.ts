@@ -8,6 +8,9 @@ const MIN_MASKED_LENGTH = 4;
 const WEBHOOK_LOCATION =
   /^(?:hooks\.slack\.com\/(?:services|workflows|triggers)|discord(?:app)?\.com\/api\/webhooks)\/.+\/([\w-]{20,})$/;
 
+/** A line of `.npmrc`, which starts with a registry's URL without its scheme. */
+const NPM_CREDENTIAL = /\/:_(?:authToken|auth|password)=(?!\$)(.+)/;
+
 /** Returns the token in the path of `link` if it is a webhook. */
 export function findWebhookToken({ url }: Link): string | undefined {
   return WEBHOOK_LOCATION.exec(url.hostname + url.pathname)?.[1];
@@ -22,5 +25,9 @@ function findRawPassword(link: Link): string | null {
 
 /** Returns the secrets outside the parameters of `link`, as its text spells them. */
 export function listLinkSecrets(link: Link): string[] {
-  return compact([findRawPassword(link), findWebhookToken(link)]);
+  return compact([
+    findRawPassword(link),
+    findWebhookToken(link),
+    NPM_CREDENTIAL.exec(link.url.pathname)?.[1],
+  ]);
 }

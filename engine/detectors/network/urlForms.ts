@@ -13,6 +13,8 @@ const MISSPELLED_WEB_URL = /^https?:[/\\]{1,2}\w/i;
 /** Schemes without `//` need a list, because `name:value` is common in other text. */
 const OPAQUE_URL =
   /^(?:mailto|tel|sms|smsto|sips?|xmpp|facetime|callto|skype|magnet|urn(?!:uuid:)|about|blob|view-source|intent|spotify|bitcoin|ethereum|lightning|search-ms|ms-[a-z-]{2,30}):\S|^file:\/|^[a-z]{2,3}(?:\.[a-z\d-]{1,63}){2,5}:\//i;
+/** `SMSTO:number:text` from a QR code, whose text keeps its spaces. */
+const TEXT_MESSAGE = /^smsto:[+\d]{3,16}:/i;
 const SCHEMELESS_URL = /^(?:\/\/)?([^\s/?#:@]{4,253})(:\d{1,5})?[/?#]/;
 const SCP_ADDRESS = /^(git@[a-z\d.-]{4,253}):(?=[\w~/])/i;
 /** A Kubernetes API version or label key, such as `cert-manager.io/v1` or `app.kubernetes.io/name`. */
@@ -52,6 +54,6 @@ function findForm(text: string): UrlForm | null {
 /** Recognises the ways in which people write one link. Returns null for any other text. */
 export function readUrlForm(text: string): UrlForm | null {
   const form = findForm(text);
-  if (!form || /\s/.test(text)) return null;
+  if (!form || (/\s/.test(text) && !TEXT_MESSAGE.test(text))) return null;
   return form.confidence === Confidence.certain ? { ...form, confidence: rateOpenEndedValue(text) } : form;
 }

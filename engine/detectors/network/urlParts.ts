@@ -42,6 +42,7 @@ function createMembers(origin: string, encodedValues: string[]): NestedValue[] {
 function listPathValues({ url, scheme }: Link): NestedValue[] {
   const { pathname } = url;
   if (scheme === 'mailto') return createMembers('to', pathname.split(','));
+  if (scheme === 'smsto') return createMembers('to', pathname.split(':', 1));
   if (scheme === 'urn') return createMembers('name', pathname.split(':').slice(-1));
   if (!pathname.startsWith('/')) return createMembers('target', [pathname]);
   return createMembers(

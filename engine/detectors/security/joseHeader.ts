@@ -40,6 +40,6 @@ export function readJoseHeader(segment: string): JoseHeader | null {
     isDeflated: zip === 'DEF',
     parameterFields: describeNamedValues(parameters, 'header parameters').fields,
     jsonField: createInspectableField('Header', prettyText, { format: 'json' }),
-    nestedValues: createJsonMembers({ leaves: leaves.filter(({ path }) => KEY_LOCATION_PATH.test(path)) }),
+    nestedValues: createJsonMembers(leaves.filter(({ path }) => KEY_LOCATION_PATH.test(path))),
   };
 }

@@ -86,7 +86,7 @@ function describeKey(text: string): Description | null {
         createField('SHA-256 thumbprint', calculateThumbprint(jwk, requiredMembers)),
       createField('Key', error ? text : prettyText, { format: 'json', isSecret }),
     ]),
-    nestedValues: createJsonMembers({ leaves: leaves.filter(({ path }) => /^x5[cu]\b/.test(path)) }),
+    nestedValues: createJsonMembers(leaves.filter(({ path }) => /^x5[cu]\b/.test(path))),
     secrets,
   };
 }

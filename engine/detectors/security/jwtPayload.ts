@@ -70,7 +70,7 @@ function describeClaims(segment: string, document: JsonDocument, options: Detect
     contentFields: compact([
       createInspectableField('Payload', prettyText, { format: 'json', isContent: true }),
     ]),
-    nestedValues: createJsonMembers({ leaves: leaves.filter(({ path }) => !TIME_CLAIM_NAMES.has(path)) }),
+    nestedValues: createJsonMembers(leaves.filter(({ path }) => !TIME_CLAIM_NAMES.has(path))),
     notices: compact([
       error && createError(`Payload is not valid JSON. ${error.cause}`),
       valuesByKey.size < members.length && createWarning('A claim appears twice. The last one counts.'),

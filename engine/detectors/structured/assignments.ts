@@ -1,3 +1,4 @@
+import { isSecretName } from '@/engine/shared/members';
 import type { NamedValue } from '@/engine/shared/namedValues';
 
 const BLANK_OR_COMMENT = /\s+|(?:#|;|\/\/)[^\n]*/y;
@@ -6,8 +7,11 @@ const VARIABLE_NAME = /(?:export +|set +|\$env:|ENV +)?([A-Za-z_][\w.-]{0,200})[
 const LINE_REST = /[^\n]*/y;
 const AFTER_QUOTED_VALUE = /[ \t;]*(?:#[^\n]*)?(?:\n|$)/y;
 const LOGFMT_NAME = /([A-Za-z_@][\w./-]{0,200})=(?!=)/y;
+const LOGFMT_FLAG = /[a-z][\w.-]{0,200}(?!\S)/y;
 const LOGFMT_VALUE = /\S*/y;
 const WHITESPACE = /\s+/y;
+/** With more keys that have no value, the text is a sentence or a command. */
+const MIN_PAIRS_PER_FLAG = 3;
 const ESCAPED_CHARACTERS: Record<string, string> = { n: '\n', r: '\r', t: '\t' };
 
 type Cursor = { text: string; offset: number };
@@ -70,18 +74,40 @@ export function parseVariables(text: string): NamedValue[] | null {
   return variables;
 }
 
-/** Parses lines of `name=value` pairs with spaces between them. Returns null if there is other text. */
+function consumeLogfmtPair(cursor: Cursor): NamedValue | null {
+  const name = consume(cursor, LOGFMT_NAME)?.[1];
+  if (name === undefined) return null;
+  const quotedValue = consumeQuotedValue(cursor);
+  if (quotedValue) return { name, value: quotedValue.value, rawValue: quotedValue.rawValue };
+  const [value = ''] = consume(cursor, LOGFMT_VALUE) ?? [];
+  // A final comma or semicolon separates the pairs of another format, such as a cookie.
+  return value.endsWith(',') || value.endsWith(';') ? null : { name, value };
+}
+
+/** A word after a secret may be the rest of it, and a name is never masked. */
+function consumeLogfmtFlag(cursor: Cursor, previousEntry: NamedValue | undefined): NamedValue | null {
+  if (!previousEntry || isSecretName(previousEntry.name)) return null;
+  const name = consume(cursor, LOGFMT_FLAG)?.[0];
+  return name === undefined ? null : { name, value: '' };
+}
+
+/**
+ * Parses lines of `name=value` pairs and bare keys with spaces between them. Returns null if there is other
+ * text, or if each line has one pair, as a file of variables does.
+ */
 export function parseLogfmt(text: string): NamedValue[] | null {
   const cursor = { text, offset: 0 };
-  const pairs: NamedValue[] = [];
+  const entries: NamedValue[] = [];
+  let flagCount = 0;
   do {
-    const name = consume(cursor, LOGFMT_NAME)?.[1];
-    if (name === undefined) return null;
-    const quotedValue = consumeQuotedValue(cursor);
-    const value = quotedValue?.value ?? consume(cursor, LOGFMT_VALUE)?.[0] ?? '';
-    // A final comma or semicolon separates the pairs of another format, such as a cookie.
-    if (!quotedValue && (value.endsWith(',') || value.endsWith(';'))) return null;
-    pairs.push({ name, value, rawValue: quotedValue?.rawValue });
+    const pair = consumeLogfmtPair(cursor);
+    const entry = pair ?? consumeLogfmtFlag(cursor, entries.at(-1));
+    if (!entry) return null;
+    if (!pair) flagCount += 1;
+    entries.push(entry);
   } while (consume(cursor, WHITESPACE));
-  return cursor.offset === text.length ? pairs : null;
+
+  const pairCount = entries.length - flagCount;
+  const hasEnoughPairs = pairCount > text.split('\n').length && pairCount >= flagCount * MIN_PAIRS_PER_FLAG;
+  return cursor.offset === text.length && hasEnoughPairs ? entries : null;
 }

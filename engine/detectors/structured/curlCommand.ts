@@ -65,6 +65,12 @@ function getOtherEntries({ name, value }: CurlOption): NamedValue[] {
   ].filter((entry) => entry.value !== '');
 }
 
+/** `url` may hold shell variables, which a URL parser rejects. The host follows any credentials. */
+function getHost(url: string): string {
+  const [authority = ''] = url.replace(/^\w+:\/\//, '').split(/[/?#]/, 1);
+  return authority.slice(authority.lastIndexOf('@') + 1);
+}
+
 function createCommandNotices({ options, followingWords, isTruncated }: CurlArguments): Notice[] {
   return compact([
     isTruncated && createWarning('Cut short: a closing quote is missing'),
@@ -93,12 +99,7 @@ function detectCurlCommand(value: InputValue): Detection | null {
   const followingText = followingWords.join(' ');
   return {
     confidence: Confidence.certain,
-    // The host follows any credentials in the URL.
-    headline: `${method} ${url
-      .replace(/^\w+:\/\//, '')
-      .split(/[/?#]/, 1)[0]
-      ?.split('@')
-      .at(-1)}`,
+    headline: `${method} ${getHost(url)}`,
     details: headers.length > 0 ? [formatCount(headers.length, 'header')] : [],
     fields: compact([
       createField('Method', method),

@@ -98,17 +98,19 @@ function detectHttpMessage(value: InputValue): Detection | null {
 
   const { headers, body } = content;
   const { fields, nestedValues, ...parts } = describeHeaders(headers);
+  // `curl -v` and `curl -IL` print one message after another.
+  const bodyLabel = body.startsWith('HTTP/') ? 'Next message' : 'Body';
   const subject = findHeaderValue(headers, startLine?.target ? 'host' : 'content-type');
   return {
     ...parts,
     confidence: startLine ? Confidence.certain : Confidence.likely,
     headline: startLine?.headline ?? formatCount(headers.length, 'header'),
     details: subject?.split(';', 1) ?? [],
-    fields: compact([...(startLine?.fields ?? []), ...fields, createInspectableField('Body', body)]),
+    fields: compact([...(startLine?.fields ?? []), ...fields, createInspectableField(bodyLabel, body)]),
     nestedValues: [
       createMember('target', startLine?.target ?? ''),
       ...nestedValues,
-      createMember('body', body),
+      createMember(bodyLabel.toLowerCase(), body),
     ],
   };
 }

@@ -38,11 +38,9 @@ function readVariables(text: string): Assignments | null {
     : { entries, confidence, noun: 'setting', format: /^\[/m.test(text) ? 'INI' : 'properties' };
 }
 
-/** Lines with one pair each are variables. */
 function readLogfmt(text: string): Assignments | null {
   const entries = parseLogfmt(text);
-  if (!entries || entries.length <= text.split('\n').length) return null;
-  if (entries.every(({ name, value }) => name.length < 2 || value === '')) return null;
+  if (!entries || entries.every(({ name, value }) => name.length < 2 || value === '')) return null;
   return { entries, confidence: Confidence.likely, noun: 'pair', format: 'logfmt' };
 }
 

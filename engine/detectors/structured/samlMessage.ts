@@ -31,9 +31,9 @@ function indexElements(root: XmlElement): Map<string, XmlElement[]> {
   const elementsByName = new Map<string, XmlElement[]>();
   const stack = [root];
   for (let element = stack.pop(); element; element = stack.pop()) {
-    const namesakes = elementsByName.get(getLocalName(element)) ?? [];
-    namesakes.push(element);
-    elementsByName.set(getLocalName(element), namesakes);
+    const elements = elementsByName.get(getLocalName(element)) ?? [];
+    elements.push(element);
+    elementsByName.set(getLocalName(element), elements);
     for (const child of getChildElements(element).reverse()) stack.push(child);
   }
   return elementsByName;

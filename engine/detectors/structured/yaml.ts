@@ -18,6 +18,8 @@ const MAX_FLAT_REPEAT_COUNT = 1;
 const DIAGNOSTIC_LINE = /^(?:error|warning|warn|fatal|hint|note|help|remote|usage): \S+ /;
 /** Python blocks and CSS declarations. */
 const CODE_START = /^(?:(?:try|else|finally):$|.*;$)/;
+/** A tool's report in aligned columns, such as that of `kubectl describe`, is not meant to be YAML. */
+const REPORT_START = /^[A-Z]\w*: {2,}\S/;
 const SAMPLE_LENGTH = 4096;
 
 /**
@@ -76,7 +78,7 @@ function detectYaml(value: InputValue, { workBudget }: DetectOptions): Detection
     const isLog = layout === 'flat' && result.content.duplicatePaths.length > MAX_FLAT_REPEAT_COUNT;
     return isLog ? null : describeValidContent(value, result.content);
   }
-  if (layout === 'flat') return null;
+  if (layout === 'flat' || REPORT_START.test(value)) return null;
   return result.status === 'invalid'
     ? describeInvalidText(value, 'text', result.fault, workBudget)
     : describeOversizedText(value, 'text', result, workBudget);

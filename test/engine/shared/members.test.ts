@@ -1,11 +1,21 @@
 import { createMember, isSecretName, selectMembers } from '@/engine/shared/members';
 
-test.each(['password', 'DB_PASS', 'user.apiKey', 'X-Api-Key', 'client_secret', 'Authorization', 'API key'])(
-  'treats %s as a secret name',
-  (name) => {
-    expect(isSecretName(name)).toBe(true);
-  },
-);
+test.each([
+  'password',
+  'DB_PASS',
+  'user.apiKey',
+  'X-Api-Key',
+  'client_secret',
+  'Authorization',
+  'API key',
+  'SECRET_KEY_BASE',
+  'SecretString',
+  'DB_PASSWORD_PROD',
+  'user.client-key-data',
+  'JSESSIONID',
+])('treats %s as a secret name', (name) => {
+  expect(isSecretName(name)).toBe(true);
+});
 
 test.each(['bypass', 'token_type', 'nextPageToken', 'secretName', 'public_key'])(
   'does not treat %s as a secret name',
@@ -25,6 +35,10 @@ test('drops words and small numbers', () => {
   const members = ['Active', 'in progress', '42', '8.8.8.8'].map((value) => createMember('a', value));
 
   expect(selectMembers(members).map(({ value }) => value)).toEqual(['8.8.8.8']);
+});
+
+test('drops an AWS account ID, which could pass for a barcode', () => {
+  expect(selectMembers([createMember('userIdentity.accountId', '123456789012')])).toEqual([]);
 });
 
 test('puts secrets and then URLs first when members exceed the budget', () => {

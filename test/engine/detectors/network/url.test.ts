@@ -145,3 +145,9 @@ test('names a decoy host that has a port', () => {
     'Goes to example.net, not example.com',
   );
 });
+
+test('nests the number of a text message from a QR code', () => {
+  expect(inspect('SMSTO:+442079460958:See you at six')).toMatchObject([
+    { kind: 'url', children: [{ origin: 'to', kind: 'phone-number' }] },
+  ]);
+});

@@ -57,3 +57,9 @@ test.each([
 ])('does not read %j as an HTTP message', (input) => {
   expect(getTopLevelKinds(input)).not.toContain('http-message');
 });
+
+test('names the response after a redirect as the next message', () => {
+  const [card] = inspect('HTTP/2 301\nserver: nginx\n\nHTTP/2 200\nserver: nginx');
+
+  expect(listChildren(card)).toEqual([['next message', 'http-message']]);
+});

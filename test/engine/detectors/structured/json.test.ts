@@ -112,3 +112,15 @@ test.each(['true', '42', '"text"', '[1.2.3.4]', '[INFO] started', '{name}', '{{ 
     expect(getTopLevelKinds(input)).not.toContain('json');
   },
 );
+
+describe('a JSON Web Key inside a document', () => {
+  const document = '{"key":{"kty":"oct","k":"AAECAwQFBgcICQoLDA0ODw"}}';
+
+  test('is one member', () => {
+    expect(inspect(document)[0].children).toMatchObject([{ origin: 'key', kind: 'jwk' }]);
+  });
+
+  test('has its private material masked', () => {
+    expect(inspect(document)[0].secrets).toContain('AAECAwQFBgcICQoLDA0ODw');
+  });
+});

@@ -37,3 +37,11 @@ test.each(['x = 5', 'E=mc2', 'YWJjZGU=', 'a == b', 'PORT=80\nand then a sentence
     expect(getTopLevelKinds(input)).not.toContain('key-value');
   },
 );
+
+test('reads a bare key in logfmt', () => {
+  expect(getFieldValues(findCard('level=info cached status=200 size=12', 'key-value')).cached).toBe('');
+});
+
+test('does not read the second word of a password as a bare key', () => {
+  expect(inspect('AA=1 BB=2 CC=3\nPASSWORD=correct horse')[0].secrets).toEqual(['correct horse']);
+});

@@ -75,3 +75,13 @@ test.each(['<unknown>', '<ann@example.com>', '<3 you', '<p>One<br>two</p>'])(
     expect(getTopLevelKinds(input)).not.toContain('xml');
   },
 );
+
+test('names a value in a property list by its key', () => {
+  const [card] = inspect('<plist><dict><key>Server</key><string>8.8.8.8</string></dict></plist>');
+
+  expect(listChildren(card)).toEqual([['Server', 'ipv4']]);
+});
+
+test('masks a password in a document that is cut short', () => {
+  expect(inspect('<server><password>lantern</password><port>')[0].secrets).toEqual(['lantern']);
+});

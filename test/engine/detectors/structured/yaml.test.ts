@@ -74,3 +74,16 @@ test.each([
 ])('does not read %j as YAML', (input) => {
   expect(getTopLevelKinds(input)).toEqual(['plain-text']);
 });
+
+test.each([
+  ['data', encodeBase64('orchard lantern')],
+  ['stringData', 'orchard lantern'],
+])('masks the %s of a Kubernetes Secret whatever its name', (section, value) => {
+  expect(inspect(`kind: Secret\n${section}:\n  dsn: ${value}`)[0].secrets).toContain('orchard lantern');
+});
+
+test('does not call the output of kubectl describe invalid YAML', () => {
+  const report = 'Name:   api\nIP:     10.0.0.4\nMounts:\n  config:  <set>  Optional: false';
+
+  expect(getTopLevelKinds(report)).toEqual(['embedded-values']);
+});

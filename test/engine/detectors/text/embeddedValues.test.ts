@@ -67,6 +67,13 @@ test.each([
   ['ssh root@10.0.0.5', 'ipv4'],
   ['listening on ::1 now', 'ipv6'],
   [`**${EXPIRED_JWT}**`, 'jwt'],
+  ['timeout: PT90S', 'iso-duration'],
+  ["cron: '5 4 * * sun'", 'cron'],
+  ['committed Mon Jan 4 09:12:44 2027 +0100 by Ann', 'http-date'],
+  ['valid until Apr  4 23:59:59 2027 GMT only', 'http-date'],
+  ['TXT "v=spf1 ip4:8.8.8.8 -all" cached', 'spf'],
+  ['SERVER: 1.1.1.1#53', 'ipv4'],
+  ['fetched \x1b[4mhttps://example.com/a\x1b[0m twice', 'url'],
 ])('finds the one value in "%s"', (text, kind) => {
   expect(findValues(text).map(([, childKind]) => childKind)).toEqual([kind]);
 });
@@ -75,6 +82,43 @@ test('finds a PEM block that starts within a sentence', () => {
   const pem = generateKeyPairSync('ed25519').publicKey.export({ type: 'spki', format: 'pem' });
 
   expect(findValues(`Here is my key ${pem}Thanks`)).toEqual([['line 1', 'public-key']]);
+});
+
+test('finds the alternative names that OpenSSL prints', () => {
+  expect(findValues('DNS:*.example.com, DNS:example.com, IP Address:10.0.0.1')).toEqual([
+    ['DNS', 'wildcard-host'],
+    ['DNS', 'domain'],
+    ['IP Address', 'ipv4'],
+  ]);
+});
+
+test('finds the host and the address in a Java socket address', () => {
+  expect(findValues('connect to db.example.com/10.0.0.4:5432 failed')).toEqual([
+    [null, 'domain'],
+    [null, 'host-port'],
+  ]);
+});
+
+test('keeps the time of day of an nginx error line', () => {
+  expect(findCard('2026/12/01 10:15:00 [error] refused', 'iso-date').headline).toBe('1 Dec 2026, 10:15 UTC');
+});
+
+test('puts the times of later log lines after the other values', () => {
+  const log = '2027-01-12T10:00:00Z started\n2027-01-12T10:00:01Z blocked 8.8.8.8';
+
+  expect(findValues(log)).toEqual([
+    ['line 1', 'iso-date'],
+    ['line 2', 'ipv4'],
+    ['line 2', 'iso-date'],
+  ]);
+});
+
+test('counts secrets in the headline when there is no other value', () => {
+  expect(inspect('password: hunter2hunter2')[0].summary).toBe('1 secret found in the text');
+});
+
+test('gives no card to a secret member that holds no other value', () => {
+  expect(inspect('{"password":"correct-horse-7"}')[0].children).toEqual([]);
 });
 
 test('finds both ends of an address range', () => {
