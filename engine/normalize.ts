@@ -1,4 +1,4 @@
-import { endsInUnopenedParenthesis } from './shared/textCandidates';
+import { endsInUnopenedParenthesis } from './shared/freeText/textCandidates';
 
 /** Zero-width, soft hyphen and bidirectional control characters that come along with copied text. */
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;

@@ -1,7 +1,7 @@
 import { deflateSync, gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { flattenCards } from '@/engine';
-import { scanJson } from '@/engine/shared/jsonScanner';
+import { scanJson } from '@/engine/shared/json/jsonScanner';
 import { checkCards } from '@/test/fuzz/checkCards';
 import { createMutationArbitrary } from '@/test/fuzz/mutations';
 import { encodeBase64 } from './support/decodedOutput';

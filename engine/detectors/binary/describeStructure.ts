@@ -3,7 +3,7 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { Confidence } from '@/engine/confidence';
 import type { Detection, NestedValue } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
-import { createMember } from '@/engine/shared/members';
+import { createMember } from '@/engine/shared/members/members';
 import { createWarning } from '@/engine/shared/notices';
 import { decodeReadableText } from '@/engine/shared/readableText';
 import { compact } from '@/utils/compact';

@@ -3,7 +3,7 @@ import { Confidence } from '@/engine/confidence';
 import type { Detection, DetectOptions, Detector, InputValue } from '@/engine/detector';
 import { decompress } from '@/engine/shared/decompress';
 import { createField } from '@/engine/shared/fields';
-import { createDate, createTimeField } from '@/engine/shared/timeField';
+import { createDate, createTimeField } from '@/engine/shared/time/timeField';
 import { compact } from '@/utils/compact';
 import { describeDecompression } from './describeDecompression';
 

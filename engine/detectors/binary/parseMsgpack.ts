@@ -1,5 +1,5 @@
 import { decode, ExtData } from '@msgpack/msgpack';
-import { createDate } from '@/engine/shared/timeField';
+import { createDate } from '@/engine/shared/time/timeField';
 import { formatIsoTime } from '@/utils/time';
 import { createScalarNode, createTaggedNode, type DataNode, MAX_STRUCTURE_DEPTH } from './dataNode';
 

@@ -1,8 +1,8 @@
 import { Confidence } from '@/engine/confidence';
 import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
+import { describeQueryParameters, parseQueryParameters } from '@/engine/shared/members/queryParameters';
 import { createChecksumVerdict } from '@/engine/shared/notices';
-import { describeQueryParameters, parseQueryParameters } from '@/engine/shared/queryParameters';
 import { compact } from '@/utils/compact';
 
 const LEGACY_PATTERN = /^[123mn][1-9A-HJ-NP-Za-km-z]{25,34}$/;

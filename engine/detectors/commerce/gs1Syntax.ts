@@ -1,5 +1,5 @@
+import { parseQueryParameters } from '@/engine/shared/members/queryParameters';
 import { decodePercentEncoding } from '@/engine/shared/percentEncoding';
-import { parseQueryParameters } from '@/engine/shared/queryParameters';
 import { compact } from '@/utils/compact';
 import { hasValidGs1CheckDigit } from './checkDigits';
 import { type ApplicationIdentifier, readApplicationIdentifier } from './gs1Identifiers';

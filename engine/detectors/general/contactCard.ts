@@ -1,6 +1,6 @@
 import { Confidence } from '@/engine/confidence';
 import type { Detection, Detector, InputValue, NestedValue } from '@/engine/detector';
-import { describeNamedValues, type NamedValue } from '@/engine/shared/namedValues';
+import { describeNamedValues, type NamedValue } from '@/engine/shared/members/namedValues';
 import { createWarning } from '@/engine/shared/notices';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';

@@ -1,5 +1,5 @@
 import { Confidence, type ConfidenceLevel } from '@/engine/confidence';
-import { parseQueryParameters } from '@/engine/shared/queryParameters';
+import { parseQueryParameters } from '@/engine/shared/members/queryParameters';
 
 /** Degrees as written, which may be out of range, with the confidence that the notation gives. */
 export type Position = {

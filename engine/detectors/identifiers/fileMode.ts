@@ -1,7 +1,7 @@
 import { Confidence, type ConfidenceLevel } from '@/engine/confidence';
 import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
-import { createMember } from '@/engine/shared/members';
+import { createMember } from '@/engine/shared/members/members';
 import { createWarning } from '@/engine/shared/notices';
 import { compact } from '@/utils/compact';
 

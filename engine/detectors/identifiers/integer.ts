@@ -1,7 +1,7 @@
 import { Confidence } from '@/engine/confidence';
 import type { DetectOptions, Detection, Detector, InputValue } from '@/engine/detector';
 import { createField, createInspectableField } from '@/engine/shared/fields';
-import { createTimeField } from '@/engine/shared/timeField';
+import { createTimeField } from '@/engine/shared/time/timeField';
 import type { Field } from '@/types/field';
 import { compact } from '@/utils/compact';
 import { formatInteger } from '@/utils/format';

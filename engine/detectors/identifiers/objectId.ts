@@ -1,8 +1,8 @@
 import { Confidence } from '@/engine/confidence';
 import type { DetectOptions, Detection, Detector, InputValue } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
-import { createTimeField } from '@/engine/shared/timeField';
-import { summarizeTime } from '@/engine/shared/timeSummary';
+import { createTimeField } from '@/engine/shared/time/timeField';
+import { summarizeTime } from '@/engine/shared/time/timeSummary';
 import { compact } from '@/utils/compact';
 import { findCreationTime } from './creationTime';
 

@@ -1,8 +1,8 @@
 import { Confidence } from '@/engine/confidence';
 import type { DetectOptions, Detection, Detector, InputValue } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
-import { createTimeField } from '@/engine/shared/timeField';
-import { SHORT_DATE_PATTERN } from '@/engine/shared/timeSummary';
+import { createTimeField } from '@/engine/shared/time/timeField';
+import { SHORT_DATE_PATTERN } from '@/engine/shared/time/timeSummary';
 import { compact } from '@/utils/compact';
 import { formatInTimeZone } from '@/utils/time';
 import { findCreationTime } from './creationTime';

@@ -1,4 +1,4 @@
-import type { NamedValue } from '@/engine/shared/namedValues';
+import type { NamedValue } from '@/engine/shared/members/namedValues';
 
 export type Endpoint = { host: string; port: string };
 

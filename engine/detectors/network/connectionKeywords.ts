@@ -1,4 +1,4 @@
-import type { NamedValue } from '@/engine/shared/namedValues';
+import type { NamedValue } from '@/engine/shared/members/namedValues';
 import { type Connection, type Endpoint, findEngineName, parseEndpoints } from './connection';
 import { splitAtFirst } from './link';
 

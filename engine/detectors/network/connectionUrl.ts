@@ -1,6 +1,6 @@
-import type { NamedValue } from '@/engine/shared/namedValues';
+import type { NamedValue } from '@/engine/shared/members/namedValues';
+import { parseQueryParameters } from '@/engine/shared/members/queryParameters';
 import { decodePercentEncoding } from '@/engine/shared/percentEncoding';
-import { parseQueryParameters } from '@/engine/shared/queryParameters';
 import { type Connection, findEngineName, parseEndpoints } from './connection';
 import { parseSemicolonPairs } from './connectionKeywords';
 import { splitAtFirst } from './link';

@@ -1,6 +1,6 @@
 import { decodeBase64 } from '@/engine/shared/base64';
+import { parseQueryParameters } from '@/engine/shared/members/queryParameters';
 import { decodePercentEncoding } from '@/engine/shared/percentEncoding';
-import { parseQueryParameters } from '@/engine/shared/queryParameters';
 import { decodeReadableText } from '@/engine/shared/readableText';
 import { GOOGLE_HOST_PATTERN } from './googleHosts';
 import type { Link } from './link';

@@ -1,5 +1,5 @@
 import { Confidence, type ConfidenceLevel } from '@/engine/confidence';
-import { endsInUnopenedParenthesis } from '@/engine/shared/textCandidates';
+import { endsInUnopenedParenthesis } from '@/engine/shared/freeText/textCandidates';
 
 const PASTE_NOISE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]|&amp;/;
 

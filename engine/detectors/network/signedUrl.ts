@@ -1,11 +1,11 @@
 import type { Detection, DetectOptions, Detector, InputValue } from '@/engine/detector';
 import { createField, createInspectableField } from '@/engine/shared/fields';
-import { isSecretEntry } from '@/engine/shared/members';
-import { describeNamedValues } from '@/engine/shared/namedValues';
+import { isSecretEntry } from '@/engine/shared/members/members';
+import { describeNamedValues } from '@/engine/shared/members/namedValues';
+import { parseQueryParameters } from '@/engine/shared/members/queryParameters';
 import { createError } from '@/engine/shared/notices';
-import { parseQueryParameters } from '@/engine/shared/queryParameters';
-import { createTimeField } from '@/engine/shared/timeField';
-import { describeValidity } from '@/engine/shared/validity';
+import { createTimeField } from '@/engine/shared/time/timeField';
+import { describeValidity } from '@/engine/shared/time/validity';
 import { compact } from '@/utils/compact';
 import { readAzureSignature } from './azureSignature';
 import { createLinkLookups, type Link, parseLink } from './link';

@@ -1,9 +1,9 @@
 import { Confidence } from '@/engine/confidence';
 import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { createField, createInspectableField } from '@/engine/shared/fields';
+import { describeQueryParameters } from '@/engine/shared/members/queryParameters';
 import { createError } from '@/engine/shared/notices';
 import { decodePercentEncoding } from '@/engine/shared/percentEncoding';
-import { describeQueryParameters } from '@/engine/shared/queryParameters';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
 import { createLinkLookups, hasNetworkHost, type Link, parseLink, splitAtFirst } from './link';

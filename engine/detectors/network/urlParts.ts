@@ -1,7 +1,7 @@
 import type { NestedValue } from '@/engine/detector';
 import { createField, createInspectableField, createSecretField } from '@/engine/shared/fields';
+import { parseQueryParameters, type QueryParameter } from '@/engine/shared/members/queryParameters';
 import { decodePercentEncoding } from '@/engine/shared/percentEncoding';
-import { parseQueryParameters, type QueryParameter } from '@/engine/shared/queryParameters';
 import type { Field } from '@/types/field';
 import { compact } from '@/utils/compact';
 import { createHostValue } from './host';

@@ -1,5 +1,5 @@
-import { createDate } from '@/engine/shared/timeField';
-import type { ValidityPeriod } from '@/engine/shared/validity';
+import { createDate } from '@/engine/shared/time/timeField';
+import type { ValidityPeriod } from '@/engine/shared/time/validity';
 import type { Field } from '@/types/field';
 
 /** Query parameter values by lower-case name. */

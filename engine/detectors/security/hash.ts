@@ -4,7 +4,7 @@ import { Confidence } from '@/engine/confidence';
 import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { calculateEntropy } from '@/engine/shared/entropy';
 import { createField } from '@/engine/shared/fields';
-import { describeNamedValues } from '@/engine/shared/namedValues';
+import { describeNamedValues } from '@/engine/shared/members/namedValues';
 import { decodeReadableText } from '@/engine/shared/readableText';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';

@@ -3,7 +3,7 @@ import type { DetectOptions, Detection, Detector, InputValue, NestedValue } from
 import { MAX_MEMBER_COUNT } from '@/engine/limits';
 import { createField } from '@/engine/shared/fields';
 import { createWarning } from '@/engine/shared/notices';
-import { describeValidity } from '@/engine/shared/validity';
+import { describeValidity } from '@/engine/shared/time/validity';
 import type { Notice } from '@/types/notice';
 import { compact } from '@/utils/compact';
 import { readJoseHeader } from './joseHeader';

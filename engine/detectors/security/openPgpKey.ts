@@ -3,7 +3,7 @@ import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { DetectOptions } from '@/engine/detector';
 import { createField, createInspectableField } from '@/engine/shared/fields';
-import { createTimeField } from '@/engine/shared/timeField';
+import { createTimeField } from '@/engine/shared/time/timeField';
 import type { Field } from '@/types/field';
 import { compact } from '@/utils/compact';
 import { ByteReader } from './byteReader';

@@ -1,9 +1,9 @@
 import { Confidence } from '@/engine/confidence';
 import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { createField, createInspectableField, createSecretField } from '@/engine/shared/fields';
+import { parseQueryParameters, type QueryParameter } from '@/engine/shared/members/queryParameters';
 import { createError, createWarning } from '@/engine/shared/notices';
 import { decodePercentEncoding } from '@/engine/shared/percentEncoding';
-import { parseQueryParameters, type QueryParameter } from '@/engine/shared/queryParameters';
 import type { Notice } from '@/types/notice';
 import { compact } from '@/utils/compact';
 import type { Description } from './description';

@@ -2,7 +2,7 @@ import type { DetectOptions } from '@/engine/detector';
 import { decodeBase64 } from '@/engine/shared/base64';
 import { decompress } from '@/engine/shared/decompress';
 import { decodeReadableText } from '@/engine/shared/readableText';
-import { createDate } from '@/engine/shared/timeField';
+import { createDate } from '@/engine/shared/time/timeField';
 
 /** `payload` is null if it is encrypted. */
 export type SignedCookie = {

@@ -1,8 +1,8 @@
 import { Confidence } from '@/engine/confidence';
 import type { DetectOptions, Detection, Detector, InputValue } from '@/engine/detector';
 import { createField, createInspectableField } from '@/engine/shared/fields';
-import { createTimeField } from '@/engine/shared/timeField';
-import { describeValidity } from '@/engine/shared/validity';
+import { createTimeField } from '@/engine/shared/time/timeField';
+import { describeValidity } from '@/engine/shared/time/validity';
 import type { Field } from '@/types/field';
 import { compact } from '@/utils/compact';
 import { appendItems, type Description } from './description';

@@ -1,7 +1,7 @@
 import { AsnConvert } from '@peculiar/asn1-schema';
 import * as x509 from '@peculiar/asn1-x509';
 import { createField, createInspectableField } from '@/engine/shared/fields';
-import type { ValidityPeriod } from '@/engine/shared/validity';
+import type { ValidityPeriod } from '@/engine/shared/time/validity';
 import type { Field } from '@/types/field';
 import { compact } from '@/utils/compact';
 import { decodeOid, type DerElement, DerTag, readDerChildren, readDerElement } from './der';

@@ -1,5 +1,5 @@
-import { isSecretName } from '@/engine/shared/members';
-import type { NamedValue } from '@/engine/shared/namedValues';
+import { isSecretName } from '@/engine/shared/members/members';
+import type { NamedValue } from '@/engine/shared/members/namedValues';
 
 const BLANK_OR_COMMENT = /\s+|(?:#|;|\/\/)[^\n]*/y;
 const SECTION = /\[([\w .:"/-]{1,100})\][ \t]*(?=\n)/y;

@@ -1,8 +1,8 @@
 import { Confidence } from '@/engine/confidence';
 import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { createField, createInspectableField } from '@/engine/shared/fields';
-import { createMember } from '@/engine/shared/members';
-import { describeNamedValues, type NamedValue } from '@/engine/shared/namedValues';
+import { createMember } from '@/engine/shared/members/members';
+import { describeNamedValues, type NamedValue } from '@/engine/shared/members/namedValues';
 import { createWarning } from '@/engine/shared/notices';
 import type { Notice } from '@/types/notice';
 import { compact } from '@/utils/compact';

@@ -1,6 +1,10 @@
 import type { NestedValue } from '@/engine/detector';
-import { createMember, selectMembers } from '@/engine/shared/members';
-import { describeNamedValues, type NamedValue, type NamedValueParts } from '@/engine/shared/namedValues';
+import { createMember, selectMembers } from '@/engine/shared/members/members';
+import {
+  describeNamedValues,
+  type NamedValue,
+  type NamedValueParts,
+} from '@/engine/shared/members/namedValues';
 
 const HEADER_LINE = /^(:?[\w!#$%&*+.^|~-]{1,100}):(.*)$/;
 const AUTHORIZATION_NAME = /^(?:proxy-)?authorization$/i;

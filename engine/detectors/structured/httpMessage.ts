@@ -1,8 +1,8 @@
 import { Confidence } from '@/engine/confidence';
 import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { createField, createInspectableField } from '@/engine/shared/fields';
-import { createMember, isSecretName } from '@/engine/shared/members';
-import type { NamedValue } from '@/engine/shared/namedValues';
+import { createMember, isSecretName } from '@/engine/shared/members/members';
+import type { NamedValue } from '@/engine/shared/members/namedValues';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
 import { describeHeaders, parseHeader } from './httpHeaders';

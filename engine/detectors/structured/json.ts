@@ -1,12 +1,12 @@
 import { Confidence, type ConfidenceLevel } from '@/engine/confidence';
 import type { Detection, DetectOptions, Detector, InputValue } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
-import type { JsonDocument } from '@/engine/shared/jsonDocument';
-import type { JsonError } from '@/engine/shared/jsonError';
-import { describeLeaves } from '@/engine/shared/jsonMembers';
-import { scanJson, scanJsonLines } from '@/engine/shared/jsonScanner';
+import { findTextMembers } from '@/engine/shared/freeText/textMembers';
+import type { JsonDocument } from '@/engine/shared/json/jsonDocument';
+import type { JsonError } from '@/engine/shared/json/jsonError';
+import { scanJson, scanJsonLines } from '@/engine/shared/json/jsonScanner';
+import { describeLeaves } from '@/engine/shared/members/jsonMembers';
 import { createSuccess } from '@/engine/shared/notices';
-import { findTextMembers } from '@/engine/shared/textMembers';
 import type { WorkBudget } from '@/engine/workBudget';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';

@@ -1,8 +1,8 @@
 import { Confidence, type ConfidenceLevel } from '@/engine/confidence';
 import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
-import { isSecretEntry } from '@/engine/shared/members';
-import { describeNamedValues, type NamedValue } from '@/engine/shared/namedValues';
+import { isSecretEntry } from '@/engine/shared/members/members';
+import { describeNamedValues, type NamedValue } from '@/engine/shared/members/namedValues';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
 import { parseLogfmt, parseVariables } from './assignments';

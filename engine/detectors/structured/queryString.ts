@@ -1,8 +1,8 @@
 import { Confidence } from '@/engine/confidence';
 import type { Detection, Detector, InputValue } from '@/engine/detector';
 import { createField, createInspectableField } from '@/engine/shared/fields';
+import { describeQueryParameters, parseQueryParameters } from '@/engine/shared/members/queryParameters';
 import { decodePercentEncoding } from '@/engine/shared/percentEncoding';
-import { describeQueryParameters, parseQueryParameters } from '@/engine/shared/queryParameters';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
 import { INLINE_ENCODING_KINDS } from './supersededKinds';

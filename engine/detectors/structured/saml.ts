@@ -1,11 +1,11 @@
 import { Confidence } from '@/engine/confidence';
 import type { DetectOptions, Detection, Detector, InputValue } from '@/engine/detector';
 import { createField, createInspectableField } from '@/engine/shared/fields';
-import { createMember } from '@/engine/shared/members';
-import { describeNamedValues } from '@/engine/shared/namedValues';
+import { createMember } from '@/engine/shared/members/members';
+import { describeNamedValues } from '@/engine/shared/members/namedValues';
 import { createError, createWarning } from '@/engine/shared/notices';
-import { createTimeField } from '@/engine/shared/timeField';
-import { describeValidity } from '@/engine/shared/validity';
+import { createTimeField } from '@/engine/shared/time/timeField';
+import { describeValidity } from '@/engine/shared/time/validity';
 import type { Field } from '@/types/field';
 import type { Notice } from '@/types/notice';
 import { compact } from '@/utils/compact';

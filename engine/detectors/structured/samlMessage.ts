@@ -1,6 +1,6 @@
 import type { XmlElement } from '@rgrove/parse-xml';
-import type { NamedValue } from '@/engine/shared/namedValues';
-import { createDate } from '@/engine/shared/timeField';
+import type { NamedValue } from '@/engine/shared/members/namedValues';
+import { createDate } from '@/engine/shared/time/timeField';
 import { compact } from '@/utils/compact';
 import { getChildElements, getLocalName } from './xmlDocument';
 

@@ -1,8 +1,8 @@
 import { Confidence } from '@/engine/confidence';
 import type { Detection } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
+import { findTextMembers } from '@/engine/shared/freeText/textMembers';
 import { createError, createWarning } from '@/engine/shared/notices';
-import { findTextMembers } from '@/engine/shared/textMembers';
 import type { WorkBudget } from '@/engine/workBudget';
 import type { ValueFormat } from '@/types/field';
 import { compact } from '@/utils/compact';

@@ -1,6 +1,6 @@
 import type { XmlDocument, XmlElement, XmlNode } from '@rgrove/parse-xml';
-import type { JsonLeaf } from '@/engine/shared/jsonDocument';
-import { joinPath } from '@/engine/shared/memberPath';
+import type { JsonLeaf } from '@/engine/shared/json/jsonDocument';
+import { joinPath } from '@/engine/shared/members/memberPath';
 import type { WorkBudget } from '@/engine/workBudget';
 import {
   createLengthLimit,

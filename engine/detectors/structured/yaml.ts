@@ -1,7 +1,7 @@
 import { Confidence } from '@/engine/confidence';
 import type { Detection, DetectOptions, Detector, InputValue } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
-import { describeLeaves } from '@/engine/shared/jsonMembers';
+import { describeLeaves } from '@/engine/shared/members/jsonMembers';
 import { createSuccess, createWarning } from '@/engine/shared/notices';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';

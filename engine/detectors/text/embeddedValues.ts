@@ -1,7 +1,7 @@
 import { Confidence } from '@/engine/confidence';
 import type { Detection, DetectOptions, Detector, InputValue, NestedValue } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
-import { findTextMembers } from '@/engine/shared/textMembers';
+import { findTextMembers } from '@/engine/shared/freeText/textMembers';
 import { compact } from '@/utils/compact';
 import { formatCount } from '@/utils/format';
 

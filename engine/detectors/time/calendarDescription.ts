@@ -1,7 +1,7 @@
 import type { DetectOptions, Detection } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
 import { createError, createWarning } from '@/engine/shared/notices';
-import { SHORT_DATE_PATTERN, summarizeTime } from '@/engine/shared/timeSummary';
+import { SHORT_DATE_PATTERN, summarizeTime } from '@/engine/shared/time/timeSummary';
 import type { TimeZone } from '@/types/settings';
 import { compact } from '@/utils/compact';
 import { formatInTimeZone, formatRelativeTime } from '@/utils/time';

@@ -1,9 +1,9 @@
 import { Confidence } from '@/engine/confidence';
 import type { DetectOptions, Detection, Detector, InputValue } from '@/engine/detector';
 import { createField, createInspectableField } from '@/engine/shared/fields';
-import { createMember } from '@/engine/shared/members';
+import { createMember } from '@/engine/shared/members/members';
 import { createError, createWarning } from '@/engine/shared/notices';
-import { createTimeField } from '@/engine/shared/timeField';
+import { createTimeField } from '@/engine/shared/time/timeField';
 import type { Notice } from '@/types/notice';
 import { compact } from '@/utils/compact';
 import { formatRelativeTime } from '@/utils/time';

@@ -1,7 +1,7 @@
 import { Confidence } from '@/engine/confidence';
 import type { DetectOptions, Detection, Detector, InputValue } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
-import { summarizeTime } from '@/engine/shared/timeSummary';
+import { summarizeTime } from '@/engine/shared/time/timeSummary';
 import { compact } from '@/utils/compact';
 import { createInstant, createInstantFields, isPlausibleTime } from './instant';
 

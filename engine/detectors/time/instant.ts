@@ -1,6 +1,6 @@
 import type { DetectOptions } from '@/engine/detector';
 import { createField } from '@/engine/shared/fields';
-import { createTimeField } from '@/engine/shared/timeField';
+import { createTimeField } from '@/engine/shared/time/timeField';
 import type { Field } from '@/types/field';
 import { compact } from '@/utils/compact';
 import { formatInTimeZone } from '@/utils/time';

@@ -1,8 +1,8 @@
 import type { Detection } from '@/engine/detector';
+import { createWarning } from '@/engine/shared/notices';
 import { compact } from '@/utils/compact';
 import { formatInteger, truncateText } from '@/utils/format';
 import { isSecretEntry, selectMembers } from './members';
-import { createWarning } from './notices';
 
 /** A parameter, header, cookie or variable. `rawValue` is `value` as the source spells it. */
 export type NamedValue = { name: string; value: string; rawValue?: string; isSecret?: boolean };

@@ -1,8 +1,8 @@
 import type { Preview, TimelineMark } from '@/engine/card';
 import type { Detection } from '@/engine/detector';
+import { createError, createSuccess, createWarning } from '@/engine/shared/notices';
 import type { Notice } from '@/types/notice';
 import { formatRelativeTime } from '@/utils/time';
-import { createError, createSuccess, createWarning } from './notices';
 
 export type ValidityPeriod = { issuedAt?: Date | null; notBefore?: Date | null; expiresAt?: Date | null };
 

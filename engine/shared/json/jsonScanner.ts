@@ -1,8 +1,8 @@
+import { joinPath } from '@/engine/shared/members/memberPath';
 import type { WorkBudget } from '@/engine/workBudget';
 import type { JsonDocument, JsonLeaf, JsonMember, JsonType } from './jsonDocument';
 import { createJsonError, type Expectation, type JsonError } from './jsonError';
 import { decodeStringToken, findScalarEnd, findStringBoundary, skipWhitespace } from './jsonTokens';
-import { joinPath } from './memberPath';
 
 /** An object or array that is still open. `key` and `valueStart` belong to its current entry. */
 type Container = { closer: '}' | ']'; path: string; size: number; key: string | number; valueStart: number };

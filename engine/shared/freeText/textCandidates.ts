@@ -1,5 +1,5 @@
+import { parseQueryParameters } from '@/engine/shared/members/queryParameters';
 import { compact } from '@/utils/compact';
-import { parseQueryParameters } from './queryParameters';
 
 /** A value from free text. `name` is set if the value carries its own, as a query parameter does. */
 export type Candidate = { name?: string; value: string };

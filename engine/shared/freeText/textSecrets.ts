@@ -1,5 +1,5 @@
 import type { NestedValue } from '@/engine/detector';
-import { isPlaceholder, isSecretName } from './members';
+import { isPlaceholder, isSecretName } from '@/engine/shared/members/members';
 import { trimPunctuation } from './textCandidates';
 import type { TextToken } from './textPatterns';
 

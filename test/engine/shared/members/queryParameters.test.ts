@@ -1,4 +1,4 @@
-import { describeQueryParameters, parseQueryParameters } from '@/engine/shared/queryParameters';
+import { describeQueryParameters, parseQueryParameters } from '@/engine/shared/members/queryParameters';
 
 function parsePairs(query) {
   return parseQueryParameters(query).map(({ name, value }) => [name, value]);

@@ -1,6 +1,6 @@
 import type { Detection, NestedValue } from '@/engine/detector';
+import type { JsonLeaf } from '@/engine/shared/json/jsonDocument';
 import { compact } from '@/utils/compact';
-import type { JsonLeaf } from './jsonDocument';
 import { createSecretDataMember, findSecretPaths } from './kubernetesSecrets';
 import { createMember, isSecretName, selectMembers } from './members';
 import { extractWebKeys } from './webKeys';

@@ -1,5 +1,5 @@
 import type { NestedValue } from '@/engine/detector';
-import type { JsonLeaf } from './jsonDocument';
+import type { JsonLeaf } from '@/engine/shared/json/jsonDocument';
 import { isPlaceholder } from './members';
 
 const KIND_PATH = /(?:^|\.)kind$/;

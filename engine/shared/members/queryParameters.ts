@@ -1,5 +1,5 @@
+import { decodePercentEncoding } from '@/engine/shared/percentEncoding';
 import { describeNamedValues, type NamedValue, type NamedValueParts } from './namedValues';
-import { decodePercentEncoding } from './percentEncoding';
 
 export type QueryParameter = Required<Omit<NamedValue, 'isSecret'>>;
 

@@ -1,5 +1,5 @@
 import type { NestedValue } from '@/engine/detector';
-import type { JsonLeaf } from './jsonDocument';
+import type { JsonLeaf } from '@/engine/shared/json/jsonDocument';
 
 const KEY_TYPES = new Set(['RSA', 'EC', 'OKP', 'oct']);
 /** The members that describe a key or hold its material (RFC 7517, RFC 7518). */

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { scanJson, scanJsonLines } from '@/engine/shared/jsonScanner';
+import { scanJson, scanJsonLines } from '@/engine/shared/json/jsonScanner';
 
 function isAcceptedByJsonParse(text) {
   try {

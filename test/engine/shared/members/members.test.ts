@@ -1,4 +1,4 @@
-import { createMember, isSecretName, selectMembers } from '@/engine/shared/members';
+import { createMember, isSecretName, selectMembers } from '@/engine/shared/members/members';
 
 test.each([
   'password',

@@ -1,8 +1,8 @@
 import type { Detection, NestedValue } from '@/engine/detector';
+import { scanJson } from '@/engine/shared/json/jsonScanner';
+import { createMember, selectMembers } from '@/engine/shared/members/members';
+import { createWarning } from '@/engine/shared/notices';
 import type { WorkBudget } from '@/engine/workBudget';
-import { scanJson } from './jsonScanner';
-import { createMember, selectMembers } from './members';
-import { createWarning } from './notices';
 import { type Candidate, splitWord, trimUrl } from './textCandidates';
 import { findNextToken, type TextToken } from './textPatterns';
 import { findUnlabeledPasswords, readLabeledSecret } from './textSecrets';
