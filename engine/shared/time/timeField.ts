@@ -12,7 +12,7 @@ export function createDate(unixMilliseconds: number): Date | null {
 export function createTimeField(
   label: string,
   date: Date | null | undefined,
-  { now, timeZone }: DetectOptions,
+  { now, timeZone }: Pick<DetectOptions, 'now' | 'timeZone'>,
 ): Field | null {
   if (!date) return null;
   return {
