@@ -4,8 +4,8 @@ import { ValueChoices } from '@/components/inputs/ValueChoices';
 import { MessageScreen } from '@/components/layout/MessageScreen';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { useServices } from '@/contexts/ServicesContext';
-import { goBack } from '@/hooks/navigation';
 import { useNfcRead } from '@/hooks/inputs/useNfcRead';
+import { goBack } from '@/hooks/navigation';
 import { formatCount } from '@/utils/format';
 
 const TITLE = 'Read NFC';

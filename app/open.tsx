@@ -6,9 +6,9 @@ import { ValueChoices } from '@/components/inputs/ValueChoices';
 import { MessageScreen } from '@/components/layout/MessageScreen';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScrollContent } from '@/components/layout/ScrollContent';
-import { goHome } from '@/hooks/navigation';
 import { useOpenFile } from '@/hooks/inputs/useOpenFile';
 import { useReceivedItem } from '@/hooks/inputs/useReceivedItem';
+import { goHome } from '@/hooks/navigation';
 import { formatCount } from '@/utils/format';
 
 const PROGRESS_MESSAGES = {

@@ -6,8 +6,8 @@ import { AccessStatus } from '@/components/pro/AccessStatus';
 import { FeatureList } from '@/components/pro/FeatureList';
 import { PurchaseControls } from '@/components/pro/PurchaseControls';
 import { useEntitlement } from '@/contexts/EntitlementContext';
-import { goBack } from '@/hooks/navigation';
 import { usePurchase } from '@/hooks/lookups/usePurchase';
+import { goBack } from '@/hooks/navigation';
 
 export default function ProScreen(): ReactElement {
   const { origin } = useLocalSearchParams<{ origin?: 'lookup' }>();

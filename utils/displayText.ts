@@ -1,3 +1,7 @@
+import { truncateText } from './format';
+
+const MAX_LABEL_LENGTH = 80;
+
 /**
  * Control, bidirectional, zero-width and tag characters. Tab, line feed and the joiners that emoji and
  * several scripts need are left out.
@@ -24,4 +28,9 @@ export function sanitizeDisplayText(text: string): string {
     .replaceAll('\r\n', '\n')
     .replace(INVISIBLE_CHARACTER, formatEscape)
     .replace(RIGHT_TO_LEFT_RUN, `${LEFT_TO_RIGHT_MARK}$&${LEFT_TO_RIGHT_MARK}`);
+}
+
+/** A field's label can come from the input, as a JSON key does, so it may be of any length. */
+export function formatFieldLabel(label: string): string {
+  return sanitizeDisplayText(truncateText(label, MAX_LABEL_LENGTH));
 }

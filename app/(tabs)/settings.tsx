@@ -16,8 +16,8 @@ import {
   TIME_ZONE_LABELS,
 } from '@/components/settings/settingLabels';
 import { useSettings } from '@/contexts/SettingsContext';
-import { useEntitlementLabel } from '@/hooks/lookups/useEntitlementLabel';
 import { useRetentionChange } from '@/hooks/history/useRetentionChange';
+import { useEntitlementLabel } from '@/hooks/lookups/useEntitlementLabel';
 import { HISTORY_BUDGET_MEGABYTES } from '@/storage/history/retention';
 import { SPACING } from '@/utils/theme';
 

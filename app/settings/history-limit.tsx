@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { OptionScreen } from '@/components/settings/OptionScreen';
 import { formatHistoryLimit } from '@/components/settings/settingLabels';
 import { useSettings } from '@/contexts/SettingsContext';
-import { goBack } from '@/hooks/navigation';
 import { useRetentionChange } from '@/hooks/history/useRetentionChange';
+import { goBack } from '@/hooks/navigation';
 import { HISTORY_BUDGET_MEGABYTES } from '@/storage/history/retention';
 import { HISTORY_LIMIT_CHOICES } from '@/types/settings';
 

@@ -45,7 +45,7 @@ export function CardDetail({ card, location }: { card: Card; location: CardLocat
             onOpen={() => openValue({ ...location, field: String(index) })}
           />
         ))}
-        <LookupSection inspectionId={location.id} lookups={card.lookups} />
+        <LookupSection inspectionId={location.id} lookups={card.lookups} secrets={card.secrets} />
         {card.children.length > 0 && (
           <Section style={styles.children}>
             <AppText role="heading" size="label" color="secondary">

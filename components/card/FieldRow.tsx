@@ -7,8 +7,7 @@ import { ErrorLine } from '@/components/base/NoticeLine';
 import { Section } from '@/components/base/Section';
 import { useCreateInspection } from '@/hooks/inspect/useCreateInspection';
 import type { Field } from '@/types/field';
-import { sanitizeDisplayText } from '@/utils/displayText';
-import { truncateText } from '@/utils/format';
+import { formatFieldLabel } from '@/utils/displayText';
 import { SPACING } from '@/utils/theme';
 import { FieldValue } from './FieldValue';
 
@@ -16,18 +15,16 @@ type FieldRowProps = {
   field: Field;
   /** The parent of an inspection that "Inspect this" starts. */
   inspectionId: string;
-  secrets?: readonly string[];
+  secrets: readonly string[];
   /** Opens the full-value view. */
   onOpen?: () => void;
 };
 
-const MAX_LABEL_LENGTH = 80;
-
 /** A label and its value, with copy and "Inspect this". */
-export function FieldRow({ field, inspectionId, secrets = [], onOpen }: FieldRowProps): ReactElement {
+export function FieldRow({ field, inspectionId, secrets, onOpen }: FieldRowProps): ReactElement {
   const createInspection = useCreateInspection();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const label = sanitizeDisplayText(truncateText(field.label, MAX_LABEL_LENGTH));
+  const label = formatFieldLabel(field.label);
 
   async function inspectField(): Promise<void> {
     setErrorMessage(await createInspection({ input: field.value, source: 'child', parentId: inspectionId }));

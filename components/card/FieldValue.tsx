@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { CodeBlock } from '@/components/base/CodeBlock';
@@ -6,7 +6,7 @@ import { CodeText } from '@/components/base/CodeText';
 import { LinkButton } from '@/components/base/LinkButton';
 import type { Field } from '@/types/field';
 import { sanitizeDisplayText } from '@/utils/displayText';
-import { createExcerpt } from '@/utils/excerpt';
+import { containsSecret, createExcerpt } from '@/utils/excerpt';
 import { formatCount } from '@/utils/format';
 import { SPACING } from '@/utils/theme';
 
@@ -25,14 +25,17 @@ function describeSize({ value, format }: Field): string {
 export function FieldValue({ field, label, secrets, onOpen }: FieldValueProps): ReactElement {
   const { value, displayText, format = 'text' } = field;
   const [isRevealed, setIsRevealed] = useState(false);
-  const maskedExcerpt = createExcerpt(value, secrets, EXCERPT_SIZE, format);
+  const hasSecret = useMemo(() => containsSecret(value, secrets, format), [value, secrets, format]);
+  const maskedExcerpt = createExcerpt(value, hasSecret ? secrets : [], EXCERPT_SIZE, format);
   const { text, isComplete, hasMask } = isRevealed
     ? createExcerpt(value, [], EXCERPT_SIZE, format)
     : maskedExcerpt;
   const isLongData = (field.inspectable || field.isContent === true) && value.length >= MIN_OPENABLE_LENGTH;
   const canOpen = onOpen !== undefined && !hasMask && (!isComplete || isLongData);
   const revealLabel = isRevealed ? 'Hide' : 'Reveal';
-  const openLabel = isComplete ? 'Open' : `Show all ${describeSize(field)}`;
+  // The full-value view masks nothing, so its link warns of a secret that lies past the excerpt.
+  const openVerb = hasSecret && !isRevealed ? 'Reveal' : 'Show';
+  const openLabel = isComplete ? 'Open' : `${openVerb} all ${describeSize(field)}`;
 
   return (
     <>

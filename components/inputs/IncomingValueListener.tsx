@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { createRefusalFailure, UNREADABLE_SHARE_FAILURE } from '@/hooks/inputs/inputFailures';
-import { goHome } from '@/hooks/navigation';
 import { useClipboardAutoRead } from '@/hooks/inputs/useClipboardAutoRead';
-import { useCreateInspection } from '@/hooks/inspect/useCreateInspection';
 import { useOpenReceivedItem } from '@/hooks/inputs/useReceivedItem';
+import { useCreateInspection } from '@/hooks/inspect/useCreateInspection';
+import { goHome } from '@/hooks/navigation';
 import type { IncomingValue } from '@/types/inputs';
 
 /** For this long after a share or link, auto-read stays off so that it cannot cover the result. */

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/base/EmptyState';
 import { MessageScreen } from '@/components/layout/MessageScreen';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import type { DecodedInspection } from '@/hooks/inspect/inspectionQuery';
+import { useInspection } from '@/hooks/inspect/useInspection';
 import { goHome } from '@/hooks/navigation';
-import { type DecodedInspection, useInspection } from '@/hooks/inspect/useInspection';
 
 type InspectionLoaderProps = {
   id: string;

@@ -9,7 +9,12 @@ import { SPACING } from '@/utils/theme';
 import { LookupButton } from './LookupButton';
 import { LookupResult } from './LookupResult';
 
-type LookupItemProps = { inspectionId: string; request: LookupRequest; isLocked: boolean };
+type LookupItemProps = {
+  inspectionId: string;
+  request: LookupRequest;
+  secrets: readonly string[];
+  isLocked: boolean;
+};
 
 const BUTTON_LABELS: Record<ActionType, string> = {
   dns: 'Query DNS resolver (network)',
@@ -19,7 +24,7 @@ const BUTTON_LABELS: Record<ActionType, string> = {
   httpFetch: 'Fetch from the site (network)',
 };
 
-export function LookupItem({ inspectionId, request, isLocked }: LookupItemProps): ReactElement {
+export function LookupItem({ inspectionId, request, secrets, isLocked }: LookupItemProps): ReactElement {
   const { result, isPending, refusalMessage, startLookup } = useNetworkAction(inspectionId, request);
   const destination = findDestination(request);
   if (destination.host === null) return <NoticeLine severity="warning" message={destination.reason} />;
@@ -39,7 +44,7 @@ export function LookupItem({ inspectionId, request, isLocked }: LookupItemProps)
         </AppText>
       )}
       {refusalMessage !== null && <ErrorLine message={refusalMessage} />}
-      {result !== null && <LookupResult key={result.id} result={result} />}
+      {result !== null && <LookupResult key={result.id} result={result} secrets={secrets} />}
     </View>
   );
 }

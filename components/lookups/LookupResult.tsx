@@ -13,12 +13,14 @@ import { SPACING } from '@/utils/theme';
 import { formatDateTime } from '@/utils/time';
 import { ReportFields } from './ReportFields';
 
+type LookupResultProps = { result: ActionResult; secrets: readonly string[] };
+
 const DAMAGED_RESULT_MESSAGE = 'The saved result could not be read. Run the lookup again.';
 
 /** An older result comes from history, and is not announced. */
 const MAX_ANNOUNCED_AGE_MILLISECONDS = 2000;
 
-export function LookupResult({ result }: { result: ActionResult }): ReactElement {
+export function LookupResult({ result, secrets }: LookupResultProps): ReactElement {
   const { tz } = useSettings().settings;
   const [now] = useState(() => new Date());
   const report = parseReport(result.payload);
@@ -38,7 +40,7 @@ export function LookupResult({ result }: { result: ActionResult }): ReactElement
       {errorMessage !== null && <AppText color="error">{sanitizeDisplayText(errorMessage)}</AppText>}
       {report?.headline ? (
         <AppText role="heading" size="row">
-          {report.headline}
+          {sanitizeDisplayText(report.headline)}
         </AppText>
       ) : null}
       {report?.detail ? (
@@ -53,7 +55,7 @@ export function LookupResult({ result }: { result: ActionResult }): ReactElement
         <NoticeLine key={index} {...notice} />
       ))}
       {report !== null && report.fields.length > 0 && (
-        <ReportFields fields={report.fields} inspectionId={result.inspectionId} now={now} />
+        <ReportFields fields={report.fields} inspectionId={result.inspectionId} secrets={secrets} now={now} />
       )}
     </View>
   );

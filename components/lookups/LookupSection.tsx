@@ -10,10 +10,10 @@ import { getResolverUrl } from '@/utils/resolver';
 import { SPACING } from '@/utils/theme';
 import { LookupItem } from './LookupItem';
 
-type LookupSectionProps = { inspectionId: string; lookups: Lookup[] };
+type LookupSectionProps = { inspectionId: string; lookups: Lookup[]; secrets: readonly string[] };
 
-/** A card's network buttons, each with its latest result. */
-export function LookupSection({ inspectionId, lookups }: LookupSectionProps): ReactElement | null {
+/** A card's network buttons, each with its latest result. The card's `secrets` are masked in the results. */
+export function LookupSection({ inspectionId, lookups, secrets }: LookupSectionProps): ReactElement | null {
   const { billing } = useServices();
   const { access } = useEntitlement();
   const resolverUrl = getResolverUrl(useSettings().settings);
@@ -37,6 +37,7 @@ export function LookupSection({ inspectionId, lookups }: LookupSectionProps): Re
           key={`${lookup.action} ${lookup.target}`}
           inspectionId={inspectionId}
           request={{ ...lookup, resolverUrl }}
+          secrets={secrets}
           isLocked={access.status === 'expired'}
         />
       ))}

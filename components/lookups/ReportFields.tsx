@@ -3,17 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { LinkButton } from '@/components/base/LinkButton';
 import { FieldRow } from '@/components/card/FieldRow';
 import { useSettings } from '@/contexts/SettingsContext';
-import { createDate } from '@/engine/shared/timeField';
+import { createDate } from '@/engine/shared/time/timeField';
 import type { ReportField } from '@/types/action';
 import type { Field } from '@/types/field';
 import { SPACING } from '@/utils/theme';
-import { formatDateTime, formatRelativeTime } from '@/utils/time';
+import { formatTimeDisplayText } from '@/utils/timeDisplayText';
 
-type ReportFieldsProps = { fields: ReportField[]; inspectionId: string; now: Date };
+type ReportFieldsProps = {
+  fields: ReportField[];
+  inspectionId: string;
+  secrets: readonly string[];
+  now: Date;
+};
 
 const COLLAPSED_FIELD_COUNT = 12;
 
-export function ReportFields({ fields, inspectionId, now }: ReportFieldsProps): ReactElement {
+export function ReportFields({ fields, inspectionId, secrets, now }: ReportFieldsProps): ReactElement {
   const { tz } = useSettings().settings;
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleFields = isExpanded ? fields : fields.slice(0, COLLAPSED_FIELD_COUNT);
@@ -21,14 +26,13 @@ export function ReportFields({ fields, inspectionId, now }: ReportFieldsProps): 
 
   function getDisplayField(field: ReportField): Field {
     const date = field.isTime ? createDate(Date.parse(field.value)) : null;
-    if (date === null) return field;
-    return { ...field, displayText: `${formatDateTime(date, tz)}\n${formatRelativeTime(date, now)}` };
+    return date === null ? field : { ...field, displayText: formatTimeDisplayText(date, now, tz) };
   }
 
   return (
     <View style={styles.fields}>
       {visibleFields.map((field, index) => (
-        <FieldRow key={index} field={getDisplayField(field)} inspectionId={inspectionId} />
+        <FieldRow key={index} field={getDisplayField(field)} inspectionId={inspectionId} secrets={secrets} />
       ))}
       {hiddenCount > 0 && (
         <LinkButton label={`Show ${hiddenCount} more`} size="value" onPress={() => setIsExpanded(true)} />

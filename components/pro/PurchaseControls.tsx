@@ -6,8 +6,8 @@ import { NoticeLine } from '@/components/base/NoticeLine';
 import { TouchTarget } from '@/components/base/TouchTarget';
 import { useEntitlement } from '@/contexts/EntitlementContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Purchase } from '@/hooks/lookups/usePurchase';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Notice } from '@/types/notice';
 import { SPACING } from '@/utils/theme';
 

@@ -7,7 +7,7 @@ import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { openQrCode, type ValueLocation } from '@/hooks/inspect/cardLocation';
 import type { Field } from '@/types/field';
 import { getBlockText, splitIntoBlocks } from '@/utils/codeLines';
-import { sanitizeDisplayText } from '@/utils/displayText';
+import { formatFieldLabel } from '@/utils/displayText';
 import { fitsInQrCode } from '@/utils/qrCapacity';
 import { SPACING, TEXT_SIZES } from '@/utils/theme';
 
@@ -25,7 +25,7 @@ export function FullValue({ field, location }: { field: Field; location: ValueLo
 
   return (
     <ScreenLayout
-      title={sanitizeDisplayText(label)}
+      title={formatFieldLabel(label)}
       action={<CopyButton label="Copy value" getText={() => value} />}
       footer={
         fitsInQrCode(value) && <TextButton label="Show as QR code" onPress={() => openQrCode(location)} />

@@ -5,6 +5,7 @@ import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Barcode } from '@/components/previews/Barcode';
 import type { Field } from '@/types/field';
+import { formatFieldLabel } from '@/utils/displayText';
 import { fitsInQrCode } from '@/utils/qrCapacity';
 import { SPACING } from '@/utils/theme';
 
@@ -17,7 +18,7 @@ export function QrCodeView({ field }: { field: Field }): ReactElement {
           <Barcode
             symbology="qrcode"
             text={field.value}
-            label={`QR code of ${field.label}`}
+            label={`QR code of ${formatFieldLabel(field.label)}`}
             style={styles.code}
           />
         )}

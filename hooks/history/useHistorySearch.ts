@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { HistoryEntry } from '@/storage/history/entry';
 import { searchEntries } from '@/storage/history/searchEntries';
 import { formatCount } from '@/utils/format';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const DEBOUNCE_MILLISECONDS = 200;
 

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import type { NfcReadResult } from '@/types/inputs';
 import { goBack } from '@/hooks/navigation';
+import type { NfcReadResult } from '@/types/inputs';
 
 type NfcRead = {
   /** Null while waiting for a tag. */

@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
+import { useCreateInspection } from '@/hooks/inspect/useCreateInspection';
 import type { FileContent, InputFailure } from '@/types/inputs';
 import type { InspectionSource } from '@/types/inspection';
 import {
@@ -10,7 +11,6 @@ import {
   TOO_LARGE_FAILURE,
   UNREADABLE_FILE_FAILURE,
 } from './inputFailures';
-import { useCreateInspection } from '@/hooks/inspect/useCreateInspection';
 import type { ReceivedItem } from './useReceivedItem';
 
 type FileSource = Extract<InspectionSource, 'photo' | 'file' | 'share'>;

@@ -1,8 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import { markClipboardSeen } from '@/hooks/seenClipboard';
 import { useCreateInspection } from '@/hooks/inspect/useCreateInspection';
+import { markClipboardSeen } from '@/hooks/seenClipboard';
 
 /** iOS reports a refused paste prompt as an empty clipboard, so one message covers both. */
 const EMPTY_CLIPBOARD_MESSAGE = 'The clipboard has no text, or pasting was not allowed.';

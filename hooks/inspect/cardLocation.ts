@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { Card } from '@/engine';
 import type { Field } from '@/types/field';
-import type { DecodedInspection } from './useInspection';
+import type { DecodedInspection } from './inspectionQuery';
 
 /**
  * Route parameters that identify a card or a value. Routes never carry the value itself, because the router

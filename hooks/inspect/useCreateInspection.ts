@@ -3,11 +3,11 @@ import { useHistory } from '@/contexts/HistoryContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import { flattenCards } from '@/engine';
+import { openInspection } from '@/hooks/navigation';
 import { describeInspection } from '@/storage/history/describeInspection';
 import type { Inspection, InspectionSource } from '@/types/inspection';
 import { INPUT_TOO_LARGE_MESSAGE, isInputTooLarge } from '@/utils/inputSize';
-import { openInspection } from '@/hooks/navigation';
-import { createInspectionQuery, decodeInput, getCachedCards, isLargeInput } from './useInspection';
+import { createInspectionQuery, decodeInput, getCachedInspection, isLargeInput } from './inspectionQuery';
 
 type InspectionRequest = {
   input: string;
@@ -32,16 +32,11 @@ export function useCreateInspection(): CreateInspection {
     if (input.trim() === '') return 'There is nothing to inspect: the value is empty.';
 
     const id = createId();
-    const parent =
-      parentId === null
-        ? undefined
-        : {
-            cards: getCachedCards(queryClient, parentId, tz),
-            entry: history.getState().entries.find((entry) => entry.id === parentId),
-          };
+    const parent = parentId === null ? null : getCachedInspection(queryClient, parentId, tz);
+    const parentEntry = history.getState().entries.find((entry) => entry.id === parentId);
     const pendingCards = queryClient.prefetchQuery(
       createInspectionQuery(id, tz, async () => {
-        const cards = await decodeInput(input, tz);
+        const { cards, hasInheritedSecret } = await decodeInput(input, tz, parent);
         const detectedKinds = [...new Set(flattenCards(cards).map((card) => card.kind))];
         const inspection: Inspection = {
           id,
@@ -51,8 +46,12 @@ export function useCreateInspection(): CreateInspection {
           createdAt: new Date().toISOString(),
           detectedKinds,
         };
-        void history.addInspection(inspection, describeInspection(input, cards, parent));
-        return { inspection, cards };
+        const description = describeInspection(input, cards, {
+          cards: parent?.cards ?? [],
+          entry: parentEntry,
+        });
+        void history.addInspection(inspection, description);
+        return { inspection, cards, hasInheritedSecret };
       }),
     );
     // Inspect opens with its cards for a small input, and with a progress message for a large one.

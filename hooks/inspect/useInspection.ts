@@ -1,61 +1,37 @@
-import { type QueryClient, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useHistory } from '@/contexts/HistoryContext';
 import { useSettings } from '@/contexts/SettingsContext';
-import { type Card, inspectValue } from '@/engine';
-import type { Inspection } from '@/types/inspection';
-import type { TimeZone } from '@/types/settings';
-import { waitForPaint } from '@/utils/waitForPaint';
+import {
+  createInspectionQuery,
+  type DecodedInspection,
+  decodeInput,
+  type InspectionQuery,
+} from './inspectionQuery';
 
-export type DecodedInspection = { inspection: Inspection; cards: Card[] };
-
-export type InspectionState =
+type InspectionState =
   { status: 'decoding' | 'deleted' | 'unreadable' } | ({ status: 'ready' } & DecodedInspection);
-
-type InspectionQuery = UseQueryOptions<DecodedInspection | null>;
-
-/** An input above this length may take longer than a frame to decode. */
-const LARGE_INPUT_LENGTH = 10_000;
-
-/** Cards are dropped soon after their last screen closes, so a reopened inspection shows current times. */
-const CARD_CACHE_MILLISECONDS = 2000;
-
-export function isLargeInput(input: string): boolean {
-  return input.length > LARGE_INPUT_LENGTH;
-}
-
-/** Computes the cards for `input`. For a large input, the progress message is painted first. */
-export async function decodeInput(input: string, timeZone: TimeZone): Promise<Card[]> {
-  if (isLargeInput(input)) await waitForPaint();
-  return inspectValue(input, { now: new Date(), timeZone });
-}
-
-function createQueryKey(id: string, timeZone: TimeZone): string[] {
-  return ['inspection', id, timeZone];
-}
-
-/** Returns the cards of the inspection `id` while one of its screens is open, and otherwise none. */
-export function getCachedCards(queryClient: QueryClient, id: string, timeZone: TimeZone): Card[] {
-  return queryClient.getQueryData<DecodedInspection | null>(createQueryKey(id, timeZone))?.cards ?? [];
-}
-
-/** The cache entry through which all screens of an inspection share one computation of its cards. */
-export function createInspectionQuery(
-  id: string,
-  timeZone: TimeZone,
-  queryFn: () => Promise<DecodedInspection | null>,
-): InspectionQuery {
-  return { queryKey: createQueryKey(id, timeZone), queryFn, gcTime: CARD_CACHE_MILLISECONDS };
-}
 
 export function useInspection(id: string): InspectionState {
   const history = useHistory();
+  const queryClient = useQueryClient();
   const { tz } = useSettings().settings;
-  const { data, status } = useQuery(
-    createInspectionQuery(id, tz, async () => {
-      const inspection = await history.loadInspection(id);
-      return inspection && { inspection, cards: await decodeInput(inspection.input, tz) };
-    }),
-  );
+
+  /** Also decodes the ancestors, because they determine whether the input is a secret. */
+  function createHistoryQuery(inspectionId: string): InspectionQuery {
+    return createInspectionQuery(inspectionId, tz, async () => {
+      const inspection = await history.loadInspection(inspectionId);
+      if (inspection === null) return null;
+      const { input, parentId } = inspection;
+      // An unreadable parent must not make its child unreadable.
+      const parent =
+        parentId === null
+          ? null
+          : await queryClient.fetchQuery(createHistoryQuery(parentId)).catch(() => null);
+      return { inspection, ...(await decodeInput(input, tz, parent)) };
+    });
+  }
+
+  const { data, status } = useQuery(createHistoryQuery(id));
   if (status === 'pending') return { status: 'decoding' };
   if (status === 'error') return { status: 'unreadable' };
   return data === null ? { status: 'deleted' } : { status: 'ready', ...data };

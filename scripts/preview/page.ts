@@ -1,4 +1,5 @@
 import type { Browser, Page } from 'playwright-core';
+import { DOUBLE_TAP_MILLISECONDS } from '@/utils/doubleTap';
 
 export type PageOptions = { scenarios?: string[]; path?: string; width?: number; height?: number };
 
@@ -28,6 +29,8 @@ export async function pressControl(
   name: string | RegExp,
   role: 'button' | 'tab' | 'switch' | 'radio' = 'button',
 ): Promise<void> {
+  // Without the delay, the app could ignore this click as the second tap of a double tap.
+  await page.waitForTimeout(DOUBLE_TAP_MILLISECONDS);
   await page.getByRole(role, { name, exact: true }).filter({ visible: true }).first().click();
 }
 

@@ -45,6 +45,7 @@ export const CORE_STATES: ScreenState[] = [
   createState('inspect-long-list', createLargeJson(9000)),
   createState('inspect-right-to-left', RIGHT_TO_LEFT_JSON),
   createState('inspect-child', createSampleJwt(-3), /^JWT/, /^Inspect this: Subject/),
+  createState('inspect-child-secret', CONNECTION_STRING, /^Connection/, 'Inspect this: Password'),
   {
     name: 'inspect-decoding',
     scenarios: ['paint-stalled'],

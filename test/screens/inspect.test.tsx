@@ -1,10 +1,17 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 import { createLargeJson, createLayeredSample, createSampleJwt } from '@/dev/sampleValues';
 import * as engine from '@/engine/buildCards';
 import { STORAGE_ERROR } from '@/test/fakes/keyValueStore';
 import { createFakeServices } from '@/test/fakes/services';
-import { advanceTime, pasteValue, pressControl, renderApp, renderInspection } from '@/test/support/renderApp';
+import {
+  advanceTime,
+  firePress,
+  pasteValue,
+  pressControl,
+  renderApp,
+  renderInspection,
+} from '@/test/support/renderApp';
 import { DARK_THEME } from '@/utils/theme';
 
 function createAddressList(count) {
@@ -67,7 +74,7 @@ test('shows progress before it decodes a large input', async () => {
   const { services } = await renderApp();
   await services.clipboard.writeText(createLargeJson(500));
 
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Paste' })));
+  await firePress('Paste');
 
   expect(screen.getByText('Decoding…')).toBeOnTheScreen();
   await advanceTime();

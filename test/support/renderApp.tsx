@@ -21,9 +21,14 @@ export async function renderApp(services = createFakeServices(), initialUrl = '/
   return { services, router: app };
 }
 
+/** Presses the control with the accessible `name`, without coordinates, as a screen reader does. */
+export async function firePress(name: string | RegExp, role = 'button') {
+  await act(async () => fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: {} }));
+}
+
 /** Presses the control with the accessible `name` and waits for the result. */
 export async function pressControl(name: string | RegExp, role = 'button') {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
+  await firePress(name, role);
   await advanceTime();
 }
 

@@ -1,4 +1,4 @@
-import { sanitizeDisplayText } from '@/utils/displayText';
+import { formatFieldLabel, sanitizeDisplayText } from '@/utils/displayText';
 
 test.each([
   ['a\u202Eb', 'a\\u202Eb'],
@@ -14,4 +14,8 @@ test('keeps tabs, line breaks and joined emoji', () => {
 
 test('encloses right-to-left words, so that the punctuation and digits after them keep their order', () => {
   expect(sanitizeDisplayText('"שם מלא": "2"')).toBe('"\u200Eשם מלא\u200E": "2"');
+});
+
+test('truncates a long field label', () => {
+  expect(formatFieldLabel('k'.repeat(20_000))).toBe(`${'k'.repeat(80)}…`);
 });
