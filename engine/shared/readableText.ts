@@ -11,7 +11,8 @@ const CONTROL_BYTE = /[\0-\x08\v\f\x0e-\x1a\x1c-\x1f\x7f]/;
 
 /** Almost any bytes are valid UTF-16, so it needs a BOM or leading Latin, Cyrillic, Hebrew or Arabic letters. */
 const UTF16LE_START = /^(?:\xff\xfe|[^]\0[^]\0|[^]([\x04-\x06])(?:[^](?:\1|\0)){5})/;
-const UTF16BE_START = /^(?:\xfe\xff|(?:\0[ -~]){4})/;
+/** One value repeated after zero bytes is more probably an array of integers. */
+const UTF16BE_START = /^(?:\xfe\xff|(?!(\0.)\1{3})(?:\0[ -~]){4})/;
 
 /** The first byte of a CBOR or MessagePack container, or a sequence of damaged or truncated UTF-8. */
 const NOT_WINDOWS_1252 = /^[\x80-\xbf]|^[\xc0-\xdf][^a-z ]|[\xc2-\xf4][\x80-\xbf]|[\xc2\xc3\xe2]$/;

@@ -45,3 +45,7 @@ test.each([
 ])('decodes %s', (_form, input, expected) => {
   expect(getDecodedText(input, 'hex')).toBe(expected);
 });
+
+test('does not take a repeated 16-bit integer for UTF-16BE text', () => {
+  expect(getDecodedText('0x00, 0x64, '.repeat(8), 'hex')).toBeUndefined();
+});
