@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import * as engine from '@/engine/buildCards';
 import { loadSettings, saveSettings } from '@/storage/settings';
 import { STORAGE_ERROR } from '@/test/fakes/keyValueStore';
 import { createFakeServices } from '@/test/fakes/services';
@@ -136,4 +137,18 @@ test('opens the text of a license', async () => {
   await pressControl(/^Public Sans/);
 
   expect(screen.getByText(/^Copyright .* Public Sans Project Authors/)).toBeVisible();
+});
+
+test('applies a new time zone to an inspection that was just open', async () => {
+  await renderInspection('1799755200');
+  const buildCards = jest.spyOn(engine, 'buildCards');
+  await pressControl('Back');
+  await pressControl('Settings', 'tab');
+  await pressControl(/^Timestamps/);
+  await pressControl(/^UTC/, 'radio');
+  await pressControl('Home', 'tab');
+
+  await pressControl(/, Now, /);
+
+  expect(buildCards.mock.lastCall[1].options.timeZone).toBe('utc');
 });
