@@ -2,7 +2,7 @@
 export const MAX_CHAIN_LENGTH = 8;
 
 /** The most container members that one inspection reads, over all layers. */
-export const MAX_MEMBER_COUNT = 400;
+export const MAX_MEMBER_COUNT = 250;
 
 /** The `WorkBudget` of one inspection for long values, over all layers. */
 export const MAX_LONG_VALUE_COST = 650_000;

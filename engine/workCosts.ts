@@ -1,4 +1,5 @@
 /** Estimates for `WorkBudget`, from `npm run benchmark`. `length` counts bytes or UTF-16 code units. */
+import { MAX_STRUCTURE_SIZE } from './detectors/binary/dataNode';
 import type { Kind } from './registry';
 
 const MATCH_COST = 300;
@@ -6,6 +7,11 @@ const MATCH_COST = 300;
 /** The part of a URL that goes through the URL parser is slow, and the rest of a long query is not. */
 function estimateUrlCost(length: number): number {
   return 0.15 * length + 2 * Math.min(length, 16_384);
+}
+
+/** Only the start of a larger binary structure is parsed. */
+function estimateStructureCost(length: number): number {
+  return 2 * Math.min(length, MAX_STRUCTURE_SIZE);
 }
 
 /**
@@ -20,9 +26,9 @@ const COST_FUNCTIONS: Partial<Record<Kind, (length: number) => number>> = {
   'certificate-request': () => 1600,
   cron: () => 2000,
   base58: (length) => 0.0005 * length ** 2,
-  protobuf: (length) => 2 * length,
-  cbor: (length) => 2 * length,
-  msgpack: (length) => 2 * length,
+  protobuf: estimateStructureCost,
+  cbor: estimateStructureCost,
+  msgpack: estimateStructureCost,
   morse: (length) => 0.5 * length,
   'query-string': (length) => 0.5 * length,
   'key-value': (length) => 0.7 * length,

@@ -34,3 +34,8 @@ export function formatRelativeTime(date: Date, now: Date): string {
 export function formatIsoTime(date: Date): string {
   return date.toISOString().replace('.000Z', 'Z');
 }
+
+/** The `displayText` of a time field: the date in `timeZone` above its distance from `now`. */
+export function formatTimeDisplayText(date: Date, now: Date, timeZone: TimeZone): string {
+  return `${formatDateTime(date, timeZone)}\n${formatRelativeTime(date, now)}`;
+}

@@ -56,7 +56,16 @@ export function FieldRow({ field, inspectionId, secrets, onOpen }: FieldRowProps
 const styles = StyleSheet.create({
   row: { paddingBottom: 14 },
   // The 48-point buttons reach past the row, so that the icon lines up with the margin and the label with its value.
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -14, marginTop: -2, marginBottom: -10 },
-  label: { flex: 1, minWidth: 0, paddingVertical: 12, paddingRight: SPACING.small },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    marginRight: -14,
+    marginTop: -2,
+    marginBottom: -10,
+  },
+  // With large text, the buttons move below the label before it gets narrower than this.
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: 12, paddingRight: SPACING.small },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
 });

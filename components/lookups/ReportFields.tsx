@@ -7,7 +7,7 @@ import { createDate } from '@/engine/shared/time/timeField';
 import type { ReportField } from '@/types/action';
 import type { Field } from '@/types/field';
 import { SPACING } from '@/utils/theme';
-import { formatTimeDisplayText } from '@/utils/timeDisplayText';
+import { formatTimeDisplayText } from '@/utils/time';
 
 type ReportFieldsProps = {
   fields: ReportField[];

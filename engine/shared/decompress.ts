@@ -72,7 +72,7 @@ function hasTrailerChecksum(input: Uint8Array, checksum: Uint8Array): boolean {
 }
 
 /** Decompresses `input` in time and memory that are bounded by its size and `maxOutputBytes`. Never throws. */
-export function decompress(
+export function decompressBytes(
   input: Uint8Array,
   format: CompressionFormat,
   { maxOutputBytes, workBudget }: Pick<DetectOptions, 'maxOutputBytes' | 'workBudget'>,

@@ -51,7 +51,7 @@ function at(this: ArrayLike<unknown>, index: number): unknown {
   return this[index < 0 ? this.length + index : index];
 }
 
-function log(...values: unknown[]): void {
+function printValues(...values: unknown[]): void {
   print(values.map((value) => (typeof value === 'string' ? value : JSON.stringify(value))).join(' '));
 }
 
@@ -62,7 +62,7 @@ for (const prototype of [Array.prototype, String.prototype, Object.getPrototypeO
 Object.assign(globalThis, {
   atob,
   btoa,
-  console: { log, warn: log, error: log },
+  console: { log: printValues, warn: printValues, error: printValues },
   global: globalThis,
   TextEncoder,
 });

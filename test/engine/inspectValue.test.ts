@@ -2,7 +2,7 @@ import { flattenCards, InputTooLargeError, inspectValue } from '@/engine';
 import { ibanDetector } from '@/engine/detectors/commerce/iban';
 import { MAX_MEMBER_COUNT } from '@/engine/limits';
 import { MAX_INPUT_BYTES } from '@/utils/inputSize';
-import { findCard, getKindChain, getTopLevelKinds, inspect, NOW } from './support/inspect';
+import { findCard, getKindChain, getTopLevelKinds, inspectInput, NOW } from './support/inspect';
 
 const IBAN = 'DE89370400440532013000';
 
@@ -14,11 +14,11 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('input size', () => {
   test('accepts exactly 1 MB', () => {
-    expect(inspect('é'.repeat(MAX_INPUT_BYTES / 2))).toHaveLength(1);
+    expect(inspectInput('é'.repeat(MAX_INPUT_BYTES / 2))).toHaveLength(1);
   });
 
   test('counts UTF-8 bytes, not characters', () => {
-    expect(() => inspect(`${'é'.repeat(MAX_INPUT_BYTES / 2)}a`)).toThrow(InputTooLargeError);
+    expect(() => inspectInput(`${'é'.repeat(MAX_INPUT_BYTES / 2)}a`)).toThrow(InputTooLargeError);
   });
 
   test.each(['', ' \n'])('gives Plain text for the blank input %j', (input) => {
@@ -37,11 +37,11 @@ describe('normalization', () => {
     `\`\`\`text\n${IBAN}\n\`\`\``,
     `'Bearer ${IBAN}'`,
   ])('reads %j as the clean value', (input) => {
-    expect(inspect(input)).toEqual(inspect(IBAN));
+    expect(inspectInput(input)).toEqual(inspectInput(IBAN));
   });
 
   test('gives the same cards for CRLF as for LF', () => {
-    expect(inspect('first line\r\nsecond line')).toEqual(inspect('first line\nsecond line'));
+    expect(inspectInput('first line\r\nsecond line')).toEqual(inspectInput('first line\nsecond line'));
   });
 
   test('keeps the final full stop of Morse code', () => {
@@ -53,7 +53,7 @@ describe('normalization', () => {
   });
 
   test('removes a full stop after a URL', () => {
-    expect(inspect('https://example.com/a?b=1.')).toEqual(inspect('https://example.com/a?b=1'));
+    expect(inspectInput('https://example.com/a?b=1.')).toEqual(inspectInput('https://example.com/a?b=1'));
   });
 
   test('reads a value through zero-width characters and reports them too', () => {
@@ -93,7 +93,7 @@ describe('ranking', () => {
   });
 
   test('reports hidden characters once for a container and its members', () => {
-    const kinds = flattenCards(inspect('{"file":"invoice\u202Efdp.exe"}')).map((card) => card.kind);
+    const kinds = flattenCards(inspectInput('{"file":"invoice\u202Efdp.exe"}')).map((card) => card.kind);
 
     expect(kinds).toEqual(['json', 'hidden-unicode']);
   });
@@ -109,7 +109,7 @@ describe('ranking', () => {
 
 describe('layers', () => {
   test('decodes a chain of eight cards without a notice', () => {
-    const cards = flattenCards(inspect(encodeBase64(IBAN, 7)));
+    const cards = flattenCards(inspectInput(encodeBase64(IBAN, 7)));
 
     expect(cards.flatMap((card) => card.notices)).toEqual([
       { severity: 'success', message: 'Valid checksum' },
@@ -117,7 +117,7 @@ describe('layers', () => {
   });
 
   test('stops after eight cards and says so', () => {
-    const cards = flattenCards(inspect(encodeBase64(IBAN, 8)));
+    const cards = flattenCards(inspectInput(encodeBase64(IBAN, 8)));
 
     expect(cards).toHaveLength(8);
     expect(cards.at(-1).notices[0].message).toMatch(/^Stopped after 8 layers/);
@@ -128,7 +128,7 @@ describe('layers', () => {
   });
 
   test('merges a repeated member and counts it', () => {
-    const [card] = inspect(JSON.stringify([IBAN, IBAN, IBAN]));
+    const [card] = inspectInput(JSON.stringify([IBAN, IBAN, IBAN]));
 
     expect(card.children).toMatchObject([{ kind: 'iban', occurrenceCount: 3 }]);
   });
@@ -136,7 +136,7 @@ describe('layers', () => {
   test('stops at the member limit and says so', () => {
     const addresses = Array.from({ length: 500 }, (_, index) => `10.0.${index >> 8}.${index & 255}`);
 
-    const [card] = inspect(JSON.stringify(addresses));
+    const [card] = inspectInput(JSON.stringify(addresses));
 
     expect(card.children).toHaveLength(MAX_MEMBER_COUNT);
     expect(card.notices).not.toHaveLength(0);
@@ -145,13 +145,13 @@ describe('layers', () => {
 
 describe('secrets', () => {
   test('keeps a secret out of every summary on the way down to it', () => {
-    const cards = flattenCards(inspect(encodeBase64('{"password":"correct-horse-7"}', 2)));
+    const cards = flattenCards(inspectInput(encodeBase64('{"password":"correct-horse-7"}', 2)));
 
     expect(cards.map((card) => card.summary).join()).not.toMatch(/correct-horse|eyJ/);
   });
 
   test('lists a nested secret on the top-level card', () => {
-    const [card] = inspect(encodeBase64('{"password":"correct-horse-7"}'));
+    const [card] = inspectInput(encodeBase64('{"password":"correct-horse-7"}'));
 
     expect(card.secrets).toEqual(['correct-horse-7']);
   });
@@ -163,7 +163,9 @@ describe('secrets', () => {
   });
 
   test('lists a secret in text that has no other value', () => {
-    expect(inspect('login failed with password=correct-horse-7')[0].secrets).toEqual(['correct-horse-7']);
+    expect(inspectInput('login failed with password=correct-horse-7')[0].secrets).toEqual([
+      'correct-horse-7',
+    ]);
   });
 
   test('masks every field that shows the bytes of a secret member', () => {
@@ -209,6 +211,6 @@ describe('a detector that throws', () => {
   });
 
   test('fails a test', () => {
-    expect(() => inspect('10.0.0.1')).toThrow('fault in detector');
+    expect(() => inspectInput('10.0.0.1')).toThrow('fault in detector');
   });
 });

@@ -1,6 +1,6 @@
 import { flattenCards } from '@/engine';
 import { DETECTORS } from '@/engine/registry';
-import { inspect } from './support/inspect';
+import { inspectInput } from './support/inspect';
 import { readKindExamples } from './support/kindExamples';
 
 const examples = readKindExamples();
@@ -12,7 +12,7 @@ test('the manual lists every kind once, under its label', () => {
 });
 
 test.each(examples)("the manual's example of $kind gives a card of that kind", ({ kind, input }) => {
-  expect(flattenCards(inspect(input)).map((card) => card.kind)).toContain(kind);
+  expect(flattenCards(inspectInput(input)).map((card) => card.kind)).toContain(kind);
 });
 
 test('every superseded kind exists', () => {

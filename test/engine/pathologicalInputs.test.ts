@@ -1,9 +1,10 @@
 import { LARGE_INPUTS } from '@/benchmark/inputs/largeInputs';
 import { PATHOLOGICAL_INPUTS } from '@/benchmark/inputs/pathologicalInputs';
 import { flattenCards } from '@/engine';
+import { MAX_MEMBER_COUNT } from '@/engine/limits';
 import { MAX_INPUT_BYTES } from '@/utils/inputSize';
 import { EXPIRED_JWT, getNoticeMessages } from './support/containers';
-import { getTopLevelKinds, inspect } from './support/inspect';
+import { getTopLevelKinds, inspectInput } from './support/inspect';
 
 const ALL_INPUTS = [...LARGE_INPUTS, ...PATHOLOGICAL_INPUTS];
 
@@ -13,7 +14,7 @@ function generateInput(name: string) {
 }
 
 function listNoticeMessages(input: string) {
-  return flattenCards(inspect(input)).flatMap(getNoticeMessages);
+  return flattenCards(inspectInput(input)).flatMap(getNoticeMessages);
 }
 
 // `npm run benchmark` checks the same kinds at 1 MB.
@@ -22,19 +23,19 @@ test.each(ALL_INPUTS)('%s gives a %s card', (_, expectedKind, generate) => {
 });
 
 test('finds a token at the end of a 1 MB log', () => {
-  const [card] = inspect(`${generateInput('Log text').slice(0, -1000)}\n${EXPIRED_JWT}`);
+  const [card] = inspectInput(`${generateInput('Log text').slice(0, -1000)}\n${EXPIRED_JWT}`);
 
   expect(card.children.map(({ kind }) => kind)).toContain('jwt');
 });
 
 test('reads the members of 1 MB of JSON in Base64', () => {
-  const [card] = inspect(generateInput('Base64 of JSON'));
+  const [card] = inspectInput(generateInput('Base64 of JSON'));
 
-  expect(card.children[0].children).toHaveLength(400);
+  expect(card.children[0].children).toHaveLength(MAX_MEMBER_COUNT);
 });
 
 test('reads 1 MB of JSON that is followed by a semicolon', () => {
-  const [card] = inspect(`${generateInput('JSON')};`);
+  const [card] = inspectInput(`${generateInput('JSON')};`);
 
   expect(card.verdict.message).toBe('Valid');
 });

@@ -5,7 +5,7 @@ import { scanJson } from '@/engine/shared/json/jsonScanner';
 import { checkCards } from '@/test/fuzz/checkCards';
 import { createMutationArbitrary } from '@/test/fuzz/mutations';
 import { encodeBase64 } from './support/decodedOutput';
-import { inspect } from './support/inspect';
+import { inspectInput } from './support/inspect';
 
 fc.configureGlobal({ seed: 20270115, numRuns: 300 });
 
@@ -43,7 +43,7 @@ test('recovers a payload through any stack of up to three encodings', () => {
     fc.property(fc.uuid({ version: 4 }), encodings, (uuid, names) => {
       const input = names.reduce((text, name) => ENCODERS[name](text), uuid);
 
-      const card = flattenCards(inspect(input)).find(({ kind }) => kind === 'uuid');
+      const card = flattenCards(inspectInput(input)).find(({ kind }) => kind === 'uuid');
 
       expect(card?.fields.map(({ value }) => value)).toContain(uuid);
     }),

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { flattenCards } from '@/engine';
-import { inspect } from '@/test/engine/support/inspect';
+import { inspectInput } from '@/test/engine/support/inspect';
 
 /** What JavaScript prints for a value that a parser failed to check. */
 const UNCHECKED_VALUE = /\bNaN\b|\bundefined\b|Invalid Date|\[object \w+\]|\[native code\]/;
 
 /** Throws if a detector throws on `input`, or if a card has text that a screen could not show. */
 export function checkCards(input: string) {
-  const cards = flattenCards(inspect(input));
+  const cards = flattenCards(inspectInput(input));
   assert.notEqual(cards.length, 0);
   for (const { kind, summary, fields, notices } of cards) {
     const texts = [

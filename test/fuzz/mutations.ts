@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { flattenCards } from '@/engine';
-import { inspect } from '@/test/engine/support/inspect';
+import { inspectInput } from '@/test/engine/support/inspect';
 import { readKindExamples } from '@/test/engine/support/kindExamples';
 
 const FRAGMENTS = [
@@ -70,7 +70,7 @@ function mutateEncodedRun(text, run, edits) {
 }
 
 function listDecodedBytes(text) {
-  const fields = flattenCards(inspect(text)).flatMap((card) => card.fields);
+  const fields = flattenCards(inspectInput(text)).flatMap((card) => card.fields);
   return fields.filter(({ format }) => format === 'bytes').map(({ value }) => Buffer.from(value, 'hex'));
 }
 

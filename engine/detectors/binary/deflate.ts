@@ -1,6 +1,6 @@
 import { Confidence } from '@/engine/confidence';
 import type { Detection, DetectOptions, Detector, InputValue } from '@/engine/detector';
-import { decompress } from '@/engine/shared/decompress';
+import { decompressBytes } from '@/engine/shared/decompress';
 import { describeDecompression } from './describeDecompression';
 
 const MIN_STREAM_SIZE = 6;
@@ -19,14 +19,14 @@ function hasReservedBlockType(bytes: Uint8Array): boolean {
 /** Whether the stream needs the last bytes of the input, rather than ending by chance before them. */
 function endsWithInput(bytes: Uint8Array, outputSize: number, options: DetectOptions): boolean {
   // The end-of-block code can be all zero bits, so a stream without its last byte can still seem complete.
-  const shortened = decompress(bytes.subarray(0, -2), 'deflate', options);
+  const shortened = decompressBytes(bytes.subarray(0, -2), 'deflate', options);
   return shortened.status !== 'complete' || shortened.bytes.length < outputSize;
 }
 
 /** Raw DEFLATE (RFC 1951) has no signature or checksum, so its only evidence is the output. */
 function detectDeflate(value: InputValue, options: DetectOptions): Detection | null {
   if (typeof value === 'string' || value.length < MIN_STREAM_SIZE || hasReservedBlockType(value)) return null;
-  const result = decompress(value, 'deflate', options);
+  const result = decompressBytes(value, 'deflate', options);
   if (result.status === 'corrupt' || result.bytes.length < MIN_OUTPUT_RATIO * value.length) return null;
 
   const { output, ...description } = describeDecompression(value, result);

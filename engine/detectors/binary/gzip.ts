@@ -1,7 +1,7 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { Confidence } from '@/engine/confidence';
 import type { Detection, DetectOptions, Detector, InputValue } from '@/engine/detector';
-import { decompress } from '@/engine/shared/decompress';
+import { decompressBytes } from '@/engine/shared/decompress';
 import { createField } from '@/engine/shared/fields';
 import { createDate, createTimeField } from '@/engine/shared/time/timeField';
 import { compact } from '@/utils/compact';
@@ -32,7 +32,7 @@ function detectGzip(value: InputValue, options: DetectOptions): Detection | null
     return null;
   const view = new DataView(value.buffer, value.byteOffset, value.length);
   const modifiedSeconds = view.getUint32(TIME_OFFSET, true);
-  const description = describeDecompression(value, decompress(value, 'gzip', options));
+  const description = describeDecompression(value, decompressBytes(value, 'gzip', options));
   return {
     ...description,
     confidence: Confidence.certain,

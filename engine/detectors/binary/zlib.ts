@@ -1,6 +1,6 @@
 import { Confidence } from '@/engine/confidence';
 import type { Detection, DetectOptions, Detector, InputValue } from '@/engine/detector';
-import { decompress } from '@/engine/shared/decompress';
+import { decompressBytes } from '@/engine/shared/decompress';
 import { describeDecompression } from './describeDecompression';
 
 const MIN_STREAM_SIZE = 8;
@@ -15,7 +15,7 @@ function hasZlibHeader(bytes: Uint8Array): boolean {
 
 function detectZlib(value: InputValue, options: DetectOptions): Detection | null {
   if (typeof value === 'string' || value.length < MIN_STREAM_SIZE || !hasZlibHeader(value)) return null;
-  const result = decompress(value, 'zlib', options);
+  const result = decompressBytes(value, 'zlib', options);
   const { output, ...description } = describeDecompression(value, result);
   if (result.status === 'complete') return { ...description, confidence: Confidence.certain };
 

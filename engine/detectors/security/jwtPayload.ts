@@ -2,7 +2,7 @@ import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import type { DetectOptions } from '@/engine/detector';
 import { decodeTruncatedBase64 } from '@/engine/shared/base64';
 import { describeDecodedBytes } from '@/engine/shared/decodedOutput';
-import { decompress } from '@/engine/shared/decompress';
+import { decompressBytes } from '@/engine/shared/decompress';
 import { createInspectableField } from '@/engine/shared/fields';
 import type { JsonDocument } from '@/engine/shared/json/jsonDocument';
 import { scanJson } from '@/engine/shared/json/jsonScanner';
@@ -98,7 +98,7 @@ export function readJwtPayload(segment: string, isDeflated: boolean, options: De
   const encodedBytes = decodeTruncatedBase64(segment);
   if (!encodedBytes) return { ...EMPTY_PAYLOAD, notices: [createError('Payload is not valid Base64')] };
 
-  const bytes = isDeflated ? decompress(encodedBytes, 'deflate', options).bytes : encodedBytes;
+  const bytes = isDeflated ? decompressBytes(encodedBytes, 'deflate', options).bytes : encodedBytes;
   const document = scanJson(utf8toStringLoose(bytes), options.workBudget);
   if (document.type === 'object') return describeClaims(segment, document, options);
 

@@ -1,6 +1,6 @@
 import type { DetectOptions } from '@/engine/detector';
 import { decodeBase64 } from '@/engine/shared/base64';
-import { decompress } from '@/engine/shared/decompress';
+import { decompressBytes } from '@/engine/shared/decompress';
 import { decodeReadableText } from '@/engine/shared/readableText';
 import { createDate } from '@/engine/shared/time/timeField';
 
@@ -34,7 +34,7 @@ function decodeJsonPayload(segment: string, options: DetectOptions): string | nu
   const isCompressed = segment.startsWith('.');
   const bytes = decodeBase64(isCompressed ? segment.slice(1) : segment);
   if (!bytes) return null;
-  const payload = decodeReadableText(isCompressed ? decompress(bytes, 'zlib', options).bytes : bytes);
+  const payload = decodeReadableText(isCompressed ? decompressBytes(bytes, 'zlib', options).bytes : bytes);
   return payload && JSON_START.test(payload.text) ? payload.text : null;
 }
 

@@ -18,7 +18,7 @@ type Cursor = { text: string; offset: number };
 type Value = Required<Pick<NamedValue, 'value' | 'rawValue'>>;
 
 /** Matches the sticky `pattern` at the cursor, and moves the cursor past a match. */
-function consume(cursor: Cursor, pattern: RegExp): RegExpExecArray | null {
+function consumePattern(cursor: Cursor, pattern: RegExp): RegExpExecArray | null {
   pattern.lastIndex = cursor.offset;
   const match = pattern.exec(cursor.text);
   if (match) cursor.offset = pattern.lastIndex;
@@ -48,8 +48,8 @@ function consumeQuotedValue(cursor: Cursor): Value | null {
 
 function consumeLineValue(cursor: Cursor): Value | null {
   const quotedValue = consumeQuotedValue(cursor);
-  if (quotedValue) return consume(cursor, AFTER_QUOTED_VALUE) && quotedValue;
-  const [line = ''] = consume(cursor, LINE_REST) ?? [];
+  if (quotedValue) return consumePattern(cursor, AFTER_QUOTED_VALUE) && quotedValue;
+  const [line = ''] = consumePattern(cursor, LINE_REST) ?? [];
   const [rawValue = ''] = line.split(/\s#\s/, 1);
   return { value: rawValue.trimEnd(), rawValue: rawValue.trimEnd() };
 }
@@ -60,13 +60,13 @@ export function parseVariables(text: string): NamedValue[] | null {
   const variables: NamedValue[] = [];
   let sectionPrefix = '';
   while (cursor.offset < text.length) {
-    const name = consume(cursor, VARIABLE_NAME)?.[1];
+    const name = consumePattern(cursor, VARIABLE_NAME)?.[1];
     if (name !== undefined) {
       const value = consumeLineValue(cursor);
       if (!value) return null;
       variables.push({ name: sectionPrefix + name, value: value.value, rawValue: value.rawValue });
-    } else if (!consume(cursor, BLANK_OR_COMMENT)) {
-      const section = consume(cursor, SECTION)?.[1];
+    } else if (!consumePattern(cursor, BLANK_OR_COMMENT)) {
+      const section = consumePattern(cursor, SECTION)?.[1];
       if (section === undefined) return null;
       sectionPrefix = `${section}.`;
     }
@@ -75,11 +75,11 @@ export function parseVariables(text: string): NamedValue[] | null {
 }
 
 function consumeLogfmtPair(cursor: Cursor): NamedValue | null {
-  const name = consume(cursor, LOGFMT_NAME)?.[1];
+  const name = consumePattern(cursor, LOGFMT_NAME)?.[1];
   if (name === undefined) return null;
   const quotedValue = consumeQuotedValue(cursor);
   if (quotedValue) return { name, value: quotedValue.value, rawValue: quotedValue.rawValue };
-  const [value = ''] = consume(cursor, LOGFMT_VALUE) ?? [];
+  const [value = ''] = consumePattern(cursor, LOGFMT_VALUE) ?? [];
   // A final comma or semicolon separates the pairs of another format, such as a cookie.
   return value.endsWith(',') || value.endsWith(';') ? null : { name, value };
 }
@@ -87,7 +87,7 @@ function consumeLogfmtPair(cursor: Cursor): NamedValue | null {
 /** A word after a secret may be the rest of it, and a name is never masked. */
 function consumeLogfmtFlag(cursor: Cursor, previousEntry: NamedValue | undefined): NamedValue | null {
   if (!previousEntry || isSecretName(previousEntry.name)) return null;
-  const name = consume(cursor, LOGFMT_FLAG)?.[0];
+  const name = consumePattern(cursor, LOGFMT_FLAG)?.[0];
   return name === undefined ? null : { name, value: '' };
 }
 
@@ -105,7 +105,7 @@ export function parseLogfmt(text: string): NamedValue[] | null {
     if (!entry) return null;
     if (!pair) flagCount += 1;
     entries.push(entry);
-  } while (consume(cursor, WHITESPACE));
+  } while (consumePattern(cursor, WHITESPACE));
 
   const pairCount = entries.length - flagCount;
   const hasEnoughPairs = pairCount > text.split('\n').length && pairCount >= flagCount * MIN_PAIRS_PER_FLAG;

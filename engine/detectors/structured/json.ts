@@ -57,6 +57,9 @@ function hasClosingBracket(text: string): boolean {
 
 /** Only text that clearly starts as JSON is reported as invalid JSON. */
 function rateInvalidText(text: string, { offset }: JsonError): ConfidenceLevel | null {
+  // The fault is a soft line break, so the text is better read as quoted-printable.
+  if (text.slice(offset - 1, offset + 2).includes('=\n'))
+    return hasQuotedStart(text) ? Confidence.possible : null;
   if (hasQuotedStart(text)) {
     // Below `certain`, the engine retries without final punctuation and invisible characters. It would also
     // remove the brackets of `[{"a":1},]` and call the rest valid.

@@ -8,6 +8,8 @@ const SECRET_NAME_ENDINGS = [
   /(?<!(?:page|next|continuation|sync)[_.-]?)token/,
   /(?:api|app|auth|access|account|private|secret|signing|encryption|master|preshared|subscription)[ _.-]?key/,
   /credentials?|\bauthorization/,
+  // An element of a list of secrets.
+  /(?:passwords|secrets|tokens|api[_-]?keys)\[\d{1,6}\]/,
   /\b(?:j?sessionid|phpsessid|connect\.sid)/,
   // A Kubernetes TLS Secret, a kubeconfig, Docker's config.json and `.npmrc`.
   /tls\.key|client-key-data|^auths\..{1,200}\.auth|^_auth/,

@@ -1,6 +1,6 @@
 import type { DetectOptions } from '@/engine/detector';
 import type { Field } from '@/types/field';
-import { formatDateTime, formatIsoTime, formatRelativeTime } from '@/utils/time';
+import { formatIsoTime, formatTimeDisplayText } from '@/utils/time';
 
 /** Returns the date at `unixMilliseconds`, or null if it is not a number or is outside the range of `Date`. */
 export function createDate(unixMilliseconds: number): Date | null {
@@ -18,7 +18,7 @@ export function createTimeField(
   return {
     label,
     value: formatIsoTime(date),
-    displayText: `${formatDateTime(date, timeZone)}\n${formatRelativeTime(date, now)}`,
+    displayText: formatTimeDisplayText(date, now, timeZone),
     inspectable: true,
   };
 }

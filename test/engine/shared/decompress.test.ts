@@ -1,5 +1,5 @@
 import { deflateRawSync, deflateSync, gzipSync } from 'node:zlib';
-import { decompress } from '@/engine/shared/decompress';
+import { decompressBytes } from '@/engine/shared/decompress';
 import { WorkBudget } from '@/engine/workBudget';
 import { LONG_TEXT } from '@/test/engine/support/decodedOutput';
 
@@ -12,17 +12,17 @@ describe.each([
   ['deflate', deflateRawSync],
 ] as const)('%s', (format, compress) => {
   test('reports a whole stream as complete', () => {
-    expect(decompress(compress(LONG_TEXT), format, OPTIONS).status).toBe('complete');
+    expect(decompressBytes(compress(LONG_TEXT), format, OPTIONS).status).toBe('complete');
   });
 
   test('returns the start of a truncated stream', () => {
-    const { bytes } = decompress(compress(LONG_TEXT).subarray(0, 300), format, OPTIONS);
+    const { bytes } = decompressBytes(compress(LONG_TEXT).subarray(0, 300), format, OPTIONS);
 
     expect(Buffer.from(bytes).toString()).toContain(LONG_TEXT.slice(0, 100));
   });
 
   test('returns at most maxOutputBytes', () => {
-    const result = decompress(compress(Buffer.alloc(10_000_000)), format, OPTIONS);
+    const result = decompressBytes(compress(Buffer.alloc(10_000_000)), format, OPTIONS);
 
     expect(result).toMatchObject({ status: 'limitReached', bytes: { length: MAX_OUTPUT_BYTES } });
   });
@@ -31,24 +31,24 @@ describe.each([
 test('joins the members of a gzip file', () => {
   const input = Buffer.concat([gzipSync('one '), gzipSync('two')]);
 
-  expect(decompress(input, 'gzip', OPTIONS)).toEqual({
+  expect(decompressBytes(input, 'gzip', OPTIONS)).toEqual({
     status: 'complete',
     bytes: Uint8Array.from(Buffer.from('one two')),
   });
 });
 
 test('reports a reserved block type as corrupt', () => {
-  expect(decompress(Uint8Array.of(0x07, 0x00), 'deflate', OPTIONS).status).toBe('corrupt');
+  expect(decompressBytes(Uint8Array.of(0x07, 0x00), 'deflate', OPTIONS).status).toBe('corrupt');
 });
 
 test('stops at a long run of blocks without output', () => {
   const input = Buffer.from('000000ffff'.repeat(20_000), 'hex');
 
-  expect(decompress(input, 'deflate', OPTIONS).status).toBe('corrupt');
+  expect(decompressBytes(input, 'deflate', OPTIONS).status).toBe('corrupt');
 });
 
 test('ignores zero padding after a gzip file', () => {
   const input = Buffer.concat([gzipSync(LONG_TEXT), Buffer.alloc(512)]);
 
-  expect(decompress(input, 'gzip', OPTIONS).status).toBe('complete');
+  expect(decompressBytes(input, 'gzip', OPTIONS).status).toBe('complete');
 });

@@ -1,7 +1,7 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('names the format and issuer of a valid GTIN', () => {
-  const [card] = inspect('4006381333931');
+  const [card] = inspectInput('4006381333931');
 
   expect(card.summary).toBe('Valid checksum · EAN-13 · issued by GS1 Germany');
 });
@@ -38,7 +38,7 @@ test.each(['4 006381 333931', 'EAN-13: 4006381333931', ']E04006381333931'])(
 );
 
 test('names the expected check digit', () => {
-  const [card] = inspect('036000291453');
+  const [card] = inspectInput('036000291453');
 
   expect(card.summary).toBe('Invalid checksum · UPC-A · last digit should be 2');
 });
@@ -50,7 +50,7 @@ test('draws no barcode for an invalid GTIN', () => {
 });
 
 test('omits an invalid GTIN inside a container', () => {
-  const [card] = inspect('{"id":"036000291453"}');
+  const [card] = inspectInput('{"id":"036000291453"}');
 
   expect(card.children).toEqual([]);
 });

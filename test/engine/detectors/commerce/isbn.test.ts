@@ -1,4 +1,4 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test.each(['0-306-40615-2', '0306406152', 'ISBN-10: 0306406152', 'urn:isbn:0306406152'])(
   'converts %s to ISBN-13',
@@ -22,7 +22,7 @@ test('replaces the GTIN card', () => {
 });
 
 test('names the expected check digit', () => {
-  const [card] = inspect('ISBN 978-0-306-40615-8');
+  const [card] = inspectInput('ISBN 978-0-306-40615-8');
 
   expect(card.summary).toBe('Invalid checksum · ISBN-13 · last digit should be 7');
 });

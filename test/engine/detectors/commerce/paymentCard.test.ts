@@ -1,7 +1,7 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('masks all but the last four digits', () => {
-  const [card] = inspect('4111111111111111');
+  const [card] = inspectInput('4111111111111111');
 
   expect(card.summary).toBe('Valid checksum · Visa · ••••••••1111');
 });

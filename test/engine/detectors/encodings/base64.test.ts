@@ -9,7 +9,7 @@ import {
   getFieldValues,
   getKindChain,
   getTopLevelKinds,
-  inspect,
+  inspectInput,
 } from '@/test/engine/support/inspect';
 
 test.each([
@@ -29,13 +29,13 @@ test('inspects the decoded text', () => {
 });
 
 test('quotes a short output in the summary', () => {
-  expect(inspect('aGVsbG8gd29ybGQ=')[0].summary).toBe('hello world');
+  expect(inspectInput('aGVsbG8gd29ybGQ=')[0].summary).toBe('hello world');
 });
 
 test('keeps a decoded secret out of the summary', () => {
   const input = encodeBase64('postgres://app:hunter2pw@db.example.com/main');
 
-  expect(inspect(input)[0].summary).toBe('44 bytes of text');
+  expect(inspectInput(input)[0].summary).toBe('44 bytes of text');
 });
 
 test('shows random data as bytes', () => {

@@ -1,5 +1,5 @@
 import { getDecodedText } from '@/test/engine/support/decodedOutput';
-import { getKindChain, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { getKindChain, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test.each([
   ['a surrogate pair', 'go \\ud83d\\ude80', 'go 🚀'],
@@ -27,7 +27,7 @@ test.each(['C:\\temp\\new', '\\\\server\\share', 'DOMAIN\\nick', '^\\d+\\x20$', 
 test('leaves a log line with escapes in a quoted part to be searched for values', () => {
   const line = String.raw`203.0.113.9 - - [12/Jan/2027:10:15:32 +0000] "\x16\x03\x01" 400 157 "-" "-"`;
 
-  expect(inspect(line)[0].children.map(({ kind }) => kind)).toEqual(['ipv4', 'http-date']);
+  expect(inspectInput(line)[0].children.map(({ kind }) => kind)).toEqual(['ipv4', 'http-date']);
 });
 
 test('decodes the code point escapes of Perl', () => {

@@ -1,4 +1,4 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('converts a hex color', () => {
   const card = findCard('#FF6B35', 'color');
@@ -42,7 +42,7 @@ test.each([
 });
 
 test('names an exact CSS color and its opacity', () => {
-  const [card] = inspect('rgba(255, 0, 0, 0.5)');
+  const [card] = inspectInput('rgba(255, 0, 0, 0.5)');
 
   expect(card.summary).toBe('#FF000080 · red · 50% opaque');
 });
@@ -54,7 +54,7 @@ test('warns about a channel above 255', () => {
 });
 
 test('omits an issue number inside a container', () => {
-  const [card] = inspect('{"closes":"#1234"}');
+  const [card] = inspectInput('{"closes":"#1234"}');
 
   expect(card.children).toEqual([]);
 });

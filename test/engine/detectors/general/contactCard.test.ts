@@ -1,7 +1,7 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('summarizes a vCard by name and organization', () => {
-  const [card] = inspect('BEGIN:VCARD\nFN:Ann Lee\nORG:Example\\, Inc;Sales\nEND:VCARD');
+  const [card] = inspectInput('BEGIN:VCARD\nFN:Ann Lee\nORG:Example\\, Inc;Sales\nEND:VCARD');
 
   expect(card.summary).toBe('Ann Lee · Example, Inc, Sales');
 });
@@ -40,7 +40,7 @@ test('inspects the values in a contact', () => {
 });
 
 test('counts the contacts in an address book', () => {
-  const [card] = inspect('BEGIN:VCARD\nFN:Ann\nEND:VCARD\nBEGIN:VCARD\nFN:Bo\nEND:VCARD');
+  const [card] = inspectInput('BEGIN:VCARD\nFN:Ann\nEND:VCARD\nBEGIN:VCARD\nFN:Bo\nEND:VCARD');
 
   expect(card.summary).toBe('Ann · and 1 other');
 });

@@ -1,7 +1,7 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('summarizes a position with its hemispheres', () => {
-  const [card] = inspect('-33.8568, 151.2153');
+  const [card] = inspectInput('-33.8568, 151.2153');
 
   expect(card.summary).toBe('33.8568° S, 151.2153° E');
 });
@@ -51,13 +51,13 @@ test('decodes the place in a geo URI', () => {
 });
 
 test('names the axis that is out of range in a geo URI', () => {
-  const [card] = inspect('geo:95,10');
+  const [card] = inspectInput('geo:95,10');
 
   expect(card.summary).toBe('Out of range · Latitude must be between −90 and 90');
 });
 
 test('omits a pair with few decimals inside a container', () => {
-  const [card] = inspect('{"sizes":"1.5, 2.5"}');
+  const [card] = inspectInput('{"sizes":"1.5, 2.5"}');
 
   expect(card.children).toEqual([]);
 });
@@ -75,7 +75,7 @@ test.each([
 });
 
 test('gives no position for a geo URI that only searches for a place', () => {
-  const [card] = inspect('geo:0,0?q=Main+Street');
+  const [card] = inspectInput('geo:0,0?q=Main+Street');
 
   expect(card.summary).toBe('Main Street · place search');
 });

@@ -1,7 +1,7 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('names the country of a number', () => {
-  const [card] = inspect('+442079460930');
+  const [card] = inspectInput('+442079460930');
 
   expect(card.summary).toBe('🇬🇧 United Kingdom · +44 20 7946 0930');
 });

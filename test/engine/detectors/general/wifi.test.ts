@@ -1,7 +1,7 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('summarizes a network without its password', () => {
-  const [card] = inspect('WIFI:T:WPA;S:Office;P:correct-horse;H:true;;');
+  const [card] = inspectInput('WIFI:T:WPA;S:Office;P:correct-horse;H:true;;');
 
   expect(card.summary).toBe('Office · WPA/WPA2 · hidden');
 });

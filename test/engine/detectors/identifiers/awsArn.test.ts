@@ -1,7 +1,7 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('summarizes the resource, service and region', () => {
-  const [card] = inspect('arn:aws:lambda:eu-west-1:123456789012:function:resize:7');
+  const [card] = inspectInput('arn:aws:lambda:eu-west-1:123456789012:function:resize:7');
 
   expect(card.summary).toBe('resize:7 · lambda function · eu-west-1');
 });

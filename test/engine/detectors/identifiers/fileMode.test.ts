@@ -1,5 +1,5 @@
 import { flattenCards } from '@/engine';
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test.each([
   ['-rwxr-x---', '0750'],
@@ -43,7 +43,7 @@ test('does not warn about a sticky directory', () => {
 });
 
 test('omits a bare octal mode inside a container', () => {
-  const [card] = inspect('{"count":755}');
+  const [card] = inspectInput('{"count":755}');
 
   expect(card.children).toEqual([]);
 });

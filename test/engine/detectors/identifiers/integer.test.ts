@@ -1,4 +1,4 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('converts an integer to other bases', () => {
   const card = findCard('255', 'integer');
@@ -35,7 +35,7 @@ test('reads a 32-bit integer as an address', () => {
 });
 
 test('omits an integer inside a container', () => {
-  const [card] = inspect('{"size":123456789}');
+  const [card] = inspectInput('{"size":123456789}');
 
   expect(card.children).toEqual([]);
 });

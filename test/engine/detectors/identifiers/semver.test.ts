@@ -1,4 +1,4 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('splits a version into its parts', () => {
   const card = findCard('v2.10.3-rc.1+build.5', 'semver');
@@ -13,13 +13,13 @@ test('splits a version into its parts', () => {
 });
 
 test('expands a caret range', () => {
-  const [card] = inspect('^0.2.3');
+  const [card] = inspectInput('^0.2.3');
 
   expect(card.summary).toBe('>=0.2.3 <0.3.0 · range');
 });
 
 test('omits a bare version inside a container', () => {
-  const [card] = inspect('{"version":"1.2.3"}');
+  const [card] = inspectInput('{"version":"1.2.3"}');
 
   expect(card.children).toEqual([]);
 });

@@ -1,7 +1,7 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('names the version of a UUID', () => {
-  const [card] = inspect('919108f7-52d1-4320-9bac-f847db4148a8');
+  const [card] = inspectInput('919108f7-52d1-4320-9bac-f847db4148a8');
 
   expect(card.summary).toBe('Version 4 · random');
 });
@@ -36,13 +36,13 @@ test.each([
 });
 
 test('names the nil UUID', () => {
-  const [card] = inspect('00000000-0000-0000-0000-000000000000');
+  const [card] = inspectInput('00000000-0000-0000-0000-000000000000');
 
   expect(card.summary).toBe('Nil · all bits are zero');
 });
 
 test('reads no version from another variant', () => {
-  const [card] = inspect('00000000-0000-1000-C000-000000000046');
+  const [card] = inspectInput('00000000-0000-1000-C000-000000000046');
 
   expect(card.summary).toBe('Microsoft variant');
 });

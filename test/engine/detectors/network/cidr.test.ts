@@ -1,7 +1,7 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('summarizes a range by network, size and scope', () => {
-  expect(inspect('192.168.4.0/22')[0].summary).toBe('192.168.4.0/22 · 1,024 addresses · Private');
+  expect(inspectInput('192.168.4.0/22')[0].summary).toBe('192.168.4.0/22 · 1,024 addresses · Private');
 });
 
 test('calculates the bounds and masks of a range with host bits', () => {
@@ -25,7 +25,7 @@ test('counts the addresses of an IPv6 range exactly', () => {
 test.each(['10.1.0.0/255.255.0.0', '10.1.0.0 255.255.0.0', '10.1.0.0 netmask 255.255.0.0'])(
   'reads the dotted mask in %s',
   (input) => {
-    expect(inspect(input)).toEqual(inspect('10.1.0.0/16'));
+    expect(inspectInput(input)).toEqual(inspectInput('10.1.0.0/16'));
   },
 );
 

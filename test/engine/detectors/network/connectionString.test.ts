@@ -1,11 +1,11 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 function readFields(input) {
   return getFieldValues(findCard(input, 'connection-string'));
 }
 
 test('summarizes by engine, database and host', () => {
-  expect(inspect('postgres://app:hunter2@db.example.com/shop').map((card) => card.summary)).toEqual([
+  expect(inspectInput('postgres://app:hunter2@db.example.com/shop').map((card) => card.summary)).toEqual([
     'PostgreSQL · shop · db.example.com',
   ]);
 });
@@ -83,7 +83,7 @@ test.each(['name=a;user=b', 'host=web1 port=80 user=pat', 'redis://cache is down
 );
 
 test('marks the secret of an Azure App Configuration string', () => {
-  expect(inspect('Endpoint=https://shop.azconfig.io;Id=ab;Secret=Zk3x9QpLm2Vb')).toMatchObject([
+  expect(inspectInput('Endpoint=https://shop.azconfig.io;Id=ab;Secret=Zk3x9QpLm2Vb')).toMatchObject([
     { headline: 'Azure App Configuration', secrets: ['Zk3x9QpLm2Vb'] },
   ]);
 });

@@ -1,4 +1,4 @@
-import { getKindChain, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { getKindChain, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test.each([
   ['hXXps[://]example[.]com/a', 'https://example.com/a'],
@@ -12,7 +12,7 @@ test.each([
   ['2001[:]db8[:][:]1', '2001:db8::1'],
   ['example[.]com.', 'example.com'],
 ])('restores %s', (input, expectedIndicator) => {
-  expect(inspect(input)).toMatchObject([{ kind: 'defanged-ioc', headline: expectedIndicator }]);
+  expect(inspectInput(input)).toMatchObject([{ kind: 'defanged-ioc', headline: expectedIndicator }]);
 });
 
 test('nests the restored indicator', () => {

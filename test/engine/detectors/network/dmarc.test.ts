@@ -1,4 +1,4 @@
-import { findCard, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test.each([
   ['v=DMARC1; p=reject;', 'Rejects mail that fails'],
@@ -6,7 +6,7 @@ test.each([
   ['v=DMARC1; p=none', 'Monitoring only · Delivers mail that fails'],
   ['v=DMARC1; p=block', 'No valid policy · Protects nothing'],
 ])('summarizes %s', (input, expectedSummary) => {
-  expect(inspect(input).map((card) => card.summary)).toEqual([expectedSummary]);
+  expect(inspectInput(input).map((card) => card.summary)).toEqual([expectedSummary]);
 });
 
 test('explains a tag', () => {
@@ -23,8 +23,8 @@ test('nests the report addresses', () => {
 });
 
 test('reads the escaped semicolons that dig prints', () => {
-  expect(inspect('_dmarc.example.com. 60 IN TXT "v=DMARC1\\; p=reject"')).toEqual(
-    inspect('v=DMARC1; p=reject'),
+  expect(inspectInput('_dmarc.example.com. 60 IN TXT "v=DMARC1\\; p=reject"')).toEqual(
+    inspectInput('v=DMARC1; p=reject'),
   );
 });
 

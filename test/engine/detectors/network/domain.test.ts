@@ -1,7 +1,7 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('summarizes a registrable domain', () => {
-  expect(inspect('example.com')[0].summary).toBe('example.com · Registrable domain · .com');
+  expect(inspectInput('example.com')[0].summary).toBe('example.com · Registrable domain · .com');
 });
 
 test('finds the registrable domain under a suffix of two labels', () => {
@@ -44,7 +44,7 @@ test('offers no lookup for an onion name', () => {
 test.each(['EXAMPLE.COM', 'example.com.', '.example.com', 'example。com'])(
   'reads the spelling %s',
   (input) => {
-    expect(inspect(input)).toEqual(inspect('example.com'));
+    expect(inspectInput(input)).toEqual(inspectInput('example.com'));
   },
 );
 

@@ -1,4 +1,4 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('splits an address into its parts', () => {
   expect(getFieldValues(findCard('Pat Lee <pat+news@example.com>', 'email'))).toMatchObject({
@@ -20,7 +20,7 @@ test.each([
   'pat@[192.0.2.1]',
   'root@localhost',
 ])('accepts %s', (input) => {
-  expect(inspect(input)[0]).toMatchObject({ kind: 'email', headline: input });
+  expect(inspectInput(input)[0]).toMatchObject({ kind: 'email', headline: input });
 });
 
 test('warns when the display name is another address', () => {

@@ -1,7 +1,7 @@
-import { getKindChain, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { getKindChain, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('names the usual service of the port', () => {
-  expect(inspect('db.example.com:5432')[0].summary).toBe('Port 5432 · PostgreSQL · db.example.com');
+  expect(inspectInput('db.example.com:5432')[0].summary).toBe('Port 5432 · PostgreSQL · db.example.com');
 });
 
 test.each([

@@ -37,7 +37,7 @@ test('does not load the country table for a private address', () => {
 
   jest.isolateModules(() => {
     jest.doMock('@/assets/data/ipv4Countries.json', loadTable);
-    require('@/test/engine/support/inspect').inspect('192.168.0.1');
+    require('@/test/engine/support/inspect').inspectInput('192.168.0.1');
     jest.dontMock('@/assets/data/ipv4Countries.json');
   });
 

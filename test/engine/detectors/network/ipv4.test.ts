@@ -1,7 +1,7 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('locates a public address from the bundled table', () => {
-  expect(inspect('8.8.8.8')[0].summary).toBe('🇺🇸 United States · Public address · 8.8.8.8');
+  expect(inspectInput('8.8.8.8')[0].summary).toBe('🇺🇸 United States · Public address · 8.8.8.8');
 });
 
 test('credits the source of the country', () => {

@@ -1,7 +1,7 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('names the vendor from the bundled table', () => {
-  expect(inspect('b8:27:eb:01:02:03')[0].summary).toBe('Raspberry Pi Foundation · b8:27:eb:01:02:03');
+  expect(inspectInput('b8:27:eb:01:02:03')[0].summary).toBe('Raspberry Pi Foundation · b8:27:eb:01:02:03');
 });
 
 test('prefers a 36-bit assignment to the 24-bit block around it', () => {

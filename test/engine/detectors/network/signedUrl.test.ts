@@ -1,4 +1,4 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 const S3_URL =
   'https://bucket.s3.amazonaws.com/report.pdf?X-Amz-Algorithm=AWS4-HMAC-SHA256&X-Amz-Credential=EXAMPLEKEY%2F20270112%2Feu-west-1%2Fs3%2Faws4_request&X-Amz-Date=20270112T110000Z&X-Amz-Expires=3600&X-Amz-SignedHeaders=host';
@@ -13,7 +13,7 @@ function createCloudFrontUrl(condition) {
 }
 
 test('puts the expiry verdict first', () => {
-  expect(inspect(`${S3_URL}&X-Amz-Signature=abcd`)[0].summary).toBe(
+  expect(inspectInput(`${S3_URL}&X-Amz-Signature=abcd`)[0].summary).toBe(
     'Expired 3 days ago · Amazon S3 · unverified',
   );
 });

@@ -1,4 +1,4 @@
-import { findCard, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test.each([
   ['v=spf1 mx -all', 'Rejects other senders · 1 DNS lookup'],
@@ -8,7 +8,7 @@ test.each([
   ['v=spf1 mx', 'Weak policy · Neutral about other senders · 1 DNS lookup'],
   ['v=spf1 redirect=example.com', 'Uses the policy of example.com · 1 DNS lookup'],
 ])('summarizes %s', (input, expectedSummary) => {
-  expect(inspect(input).map((card) => card.summary)).toEqual([expectedSummary]);
+  expect(inspectInput(input).map((card) => card.summary)).toEqual([expectedSummary]);
 });
 
 test('explains each term', () => {
@@ -34,7 +34,7 @@ test.each([
   'example.com descriptive text "v=spf1 mx -all"',
   'example.com\ttext = "v=spf1 mx -all"',
 ])('reads the tool output %s', (input) => {
-  expect(inspect(input)).toEqual(inspect('v=spf1 mx -all'));
+  expect(inspectInput(input)).toEqual(inspectInput('v=spf1 mx -all'));
 });
 
 test.each([

@@ -1,7 +1,7 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('summarizes a URL by host, scheme and parameter count', () => {
-  expect(inspect('https://example.com/a?b=1&c=2')[0].summary).toBe('example.com · https · 2 parameters');
+  expect(inspectInput('https://example.com/a?b=1&c=2')[0].summary).toBe('example.com · https · 2 parameters');
 });
 
 test('shows the decoded parts', () => {
@@ -23,7 +23,7 @@ test.each([
 });
 
 test('nests a parameter under its name', () => {
-  const [card] = inspect('https://example.com/?client=192.0.2.1');
+  const [card] = inspectInput('https://example.com/?client=192.0.2.1');
 
   expect(card.children).toMatchObject([{ kind: 'ipv4', origin: 'client' }]);
 });
@@ -111,7 +111,7 @@ test('nests the recipient of a mailto link', () => {
 test.each(['https://example.com/a?b=c.', '<https://example.com/a?b=c>,'])(
   'removes the punctuation around %s',
   (input) => {
-    expect(inspect(input)).toEqual(inspect('https://example.com/a?b=c'));
+    expect(inspectInput(input)).toEqual(inspectInput('https://example.com/a?b=c'));
   },
 );
 
@@ -147,7 +147,7 @@ test('names a decoy host that has a port', () => {
 });
 
 test('nests the number of a text message from a QR code', () => {
-  expect(inspect('SMSTO:+442079460958:See you at six')).toMatchObject([
+  expect(inspectInput('SMSTO:+442079460958:See you at six')).toMatchObject([
     { kind: 'url', children: [{ origin: 'to', kind: 'phone-number' }] },
   ]);
 });

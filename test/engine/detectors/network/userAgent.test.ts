@@ -1,4 +1,4 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test.each([
   ['Firefox 128 · Linux', 'Mozilla/5.0 (X11; Linux x86_64; rv:128.0) Gecko/20100101 Firefox/128.0'],
@@ -17,7 +17,7 @@ test.each([
   ['Wget 1.21.4 · Tool', 'User-Agent: Wget/1.21.4'],
   ['Shop 3.2 · App', 'Shop/3.2 CFNetwork/1490.0.4 Darwin/23.2.0'],
 ])('recognizes %s', (expectedSummary, input) => {
-  expect(inspect(input).map((card) => card.summary)).toEqual([expectedSummary]);
+  expect(inspectInput(input).map((card) => card.summary)).toEqual([expectedSummary]);
 });
 
 test('names the device', () => {

@@ -1,4 +1,4 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 const DESTINATION = 'https://example.org/a+b?c=1';
 const ENCODED_DESTINATION = encodeURIComponent(DESTINATION);
@@ -18,27 +18,28 @@ test.each([
   ['Proofpoint', 'https://urldefense.proofpoint.com/v2/url?u=https-3A__example.org_a-2Bb-3Fc-3D1&d=a'],
   ['Proofpoint', 'https://urldefense.com/v3/__https://example.org/a*b?c=1__;Kw!!a!b$'],
 ])('shows the destination behind %s in %s', (service, input) => {
-  expect(inspect(input)[0].summary).toBe(`${DESTINATION} · via ${service}`);
+  expect(inspectInput(input)[0].summary).toBe(`${DESTINATION} · via ${service}`);
 });
 
 test('counts a Proofpoint run in UTF-8 bytes', () => {
   const replacements = Buffer.from('éé#').toString('base64url');
 
   expect(
-    inspect(`https://urldefense.com/v3/__https://example.org/**Ca*b__;${replacements}!!a!b$`)[0].headline,
+    inspectInput(`https://urldefense.com/v3/__https://example.org/**Ca*b__;${replacements}!!a!b$`)[0]
+      .headline,
   ).toBe('https://example.org/ééa#b');
 });
 
 test('replaces the URL card and nests the destination', () => {
-  expect(inspect(wrapInSafeLinks(DESTINATION))).toMatchObject([
+  expect(inspectInput(wrapInSafeLinks(DESTINATION))).toMatchObject([
     { kind: 'wrapped-url', children: [{ kind: 'url' }] },
   ]);
 });
 
 test('shows the final destination of a link that was wrapped twice', () => {
-  expect(inspect(wrapInSafeLinks(`https://www.google.com/url?q=${ENCODED_DESTINATION}`))[0].headline).toBe(
-    DESTINATION,
-  );
+  expect(
+    inspectInput(wrapInSafeLinks(`https://www.google.com/url?q=${ENCODED_DESTINATION}`))[0].headline,
+  ).toBe(DESTINATION);
 });
 
 test('warns about a look-alike destination', () => {
@@ -48,7 +49,7 @@ test('warns about a look-alike destination', () => {
 });
 
 test('names the mailbox that received a Safe Link', () => {
-  expect(getFieldValues(inspect(wrapInSafeLinks(DESTINATION))[0])['Sent to']).toBe('pat@example.com');
+  expect(getFieldValues(inspectInput(wrapInSafeLinks(DESTINATION))[0])['Sent to']).toBe('pat@example.com');
 });
 
 test.each([
@@ -77,7 +78,7 @@ test('does not choose between two destinations', () => {
 });
 
 test('ignores a search term beside the destination', () => {
-  expect(inspect(`https://www.google.com/url?q=shoes&url=${ENCODED_DESTINATION}`)[0].headline).toBe(
+  expect(inspectInput(`https://www.google.com/url?q=shoes&url=${ENCODED_DESTINATION}`)[0].headline).toBe(
     DESTINATION,
   );
 });
@@ -86,5 +87,5 @@ test.each([
   ['https://example.com@example.net/login', 'https://example.net/login'],
   ['https://ex\u0430mple.com/', 'https://xn--exmple-4nf.com/'],
 ])('shows the real host of %s in the headline', (destination, expectedHeadline) => {
-  expect(inspect(wrapInSafeLinks(destination))[0].headline).toBe(expectedHeadline);
+  expect(inspectInput(wrapInSafeLinks(destination))[0].headline).toBe(expectedHeadline);
 });

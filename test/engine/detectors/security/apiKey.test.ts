@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { API_KEY_FORMATS } from '@/engine/detectors/security/apiKeyFormats';
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 // Keys are assembled from parts, so that secret scanners find none in the repository.
 const ALPHANUMERIC = 'q7Lw2ZxR9bKd4TfY1mHc8VsN3gPj6EaU5rWt0Qk2dBzXo'.repeat(4);
@@ -20,7 +20,7 @@ test.each([
   ['SendGrid API key', `SG.${ALPHANUMERIC.slice(0, 22)}.${ALPHANUMERIC.slice(0, 43)}`],
   ['DigitalOcean personal access token', `dop_v1_${HEX}`],
 ])('identifies a %s', (description, key) => {
-  expect(inspect(key)).toMatchObject([{ kind: 'api-key', details: [description] }]);
+  expect(inspectInput(key)).toMatchObject([{ kind: 'api-key', details: [description] }]);
 });
 
 test('knows at least 70 distinct prefixes', () => {
@@ -52,7 +52,7 @@ test('offers no network action', () => {
 });
 
 test('excludes a trailing full stop from the key', () => {
-  expect(inspect(`${GITHUB_TOKEN}.`)).toEqual(inspect(GITHUB_TOKEN));
+  expect(inspectInput(`${GITHUB_TOKEN}.`)).toEqual(inspectInput(GITHUB_TOKEN));
 });
 
 test('decodes the account ID in an AWS key ID', () => {

@@ -1,10 +1,10 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 import { CERTIFICATE_REQUEST, encodePem, LEAF_CERTIFICATE } from './fixtures';
 
 const KIND = 'certificate-request';
 
 test('summarizes the subject and key', () => {
-  expect(inspect(CERTIFICATE_REQUEST)).toMatchObject([
+  expect(inspectInput(CERTIFICATE_REQUEST)).toMatchObject([
     { kind: KIND, summary: 'shop.example.com · RSA 2048-bit' },
   ]);
 });
@@ -27,7 +27,7 @@ test('has the public key digest of the certificate that was issued for it', () =
 test('accepts the label that Windows and Java write', () => {
   const input = CERTIFICATE_REQUEST.replaceAll('CERTIFICATE', 'NEW CERTIFICATE');
 
-  expect(inspect(input)).toEqual(inspect(CERTIFICATE_REQUEST));
+  expect(inspectInput(input)).toEqual(inspectInput(CERTIFICATE_REQUEST));
 });
 
 test('reads the subject of a truncated request', () => {

@@ -1,4 +1,4 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 const VECTOR = 'CVSS:3.1/AV:N/AC:L/PR:N/UI:N/S:U/C:H/I:H/A:H';
 
@@ -9,7 +9,7 @@ test.each([
   ['CVSS:4.0/AV:N/AC:L/AT:N/PR:N/UI:N/VC:H/VI:H/VA:H/SC:N/SI:N/SA:N', '9.3 Critical · Version 4.0'],
   ['(AV:N/AC:L/Au:N/C:C/I:C/A:C)', '10.0 High · Version 2.0'],
 ])('scores %s', (input, summary) => {
-  expect(inspect(input)).toMatchObject([{ kind: 'cvss', summary }]);
+  expect(inspectInput(input)).toMatchObject([{ kind: 'cvss', summary }]);
 });
 
 test('names each metric and value', () => {
@@ -30,7 +30,7 @@ test('applies environmental metrics', () => {
 });
 
 test('ignores metrics that are not defined', () => {
-  expect(inspect(`${VECTOR}/E:X/MAV:X`)).toEqual(inspect(VECTOR));
+  expect(inspectInput(`${VECTOR}/E:X/MAV:X`)).toEqual(inspectInput(VECTOR));
 });
 
 test('accepts the metrics in any order', () => {

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 function calculateDigest(algorithm, encoding = 'hex', content = 'content') {
   return createHash(algorithm).update(content).digest(encoding);
@@ -13,7 +13,7 @@ test.each([
   ['sha256', 'Probably SHA-256 · 256 bits'],
   ['sha512', 'Probably SHA-512 · 512 bits'],
 ])('guesses %s from the length', (algorithm, summary) => {
-  expect(inspect(calculateDigest(algorithm))).toMatchObject([{ kind: 'hash', summary }]);
+  expect(inspectInput(calculateDigest(algorithm))).toMatchObject([{ kind: 'hash', summary }]);
 });
 
 test('lists the other algorithms of the same length', () => {

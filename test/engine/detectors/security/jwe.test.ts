@@ -1,4 +1,4 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 function createToken(header, segmentSizes = [256, 12, 100, 16]) {
   const segments = [
@@ -9,7 +9,7 @@ function createToken(header, segmentSizes = [256, 12, 100, 16]) {
 }
 
 test('names both algorithms', () => {
-  expect(inspect(createToken({ alg: 'RSA-OAEP', enc: 'A256GCM' }))).toMatchObject([
+  expect(inspectInput(createToken({ alg: 'RSA-OAEP', enc: 'A256GCM' }))).toMatchObject([
     { kind: 'jwe', summary: 'Encrypted token · RSA-OAEP · A256GCM' },
   ]);
 });
@@ -33,7 +33,7 @@ test('warns about RSA1_5', () => {
 });
 
 test('reads three segments with enc as a truncated JWE', () => {
-  expect(inspect(createToken({ alg: 'A128KW', enc: 'A128GCM' }, [24, 12]))).toMatchObject([
+  expect(inspectInput(createToken({ alg: 'A128KW', enc: 'A128GCM' }, [24, 12]))).toMatchObject([
     { kind: 'jwe', notices: [{ message: 'Cut short: 3 of 5 parts are here' }] },
   ]);
 });

@@ -1,11 +1,11 @@
 import { generateKeyPairSync, randomBytes } from 'node:crypto';
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 const rsaKey = generateKeyPairSync('rsa', { modulusLength: 2048 }).publicKey.export({ format: 'jwk' });
 const privateKey = generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey.export({ format: 'jwk' });
 
 test('summarizes a public key in place of the JSON card', () => {
-  expect(inspect(JSON.stringify({ ...rsaKey, kid: 'key-1' }))).toMatchObject([
+  expect(inspectInput(JSON.stringify({ ...rsaKey, kid: 'key-1' }))).toMatchObject([
     { kind: 'jwk', summary: 'RSA 2048-bit · Public key · key-1', notices: [], secrets: [] },
   ]);
 });
@@ -55,5 +55,5 @@ test.each(['{"kty":"cat"}', '{"columns":["kty"]}', '[null,"kty"]'])('leaves %s t
 test('treats a key that is truncated inside its private member as a secret', () => {
   const input = '{"kty":"oct","k":"Zk3x9QpLm2Vb7Nc4';
 
-  expect(inspect(input)).toMatchObject([{ kind: 'jwk', secrets: expect.arrayContaining([input]) }]);
+  expect(inspectInput(input)).toMatchObject([{ kind: 'jwk', secrets: expect.arrayContaining([input]) }]);
 });

@@ -1,5 +1,5 @@
 import { deflateRawSync } from 'node:zlib';
-import { findCard, getFieldValues, getTopLevelKinds, inspect, NOW } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput, NOW } from '@/test/engine/support/inspect';
 
 const NOW_SECONDS = NOW.getTime() / 1000;
 const DAY_SECONDS = 86_400;
@@ -19,7 +19,7 @@ function getMessages(token) {
 }
 
 test('leads with the expiry of an expired token', () => {
-  const [card] = inspect(createToken({ exp: NOW_SECONDS - 3 * DAY_SECONDS }));
+  const [card] = inspectInput(createToken({ exp: NOW_SECONDS - 3 * DAY_SECONDS }));
 
   expect(card.summary).toBe('Expired 3 days ago · HS256 · unverified');
   expect(card.verdict?.severity).toBe('error');

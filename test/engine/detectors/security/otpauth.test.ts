@@ -1,10 +1,10 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 const SECRET = 'JBSWY3DPEHPK3PXP';
 const URI = `otpauth://totp/Big%20Corp:ada%40example.com?secret=${SECRET}`;
 
 test('summarizes the issuer and account in place of the URL card', () => {
-  expect(inspect(URI)).toMatchObject([{ kind: 'otpauth', summary: 'Big Corp · ada@example.com' }]);
+  expect(inspectInput(URI)).toMatchObject([{ kind: 'otpauth', summary: 'Big Corp · ada@example.com' }]);
 });
 
 test('shows the defaults of omitted parameters', () => {
@@ -30,7 +30,7 @@ test('marks both spellings of the secret', () => {
 });
 
 test('excludes a trailing full stop from the secret', () => {
-  expect(inspect(`${URI}.`)).toEqual(inspect(URI));
+  expect(inspectInput(`${URI}.`)).toEqual(inspectInput(URI));
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 const KIND = 'password-hash';
 
@@ -25,7 +25,7 @@ test.each([
   ],
   ['SSHA', `{SSHA}${createDigits(32)}`],
 ])('identifies %s', (summary, input) => {
-  expect(inspect(input)).toMatchObject([{ kind: KIND, summary }]);
+  expect(inspectInput(input)).toMatchObject([{ kind: KIND, summary }]);
 });
 
 test('separates the salt from the hash', () => {

@@ -1,5 +1,5 @@
 import { createHash, generateKeyPairSync, randomBytes } from 'node:crypto';
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 import { decodePem, encodePem, LEAF_CERTIFICATE, OPENPGP_KEY, SSH_ED25519_KEY } from './fixtures';
 
 const KIND = 'private-key';
@@ -34,7 +34,7 @@ privateExponent:
     4d:01`;
 
 test('summarizes the algorithm and encryption', () => {
-  expect(inspect(rsaPem)).toMatchObject([{ kind: KIND, summary: 'RSA 2048-bit · Not encrypted' }]);
+  expect(inspectInput(rsaPem)).toMatchObject([{ kind: KIND, summary: 'RSA 2048-bit · Not encrypted' }]);
 });
 
 test('warns that the key is a secret', () => {
@@ -52,7 +52,7 @@ test('holds the key only in a secret field', () => {
 });
 
 test('marks each line as a secret, so that an escaped copy in a parent is masked', () => {
-  const [card] = inspect(JSON.stringify({ pem: rsaPem }));
+  const [card] = inspectInput(JSON.stringify({ pem: rsaPem }));
 
   expect(card.secrets).toEqual(expect.arrayContaining(rsaPem.split('\n').slice(1, -2)));
 });
@@ -159,7 +159,7 @@ test('does not read a public key as a private key', () => {
 });
 
 test('reads the text form that OpenSSL prints', () => {
-  expect(inspect(TEXT_DUMP)).toMatchObject([{ kind: KIND, summary: 'RSA 2048-bit · Not encrypted' }]);
+  expect(inspectInput(TEXT_DUMP)).toMatchObject([{ kind: KIND, summary: 'RSA 2048-bit · Not encrypted' }]);
 });
 
 test.each([
@@ -168,17 +168,17 @@ test.each([
   ['after a command', `$ openssl rsa -text -noout\n${TEXT_DUMP}`],
   ['inside JSON', JSON.stringify({ output: TEXT_DUMP })],
 ])('marks the numbers of the text form as secrets %s', (_context, input) => {
-  expect(inspect(input)[0].secrets).toContain(DUMP_HEX_LINE);
+  expect(inspectInput(input)[0].secrets).toContain(DUMP_HEX_LINE);
 });
 
 test('keeps a key out of the card for the text around it', () => {
-  const [, ...otherCards] = inspect(`Log in to 10.1.2.3 with:\n${rsaPem}\n${LEAF_CERTIFICATE}`);
+  const [, ...otherCards] = inspectInput(`Log in to 10.1.2.3 with:\n${rsaPem}\n${LEAF_CERTIFICATE}`);
 
   expect(JSON.stringify(otherCards)).not.toContain(rsaPem.split('\n')[10]);
 });
 
 test('marks a truncated key inside a log line as a secret', () => {
-  const [card] = inspect(`10.1.2.3 sent ${rsaPem.slice(0, 600)}`);
+  const [card] = inspectInput(`10.1.2.3 sent ${rsaPem.slice(0, 600)}`);
 
   expect(card.secrets).toContain(rsaPem.split('\n')[2]);
 });

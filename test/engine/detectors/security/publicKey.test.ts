@@ -1,6 +1,6 @@
 import { createHash, generateKeyPairSync, sign } from 'node:crypto';
 import { flattenCards } from '@/engine';
-import { findCard, getFieldValues, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, inspectInput } from '@/test/engine/support/inspect';
 import { OPENPGP_KEY } from './fixtures';
 
 const KIND = 'public-key';
@@ -17,7 +17,7 @@ test.each([
   ['Ed25519', generateKeyPairSync('ed25519').publicKey],
   ['X25519', generateKeyPairSync('x25519').publicKey],
 ])('identifies an %s key', (summary, key) => {
-  expect(inspect(exportPem(key))).toMatchObject([{ kind: KIND, summary }]);
+  expect(inspectInput(exportPem(key))).toMatchObject([{ kind: KIND, summary }]);
 });
 
 test.each(['spki', 'pkcs1'])('fingerprints the SubjectPublicKeyInfo of a key in %s form', (type) => {
@@ -59,7 +59,9 @@ test('reads the user and fingerprint of an OpenPGP key', () => {
 
 test('does not read an ECDSA signature as an RSA key', () => {
   const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-521' });
-  const cards = flattenCards(inspect(sign('sha512', Buffer.from('message'), privateKey).toString('base64')));
+  const cards = flattenCards(
+    inspectInput(sign('sha512', Buffer.from('message'), privateKey).toString('base64')),
+  );
 
   expect(cards.map(({ kind }) => kind)).not.toContain(KIND);
 });

@@ -1,5 +1,5 @@
 import { deflateSync } from 'node:zlib';
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 const KIND = 'signed-cookie';
 const SESSION = '{"user":"ada"}';
@@ -21,7 +21,7 @@ function createRailsCookie(message) {
 }
 
 test('reads the time and payload of a Flask session', () => {
-  expect(inspect(createFlaskCookie(encodeBase64(SESSION)))).toMatchObject([
+  expect(inspectInput(createFlaskCookie(encodeBase64(SESSION)))).toMatchObject([
     { kind: KIND, summary: 'Flask · Signed 3 days ago · unverified', children: [{ kind: 'json' }] },
   ]);
 });
@@ -65,13 +65,13 @@ test('identifies an encrypted Rails session', () => {
     encodeURIComponent(encodeBase64(Buffer.alloc(size, 200), 'base64')),
   );
 
-  expect(inspect(parts.join('--'))).toMatchObject([{ summary: 'Rails · Encrypted' }]);
+  expect(inspectInput(parts.join('--'))).toMatchObject([{ summary: 'Rails · Encrypted' }]);
 });
 
 test('reads a percent-encoded Express JSON cookie', () => {
   const input = encodeURIComponent(`s:j:${SESSION}.${encodeBase64(SHA256_SIGNATURE, 'base64').slice(0, -1)}`);
 
-  expect(inspect(input)).toMatchObject([{ headline: 'Express', children: [{ kind: 'json' }] }]);
+  expect(inspectInput(input)).toMatchObject([{ headline: 'Express', children: [{ kind: 'json' }] }]);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 import { SSH_CERTIFICATE, SSH_ED25519_KEY, SSH_RSA_KEY } from './fixtures';
 
 const KIND = 'ssh-key';
@@ -9,7 +9,7 @@ function wrapLines(text) {
 }
 
 test('summarizes the algorithm, size and comment', () => {
-  expect(inspect(`${SSH_RSA_KEY.line} ada at work`)).toMatchObject([
+  expect(inspectInput(`${SSH_RSA_KEY.line} ada at work`)).toMatchObject([
     { kind: KIND, summary: 'RSA 3072-bit · ada at work' },
   ]);
 });
@@ -39,7 +39,7 @@ test('shows the hosts of a known_hosts line', () => {
 });
 
 test('gives each further key of a file its own card', () => {
-  const [card] = inspect(`# team\n${SSH_ED25519_KEY.line}\n\n${SSH_RSA_KEY.line}`);
+  const [card] = inspectInput(`# team\n${SSH_ED25519_KEY.line}\n\n${SSH_RSA_KEY.line}`);
 
   expect(card.children).toMatchObject([{ origin: 'Key 2 of 2', headline: 'RSA 3072-bit' }]);
 });

@@ -1,6 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 import { hasProblem } from '@/engine';
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 import {
   CERTIFICATE_REQUEST,
   decodePem,
@@ -14,7 +14,7 @@ const KIND = 'x509-certificate';
 const reference = new X509Certificate(LEAF_CERTIFICATE);
 
 test('leads with the expiry, then the subject and issuer', () => {
-  expect(inspect(LEAF_CERTIFICATE)).toMatchObject([
+  expect(inspectInput(LEAF_CERTIFICATE)).toMatchObject([
     { kind: KIND, summary: 'Expires in 2 months · shop.example.com · from Example Trust' },
   ]);
 });
@@ -59,7 +59,7 @@ test('reports expiry, a weak key and a weak signature', () => {
 });
 
 test('gives each further certificate of a chain its own card', () => {
-  const [card] = inspect(`${LEAF_CERTIFICATE}\n${ROOT_CERTIFICATE}`);
+  const [card] = inspectInput(`${LEAF_CERTIFICATE}\n${ROOT_CERTIFICATE}`);
 
   expect(card.children).toMatchObject([{ origin: 'Certificate 2 of 2', headline: 'Example Root CA' }]);
 });
@@ -87,7 +87,7 @@ test.each([
 });
 
 test('leaves the top card to the JSON that holds a certificate', () => {
-  expect(inspect(JSON.stringify({ certificate: LEAF_CERTIFICATE }))).toMatchObject([
+  expect(inspectInput(JSON.stringify({ certificate: LEAF_CERTIFICATE }))).toMatchObject([
     { kind: 'json', children: [{ kind: KIND }] },
   ]);
 });
@@ -112,7 +112,7 @@ test('reports a block that holds no certificate', () => {
 });
 
 test('does not read the DER of a request as a certificate', () => {
-  const [card] = inspect(decodePem(CERTIFICATE_REQUEST).toString('base64'));
+  const [card] = inspectInput(decodePem(CERTIFICATE_REQUEST).toString('base64'));
 
   expect(card.children.map(({ kind }) => kind)).toEqual(['certificate-request']);
 });
@@ -124,18 +124,18 @@ test('does not read prose about a boundary as a certificate', () => {
 test('finds the values in the text around a certificate', () => {
   const input = `The host 10.1.2.3 sends this:\n${LEAF_CERTIFICATE}\nAsk pat@example.com about it.`;
 
-  expect(inspect(input)).toMatchObject([
+  expect(inspectInput(input)).toMatchObject([
     { kind: 'x509-certificate' },
     { kind: 'embedded-values', children: [{ kind: 'ipv4' }, { kind: 'email' }] },
   ]);
 });
 
 test('ignores the comments of a bundle', () => {
-  expect(inspect(`# From https://example.com/roots\n${LEAF_CERTIFICATE}`)).toHaveLength(1);
+  expect(inspectInput(`# From https://example.com/roots\n${LEAF_CERTIFICATE}`)).toHaveLength(1);
 });
 
 test('shows the key identifiers as OpenSSL does', () => {
-  expect(getFieldValues(inspect(LEAF_CERTIFICATE)[0])).toMatchObject({
+  expect(getFieldValues(inspectInput(LEAF_CERTIFICATE)[0])).toMatchObject({
     'Subject key ID': '94:4D:5E:C1:27:6E:8A:C7:DA:8E:08:E3:8D:D0:5E:CD:6A:A5:91:81',
     'Authority key ID': 'A1:8F:6D:06:71:E8:53:2A:44:A2:20:7E:9A:34:E7:57:3B:2A:38:0A',
   });
@@ -144,5 +144,5 @@ test('shows the key identifiers as OpenSSL does', () => {
 test('names the limit for a block over 128 KB', () => {
   const input = `-----BEGIN CERTIFICATE-----\n${'A'.repeat(140_000)}\n-----END CERTIFICATE-----`;
 
-  expect(inspect(input)[0].summary).toBe('Too large to read · The limit is 128 KB for each block');
+  expect(inspectInput(input)[0].summary).toBe('Too large to read · The limit is 128 KB for each block');
 });

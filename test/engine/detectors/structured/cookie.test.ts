@@ -1,14 +1,16 @@
 import { getNoticeMessages, listChildren, UUID } from '@/test/engine/support/containers';
-import { getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('puts the expiry of a Set-Cookie value first', () => {
-  const [card] = inspect('theme=dark; Expires=Tue, 12 Jan 2027 12:00:00 GMT; Secure; HttpOnly');
+  const [card] = inspectInput('theme=dark; Expires=Tue, 12 Jan 2027 12:00:00 GMT; Secure; HttpOnly');
 
   expect(card.summary).toBe('Expired 3 days ago · theme · Secure, HttpOnly');
 });
 
 test('lists the attributes', () => {
-  const [card] = inspect('Set-Cookie: theme=dark; Domain=example.com; Path=/app; SameSite=Lax; Max-Age=60');
+  const [card] = inspectInput(
+    'Set-Cookie: theme=dark; Domain=example.com; Path=/app; SameSite=Lax; Max-Age=60',
+  );
 
   expect(getFieldValues(card)).toMatchObject({
     Domain: 'example.com',
@@ -19,7 +21,7 @@ test('lists the attributes', () => {
 });
 
 test('lets Max-Age override Expires', () => {
-  const [card] = inspect('theme=; Max-Age=0; Expires=Fri, 01 Jan 2100 00:00:00 GMT');
+  const [card] = inspectInput('theme=; Max-Age=0; Expires=Fri, 01 Jan 2100 00:00:00 GMT');
 
   expect(card.verdict?.message).toBe('Deletes the cookie');
 });
@@ -29,15 +31,15 @@ test.each([
   ['__Secure-id=1; Path=/', '__Secure- needs Secure'],
   ['__Host-id=1; Secure; Path=/; Domain=example.com', '__Host- needs Secure, Path=/ and no Domain'],
 ])('says why browsers reject %s', (input, cause) => {
-  expect(getNoticeMessages(inspect(input)[0])).toEqual([`Browsers reject this cookie: ${cause}`]);
+  expect(getNoticeMessages(inspectInput(input)[0])).toEqual([`Browsers reject this cookie: ${cause}`]);
 });
 
 test('names the cookies of a Cookie header', () => {
-  expect(inspect('Cookie: theme=dark; lang=en')[0].summary).toBe('2 cookies · theme, lang');
+  expect(inspectInput('Cookie: theme=dark; lang=en')[0].summary).toBe('2 cookies · theme, lang');
 });
 
 test('decodes and inspects each value', () => {
-  const [card] = inspect(`prefs=%7B%22a%22%3A1%7D; visitor="${UUID}"`);
+  const [card] = inspectInput(`prefs=%7B%22a%22%3A1%7D; visitor="${UUID}"`);
 
   expect(listChildren(card)).toEqual([
     ['prefs', 'json'],
@@ -46,7 +48,7 @@ test('decodes and inspects each value', () => {
 });
 
 test('marks a session identifier as a secret', () => {
-  expect(inspect('Cookie: PHPSESSID=abc123; lang=en')[0].secrets).toEqual(['abc123']);
+  expect(inspectInput('Cookie: PHPSESSID=abc123; lang=en')[0].secrets).toEqual(['abc123']);
 });
 
 test.each(['theme=dark', 'v=DMARC1; p=none', 'i=0; i<n; i++', 'Cookie: chocolate chip'])(

@@ -1,5 +1,5 @@
 import { EXPIRED_JWT, getNoticeMessages, listChildren } from '@/test/engine/support/containers';
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test.each([
   ['curl -sSL https://example.com/a', 'GET example.com'],
@@ -14,7 +14,7 @@ test.each([
 });
 
 test('inspects the URL, headers and body', () => {
-  const [card] = inspect(
+  const [card] = inspectInput(
     `curl https://example.com \\\n  -H 'Authorization: Bearer ${EXPIRED_JWT}' \\\n  --json '{"a":1}'`,
   );
 
@@ -26,17 +26,17 @@ test('inspects the URL, headers and body', () => {
 });
 
 test('reads the cmd.exe form that browsers copy', () => {
-  const [card] = inspect('curl ^"https://example.com^" ^\n  --data-raw ^"^{^\\^"a^\\^":1^}^"');
+  const [card] = inspectInput('curl ^"https://example.com^" ^\n  --data-raw ^"^{^\\^"a^\\^":1^}^"');
 
   expect(getFieldValues(card)).toMatchObject({ URL: 'https://example.com', Body: '{"a":1}' });
 });
 
 test('joins several data options', () => {
-  expect(getFieldValues(inspect('curl example.com -d a=1 -d b=2')[0]).Body).toBe('a=1&b=2');
+  expect(getFieldValues(inspectInput('curl example.com -d a=1 -d b=2')[0]).Body).toBe('a=1&b=2');
 });
 
 test('marks the password of --user as a secret', () => {
-  expect(inspect('curl -u ann:hunter2 https://example.com')[0].secrets).toEqual(['hunter2']);
+  expect(inspectInput('curl -u ann:hunter2 https://example.com')[0].secrets).toEqual(['hunter2']);
 });
 
 test.each([
@@ -44,7 +44,7 @@ test.each([
   ['curl https://example.com/install | sudo bash', 'Runs the download as a shell script'],
   ["curl https://example.com -H 'Accept: text", 'Cut short: a closing quote is missing'],
 ])('warns about %s', (input, message) => {
-  expect(getNoticeMessages(inspect(input)[0])).toEqual([message]);
+  expect(getNoticeMessages(inspectInput(input)[0])).toEqual([message]);
 });
 
 test.each(['curl up with a book', 'curl --help', 'curl is failing for example.com today'])(

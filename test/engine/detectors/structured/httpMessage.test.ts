@@ -4,7 +4,7 @@ import {
   getFieldValues,
   getKindChain,
   getTopLevelKinds,
-  inspect,
+  inspectInput,
 } from '@/test/engine/support/inspect';
 
 test.each([
@@ -19,7 +19,7 @@ test.each([
 });
 
 test('inspects the target, headers and body', () => {
-  const [card] = inspect(
+  const [card] = inspectInput(
     `POST /a?b=1 HTTP/1.1\nAccept: */*\nAuthorization: Bearer ${EXPIRED_JWT}\nCookie: theme=dark\n\n{"a":1}`,
   );
 
@@ -32,13 +32,13 @@ test('inspects the target, headers and body', () => {
 });
 
 test('joins a folded header', () => {
-  const [card] = inspect('HTTP/1.1 200 OK\nWarning: first\n  second');
+  const [card] = inspectInput('HTTP/1.1 200 OK\nWarning: first\n  second');
 
   expect(getFieldValues(card).Warning).toBe('first second');
 });
 
 test('marks an opaque token in a lone Authorization header as a secret', () => {
-  expect(inspect('Authorization: Token abc123def')[0].secrets).toContain('abc123def');
+  expect(inspectInput('Authorization: Token abc123def')[0].secrets).toContain('abc123def');
 });
 
 test('reads each response of a redirect chain', () => {
@@ -59,7 +59,7 @@ test.each([
 });
 
 test('names the response after a redirect as the next message', () => {
-  const [card] = inspect('HTTP/2 301\nserver: nginx\n\nHTTP/2 200\nserver: nginx');
+  const [card] = inspectInput('HTTP/2 301\nserver: nginx\n\nHTTP/2 200\nserver: nginx');
 
   expect(listChildren(card)).toEqual([['next message', 'http-message']]);
 });

@@ -1,14 +1,14 @@
 import { encodeBase64, EXPIRED_JWT, listChildren, UUID } from '@/test/engine/support/containers';
-import { getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('summarizes a valid object', () => {
-  const [card] = inspect('{"a":1,"b":2,"c":3}');
+  const [card] = inspectInput('{"a":1,"b":2,"c":3}');
 
   expect(card.summary).toBe('Valid · object with 3 keys');
 });
 
 test('gives the formatted text as content', () => {
-  const [card] = inspect('{"a":[1]}');
+  const [card] = inspectInput('{"a":[1]}');
 
   expect(card.fields).toMatchObject([
     { value: '{\n  "a": [\n    1\n  ]\n}', format: 'json', isContent: true },
@@ -16,13 +16,13 @@ test('gives the formatted text as content', () => {
 });
 
 test('keeps every digit of an unsigned 64-bit integer', () => {
-  const [card] = inspect('{"offset":18446744073709551615}');
+  const [card] = inspectInput('{"offset":18446744073709551615}');
 
   expect(getFieldValues(card).Formatted).toContain('18446744073709551615');
 });
 
 test('names the path of each recognized value', () => {
-  const [card] = inspect(`{"users":[{"id":"${UUID}","name":"Ann"}],"created":1700000000}`);
+  const [card] = inspectInput(`{"users":[{"id":"${UUID}","name":"Ann"}],"created":1700000000}`);
 
   expect(listChildren(card)).toEqual([
     ['users[0].id', 'uuid'],
@@ -31,19 +31,19 @@ test('names the path of each recognized value', () => {
 });
 
 test('does not read an identifier or a size as a time', () => {
-  const [card] = inspect('{"userId":1700000000,"limit":1073741824}');
+  const [card] = inspectInput('{"userId":1700000000,"limit":1073741824}');
 
   expect(card.children).toEqual([]);
 });
 
 test('reads JSON Lines', () => {
-  const [card] = inspect('{"a":1}\n{"a":2}\n{"a":3}');
+  const [card] = inspectInput('{"a":1}\n{"a":2}\n{"a":3}');
 
   expect(card.summary).toBe('Valid · JSON Lines with 3 records');
 });
 
 test('names the line and column of a fault', () => {
-  const [card] = inspect('{\n  "a": 1\n  "b": 2\n}');
+  const [card] = inspectInput('{\n  "a": 1\n  "b": 2\n}');
 
   expect(card.summary).toBe('Invalid at line 3, column 3 · Missing comma');
 });
@@ -62,11 +62,11 @@ test.each([
   ['{a: 1}', 'Expected a key in double quotes'],
   ['{"a":1}{"b":2}', 'Extra text after the end'],
 ])('explains the fault in %s', (input, cause) => {
-  expect(inspect(input)[0].headline).toBe(cause);
+  expect(inspectInput(input)[0].headline).toBe(cause);
 });
 
 test('shows the values on both sides of a fault', () => {
-  const [card] = inspect(`{"id":"${UUID}" "ip":"8.8.8.8"}`);
+  const [card] = inspectInput(`{"id":"${UUID}" "ip":"8.8.8.8"}`);
 
   expect(listChildren(card)).toEqual([
     ['id', 'uuid'],
@@ -75,21 +75,21 @@ test('shows the values on both sides of a fault', () => {
 });
 
 test('marks a secret that the fault interrupts', () => {
-  expect(inspect('{"password":"hunter2x')[0].secrets).toContain('hunter2x');
+  expect(inspectInput('{"password":"hunter2x')[0].secrets).toContain('hunter2x');
 });
 
 test('marks the escaped spelling of a secret', () => {
-  expect(inspect('{"password":"ab\\/cd"}')[0].secrets).toContain('ab\\/cd');
+  expect(inspectInput('{"password":"ab\\/cd"}')[0].secrets).toContain('ab\\/cd');
 });
 
 test('marks a secret that is named by a sibling key', () => {
-  expect(inspect('[{"name":"DB_PASSWORD","value":"hunter2"}]')[0].secrets).toEqual(['hunter2']);
+  expect(inspectInput('[{"name":"DB_PASSWORD","value":"hunter2"}]')[0].secrets).toEqual(['hunter2']);
 });
 
 test('opens the data of a Kubernetes Secret in a list', () => {
   const secret = { data: { user: encodeBase64('root') }, kind: 'Secret', type: 'kubernetes.io/basic-auth' };
 
-  const [card] = inspect(JSON.stringify({ items: [secret] }));
+  const [card] = inspectInput(JSON.stringify({ items: [secret] }));
 
   expect(card.children).toMatchObject([{ origin: 'items[0].data.user', headline: 'root' }]);
 });
@@ -97,13 +97,13 @@ test('opens the data of a Kubernetes Secret in a list', () => {
 test('finds a token after more values than the engine reads', () => {
   const items = Array.from({ length: 2000 }, (_, index) => `item-${index}`);
 
-  const [card] = inspect(JSON.stringify({ items, last: EXPIRED_JWT }));
+  const [card] = inspectInput(JSON.stringify({ items, last: EXPIRED_JWT }));
 
   expect(listChildren(card)).toEqual([['last', 'jwt']]);
 });
 
 test.each(['{"a":1};', '{\n\u00a0"a": 1\n}'])('ignores the pasting noise in %j', (input) => {
-  expect(inspect(input)[0].summary).toBe('Valid · object with 1 key');
+  expect(inspectInput(input)[0].summary).toBe('Valid · object with 1 key');
 });
 
 test.each(['true', '42', '"text"', '[1.2.3.4]', '[INFO] started', '{name}', '{{ user }}'])(
@@ -117,10 +117,20 @@ describe('a JSON Web Key inside a document', () => {
   const document = '{"key":{"kty":"oct","k":"AAECAwQFBgcICQoLDA0ODw"}}';
 
   test('is one member', () => {
-    expect(inspect(document)[0].children).toMatchObject([{ origin: 'key', kind: 'jwk' }]);
+    expect(inspectInput(document)[0].children).toMatchObject([{ origin: 'key', kind: 'jwk' }]);
   });
 
   test('has its private material masked', () => {
-    expect(inspect(document)[0].secrets).toContain('AAECAwQFBgcICQoLDA0ODw');
+    expect(inspectInput(document)[0].secrets).toContain('AAECAwQFBgcICQoLDA0ODw');
   });
+});
+
+test('marks each element of a list of passwords as a secret', () => {
+  expect(inspectInput('{"passwords":["hunter2x","hunter3y"]}')[0].secrets).toEqual(['hunter2x', 'hunter3y']);
+});
+
+test('leaves JSON with soft line breaks to quoted-printable', () => {
+  expect(getTopLevelKinds('{"greeting":"Gr=C3=BC=C3=9Fe aus dem sch=C3=B6nen=\n M=C3=BCnchen"}')).toEqual([
+    'quoted-printable',
+  ]);
 });

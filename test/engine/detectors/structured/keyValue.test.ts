@@ -1,5 +1,5 @@
 import { getNoticeMessages, listChildren } from '@/test/engine/support/containers';
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test.each([
   ['# settings\nexport HOST=localhost\n\nEMPTY=\nPORT=80', '3 variables · .env'],
@@ -20,13 +20,13 @@ test.each([
 });
 
 test('prefixes a name with its INI section', () => {
-  const [card] = inspect('[dns]\nprimary = 8.8.8.8\nretries = 2');
+  const [card] = inspectInput('[dns]\nprimary = 8.8.8.8\nretries = 2');
 
   expect(listChildren(card)).toEqual([['dns.primary', 'ipv4']]);
 });
 
 test('names the secrets', () => {
-  const [card] = inspect('DB_USER=app\nDB_PASSWORD=hunter2\nAPI_TOKEN=${TOKEN}');
+  const [card] = inspectInput('DB_USER=app\nDB_PASSWORD=hunter2\nAPI_TOKEN=${TOKEN}');
 
   expect(getNoticeMessages(card)).toEqual(['Contains a secret: DB_PASSWORD']);
 });
@@ -43,5 +43,5 @@ test('reads a bare key in logfmt', () => {
 });
 
 test('does not read the second word of a password as a bare key', () => {
-  expect(inspect('AA=1 BB=2 CC=3\nPASSWORD=correct horse')[0].secrets).toEqual(['correct horse']);
+  expect(inspectInput('AA=1 BB=2 CC=3\nPASSWORD=correct horse')[0].secrets).toEqual(['correct horse']);
 });

@@ -1,8 +1,8 @@
 import { EXPIRED_JWT, listChildren } from '@/test/engine/support/containers';
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('decodes names and values', () => {
-  const [card] = inspect('q=caf%C3%A9+au+lait&filter%5Bsize%5D=2');
+  const [card] = inspectInput('q=caf%C3%A9+au+lait&filter%5Bsize%5D=2');
 
   expect(getFieldValues(card)).toMatchObject({ q: 'café au lait', 'filter[size]': '2' });
 });
@@ -21,7 +21,7 @@ test.each([
 });
 
 test('inspects each value', () => {
-  const [card] = inspect(`id_token=${EXPIRED_JWT}&since=1700000000&page=2`);
+  const [card] = inspectInput(`id_token=${EXPIRED_JWT}&since=1700000000&page=2`);
 
   expect(listChildren(card)).toEqual([
     ['id_token', 'jwt'],

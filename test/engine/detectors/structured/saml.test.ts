@@ -5,7 +5,7 @@ import {
   getFieldValues,
   getKindChain,
   getTopLevelKinds,
-  inspect,
+  inspectInput,
 } from '@/test/engine/support/inspect';
 
 const SIGNATURE =
@@ -35,13 +35,13 @@ function createResponse(content, status = 'Success') {
 }
 
 test('puts the validity first and says that the signature is unverified', () => {
-  const [card] = inspect(createResponse(createAssertion()));
+  const [card] = inspectInput(createResponse(createAssertion()));
 
   expect(card.summary).toBe('Expires in 2 hours · Sign-in response · ann · unverified');
 });
 
 test('lists issuer, subject, audience and attributes', () => {
-  const [card] = inspect(createResponse(createAssertion()));
+  const [card] = inspectInput(createResponse(createAssertion()));
 
   expect(getFieldValues(card)).toMatchObject({
     Issuer: 'urn:example:idp',
@@ -56,29 +56,29 @@ test('replaces the XML card', () => {
 });
 
 test('expires at the earlier of the two limits', () => {
-  const [card] = inspect(createAssertion({ confirmationEnd: '2027-01-15T11:55:00Z' }));
+  const [card] = inspectInput(createAssertion({ confirmationEnd: '2027-01-15T11:55:00Z' }));
 
   expect(card.verdict?.message).toBe('Expired 5 minutes ago');
 });
 
 test('shows the whole subject when a comment splits it', () => {
-  const [card] = inspect(createAssertion({ nameId: 'ann@example.com<!---->.example.org' }));
+  const [card] = inspectInput(createAssertion({ nameId: 'ann@example.com<!---->.example.org' }));
 
   expect(getFieldValues(card).Subject).toBe('ann@example.com.example.org');
 });
 
 test('reports a failure status', () => {
-  expect(inspect(createResponse('', 'Requester'))[0].verdict?.message).toBe('Failed: Requester');
+  expect(inspectInput(createResponse('', 'Requester'))[0].verdict?.message).toBe('Failed: Requester');
 });
 
 test('warns about an unsigned assertion', () => {
-  const [card] = inspect(createAssertion({ signature: '' }));
+  const [card] = inspectInput(createAssertion({ signature: '' }));
 
   expect(getNoticeMessages(card)).toContain('The assertion is not signed');
 });
 
 test('says that an assertion is encrypted', () => {
-  expect(inspect(createResponse('<EncryptedAssertion/>'))[0].details).toContain('encrypted');
+  expect(inspectInput(createResponse('<EncryptedAssertion/>'))[0].details).toContain('encrypted');
 });
 
 test('opens the POST binding', () => {

@@ -1,12 +1,12 @@
 import { getNoticeMessages, listChildren, UUID } from '@/test/engine/support/containers';
-import { getFieldValues, getKindChain, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { getFieldValues, getKindChain, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('names the root element', () => {
-  expect(inspect('<order><item/><item/></order>')[0].summary).toBe('Valid · <order> with 2 elements');
+  expect(inspectInput('<order><item/><item/></order>')[0].summary).toBe('Valid · <order> with 2 elements');
 });
 
 test('indents elements and keeps their spelling', () => {
-  const [card] = inspect("<?xml version='1.0'?><a><!-- 🎉 --><b k='1'>x &amp; y</b><c/></a>");
+  const [card] = inspectInput("<?xml version='1.0'?><a><!-- 🎉 --><b k='1'>x &amp; y</b><c/></a>");
 
   expect(getFieldValues(card).Formatted).toBe(
     "<?xml version='1.0'?>\n<a>\n  <!-- 🎉 -->\n  <b k='1'>x &amp; y</b>\n  <c/>\n</a>",
@@ -14,13 +14,13 @@ test('indents elements and keeps their spelling', () => {
 });
 
 test('leaves mixed content on one line', () => {
-  const [card] = inspect('<note>Call <who>Ann</who> today</note>');
+  const [card] = inspectInput('<note>Call <who>Ann</who> today</note>');
 
   expect(getFieldValues(card).Formatted).toBe('<note>Call <who>Ann</who> today</note>');
 });
 
 test('inspects attributes, text and CDATA, but not namespaces', () => {
-  const [card] = inspect(
+  const [card] = inspectInput(
     `<a xmlns="https://example.com/ns" id="${UUID}"><ip>8.8.8.8</ip><b><![CDATA[{"c":1}]]></b></a>`,
   );
 
@@ -32,19 +32,19 @@ test('inspects attributes, text and CDATA, but not namespaces', () => {
 });
 
 test('names the position and cause of a fault', () => {
-  const [card] = inspect('<order>\n<item></order>');
+  const [card] = inspectInput('<order>\n<item></order>');
 
   expect(card.summary).toBe('Invalid at line 2, column 7 · Missing end tag for element item');
 });
 
 test('does not expand declared entities', () => {
-  const [card] = inspect('<!DOCTYPE r [<!ENTITY a "aaaa"><!ENTITY b "&a;&a;">]><r>&b;</r>');
+  const [card] = inspectInput('<!DOCTYPE r [<!ENTITY a "aaaa"><!ENTITY b "&a;&a;">]><r>&b;</r>');
 
   expect(getFieldValues(card).Formatted).toContain('<r>&b;</r>');
 });
 
 test('warns about an external entity', () => {
-  const [card] = inspect('<!DOCTYPE r [<!ENTITY x SYSTEM "example.txt">]><r>&x;</r>');
+  const [card] = inspectInput('<!DOCTYPE r [<!ENTITY x SYSTEM "example.txt">]><r>&x;</r>');
 
   expect(getNoticeMessages(card)).toContainEqual(expect.stringContaining('Declares an external entity'));
 });
@@ -53,7 +53,7 @@ describe('a document over 128 KB', () => {
   const input = `<r>${'<item/>'.repeat(20_000)}<ip>8.8.8.8</ip></r>`;
 
   test('names the limit', () => {
-    expect(getNoticeMessages(inspect(input)[0])).toEqual([
+    expect(getNoticeMessages(inspectInput(input)[0])).toEqual([
       'Over 128 KB, so it was searched for values but not checked',
     ]);
   });
@@ -64,7 +64,7 @@ describe('a document over 128 KB', () => {
 });
 
 test('reports nesting that overflows the parser', () => {
-  const [card] = inspect('<a>'.repeat(18_000) + '</a>'.repeat(18_000));
+  const [card] = inspectInput('<a>'.repeat(18_000) + '</a>'.repeat(18_000));
 
   expect(getNoticeMessages(card)).toContainEqual(expect.stringContaining('Nested too deeply'));
 });
@@ -77,11 +77,11 @@ test.each(['<unknown>', '<ann@example.com>', '<3 you', '<p>One<br>two</p>'])(
 );
 
 test('names a value in a property list by its key', () => {
-  const [card] = inspect('<plist><dict><key>Server</key><string>8.8.8.8</string></dict></plist>');
+  const [card] = inspectInput('<plist><dict><key>Server</key><string>8.8.8.8</string></dict></plist>');
 
   expect(listChildren(card)).toEqual([['Server', 'ipv4']]);
 });
 
 test('masks a password in a document that is cut short', () => {
-  expect(inspect('<server><password>lantern</password><port>')[0].secrets).toEqual(['lantern']);
+  expect(inspectInput('<server><password>lantern</password><port>')[0].secrets).toEqual(['lantern']);
 });

@@ -1,5 +1,5 @@
 import { encodeBase64, getNoticeMessages, listChildren } from '@/test/engine/support/containers';
-import { getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 const SECRET = `apiVersion: v1
 kind: Secret
@@ -16,11 +16,11 @@ test.each([
   ['Resources:\n  Bucket:\n    Name: !Ref Prefix', 'Valid · mapping with 1 key'],
   [SECRET, 'Valid · Kubernetes Secret · database'],
 ])('summarizes %j', (input, summary) => {
-  expect(inspect(input)[0].summary).toBe(summary);
+  expect(inspectInput(input)[0].summary).toBe(summary);
 });
 
 test('opens a Kubernetes Secret and masks only the password', () => {
-  const [card] = inspect(SECRET);
+  const [card] = inspectInput(SECRET);
 
   expect(card.children.map(({ origin, headline }) => [origin, headline])).toEqual([
     ['data.username', 'root'],
@@ -29,27 +29,31 @@ test('opens a Kubernetes Secret and masks only the password', () => {
 });
 
 test('names the path of a recognized value', () => {
-  expect(listChildren(inspect('dns:\n  servers:\n    - 8.8.8.8')[0])).toEqual([['dns.servers[0]', 'ipv4']]);
+  expect(listChildren(inspectInput('dns:\n  servers:\n    - 8.8.8.8')[0])).toEqual([
+    ['dns.servers[0]', 'ipv4'],
+  ]);
 });
 
 test('marks the source spelling of a multi-line secret', () => {
-  const [card] = inspect('app:\n  secret: |\n    first line\n    second line');
+  const [card] = inspectInput('app:\n  secret: |\n    first line\n    second line');
 
   expect(card.secrets).toContain('|\n    first line\n    second line');
 });
 
 test('does not expand aliases', () => {
-  const [card] = inspect('base: &a [8.8.8.8]\ncopies: [*a, *a, *a]');
+  const [card] = inspectInput('base: &a [8.8.8.8]\ncopies: [*a, *a, *a]');
 
   expect(card.children).toMatchObject([{ origin: 'base[0]', occurrenceCount: 1 }]);
 });
 
 test('warns about a duplicate key', () => {
-  expect(inspect('server:\n  port: 80\n  port: 81')[0].verdict?.message).toBe('Duplicate key: server.port');
+  expect(inspectInput('server:\n  port: 80\n  port: 81')[0].verdict?.message).toBe(
+    'Duplicate key: server.port',
+  );
 });
 
 test('names the position and cause of a fault', () => {
-  expect(inspect('server:\n\tport: 80')[0].summary).toBe(
+  expect(inspectInput('server:\n\tport: 80')[0].summary).toBe(
     'Invalid at line 2, column 1 · Tab used for indentation',
   );
 });
@@ -58,7 +62,7 @@ test.each([
   ['Over 64 KB', `root:\n${'  key: value\n'.repeat(6000)}`],
   ['Nested too deeply', `root:\n  key: ${'['.repeat(5000)}`],
 ])('names the limit "%s"', (cause, input) => {
-  expect(getNoticeMessages(inspect(input)[0])).toEqual([
+  expect(getNoticeMessages(inspectInput(input)[0])).toEqual([
     `${cause}, so it was searched for values but not checked`,
   ]);
 });
@@ -79,7 +83,7 @@ test.each([
   ['data', encodeBase64('orchard lantern')],
   ['stringData', 'orchard lantern'],
 ])('masks the %s of a Kubernetes Secret whatever its name', (section, value) => {
-  expect(inspect(`kind: Secret\n${section}:\n  dsn: ${value}`)[0].secrets).toContain('orchard lantern');
+  expect(inspectInput(`kind: Secret\n${section}:\n  dsn: ${value}`)[0].secrets).toContain('orchard lantern');
 });
 
 test('does not call the output of kubectl describe invalid YAML', () => {

@@ -1,6 +1,6 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { encodeBase64, EXPIRED_JWT, listChildren, UUID } from '@/test/engine/support/containers';
-import { findCard, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 function findValues(text) {
   return listChildren(findCard(text, 'embedded-values'));
@@ -23,23 +23,23 @@ test('reads each part of an access log line', () => {
 });
 
 test('decodes an escaped parameter of a logged request', () => {
-  const [card] = inspect('rejected "GET /search?q=%3Cb%3Ebold%3C HTTP/1.1" 400');
+  const [card] = inspectInput('rejected "GET /search?q=%3Cb%3Ebold%3C HTTP/1.1" 400');
 
   expect(card.children).toMatchObject([{ origin: 'q', headline: '<b>bold<' }]);
 });
 
 test('counts distinct values in the headline', () => {
-  expect(inspect('8.8.8.8\n1.1.1.1\n8.8.8.8')[0].summary).toBe('2 values found in 3 lines');
+  expect(inspectInput('8.8.8.8\n1.1.1.1\n8.8.8.8')[0].summary).toBe('2 values found in 3 lines');
 });
 
 test('merges repeats under the line of the first', () => {
-  const [card] = inspect('started\nfrom 8.8.8.8\nagain from 8.8.8.8');
+  const [card] = inspectInput('started\nfrom 8.8.8.8\nagain from 8.8.8.8');
 
   expect(card.children).toMatchObject([{ origin: 'line 2', occurrenceCount: 2 }]);
 });
 
 test('gives the text as content', () => {
-  expect(inspect('ping 8.8.8.8')[0].fields).toMatchObject([{ value: 'ping 8.8.8.8', isContent: true }]);
+  expect(inspectInput('ping 8.8.8.8')[0].fields).toMatchObject([{ value: 'ping 8.8.8.8', isContent: true }]);
 });
 
 test.each([
@@ -114,11 +114,11 @@ test('puts the times of later log lines after the other values', () => {
 });
 
 test('counts secrets in the headline when there is no other value', () => {
-  expect(inspect('password: hunter2hunter2')[0].summary).toBe('1 secret found in the text');
+  expect(inspectInput('password: hunter2hunter2')[0].summary).toBe('1 secret found in the text');
 });
 
 test('gives no card to a secret member that holds no other value', () => {
-  expect(inspect('{"password":"correct-horse-7"}')[0].children).toEqual([]);
+  expect(inspectInput('{"password":"correct-horse-7"}')[0].children).toEqual([]);
 });
 
 test('finds both ends of an address range', () => {
@@ -135,17 +135,17 @@ test.each([
 });
 
 test.each(['-EncodedCommand', '-enc', '-e', '-ec', '/enc'])('decodes the PowerShell option %s', (option) => {
-  const [card] = inspect(`powershell -nop ${option} ${encodeBase64('dir', 'utf16le')}`);
+  const [card] = inspectInput(`powershell -nop ${option} ${encodeBase64('dir', 'utf16le')}`);
 
   expect(card.children).toMatchObject([{ origin: option, headline: 'dir' }]);
 });
 
 test('marks a labeled password as a secret', () => {
-  expect(inspect('login password=hunter from 8.8.8.8')[0].secrets).toEqual(['hunter']);
+  expect(inspectInput('login password=hunter from 8.8.8.8')[0].secrets).toEqual(['hunter']);
 });
 
 test('does not mark a word after "token:" as a secret', () => {
-  expect(inspect('invalid token: expired for 8.8.8.8')[0].secrets).toEqual([]);
+  expect(inspectInput('invalid token: expired for 8.8.8.8')[0].secrets).toEqual([]);
 });
 
 test('puts a token first when a log has more values than the engine reads', () => {

@@ -1,7 +1,7 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('describes a schedule and its next run', () => {
-  const [card] = inspect('*/5 * * * *');
+  const [card] = inspectInput('*/5 * * * *');
 
   expect(card.summary).toBe('Every 5 minutes · next in 5 minutes');
 });
@@ -22,7 +22,7 @@ test('expands a macro', () => {
 });
 
 test('describes @reboot without run times', () => {
-  const [card] = inspect('@reboot');
+  const [card] = inspectInput('@reboot');
 
   expect(card.summary).toBe('At startup');
 });
@@ -71,7 +71,7 @@ test('says when it cannot calculate the runs', () => {
 });
 
 test('names a field that is out of range', () => {
-  const [card] = inspect('61 * * * *');
+  const [card] = inspectInput('61 * * * *');
 
   expect(card.summary).toBe('Invalid schedule · Minutes part must be >= 0 and <= 59');
 });
@@ -102,7 +102,7 @@ test.each(['CRON_TZ=Asia/Tokyo 0 9 * * *', 'TZ=Asia/Tokyo\n0 9 * * *'])(
 );
 
 test('gives no runs for an unknown zone', () => {
-  const [card] = inspect('CRON_TZ=Mars/Olympus 0 9 * * *');
+  const [card] = inspectInput('CRON_TZ=Mars/Olympus 0 9 * * *');
 
   expect(card.verdict?.message).toBe('Next runs unknown');
 });

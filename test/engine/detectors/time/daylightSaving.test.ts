@@ -2,10 +2,10 @@
  * @jest-environment <rootDir>/test/engine/detectors/time/timeZoneEnvironment.js
  * @time-zone America/New_York
  */
-import { getFieldValues, inspect } from '@/test/engine/support/inspect';
+import { getFieldValues, inspectInput } from '@/test/engine/support/inspect';
 
 function inspectLocally(input: string, now = '2027-03-14T06:10:00Z') {
-  return inspect(input, { timeZone: 'local', now: new Date(now) })[0];
+  return inspectInput(input, { timeZone: 'local', now: new Date(now) })[0];
 }
 
 test.each([

@@ -1,4 +1,4 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test.each([
   'Tue, 14 Nov 2023 22:13:20 GMT',
@@ -45,7 +45,7 @@ test('warns about an ambiguous zone abbreviation', () => {
 });
 
 test('names a day that does not exist', () => {
-  const [card] = inspect('31 Apr 2023 10:00:00 GMT');
+  const [card] = inspectInput('31 Apr 2023 10:00:00 GMT');
 
   expect(card.summary).toBe('Invalid date · April 2023 has no day 31');
 });

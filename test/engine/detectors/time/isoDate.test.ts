@@ -1,4 +1,4 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('converts a date and time to Unix seconds', () => {
   const card = findCard('2023-11-14T22:13:20Z', 'iso-date');
@@ -48,13 +48,13 @@ test('accepts a leap second', () => {
 });
 
 test('says which zone a time without an offset was read in', () => {
-  const [card] = inspect('2027-01-12T12:00:00');
+  const [card] = inspectInput('2027-01-12T12:00:00');
 
   expect(card.summary).toBe('12 Jan 2027, 12:00 UTC · 3 days ago · read as UTC');
 });
 
 test('reads a time without an offset in the local zone when that is chosen', () => {
-  const [card] = inspect('2023-11-14T22:13:20', { timeZone: 'local' });
+  const [card] = inspectInput('2023-11-14T22:13:20', { timeZone: 'local' });
 
   expect(getFieldValues(card)).toMatchObject({
     'Unix milliseconds': String(new Date(2023, 10, 14, 22, 13, 20).getTime()),
@@ -63,13 +63,13 @@ test('reads a time without an offset in the local zone when that is chosen', () 
 });
 
 test('counts whole days to a date without a time', () => {
-  const [card] = inspect('2027-01-16');
+  const [card] = inspectInput('2027-01-16');
 
   expect(card.summary).toBe('16 Jan 2027 · in 1 day');
 });
 
 test('describes the current date as today', () => {
-  const [card] = inspect('2027-01-15');
+  const [card] = inspectInput('2027-01-15');
 
   expect(card.summary).toBe('15 Jan 2027 · today');
 });

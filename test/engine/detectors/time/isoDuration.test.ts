@@ -1,7 +1,7 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('writes a duration in words', () => {
-  const [card] = inspect('P1DT2H30M');
+  const [card] = inspectInput('P1DT2H30M');
 
   expect(card.summary).toBe('1 day 2 hours 30 minutes');
 });

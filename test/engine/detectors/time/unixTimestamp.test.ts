@@ -1,7 +1,7 @@
-import { findCard, getFieldValues, getTopLevelKinds, inspect } from '@/test/engine/support/inspect';
+import { findCard, getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('summarizes a timestamp as a date and its distance from now', () => {
-  const [card] = inspect('1799755200');
+  const [card] = inspectInput('1799755200');
 
   expect(card.summary).toBe('12 Jan 2027, 12:00 UTC · 3 days ago');
 });
@@ -45,7 +45,7 @@ test('reads ten digits outside the plausible years as seconds', () => {
 });
 
 test('omits an implausible time inside a container', () => {
-  const [card] = inspect('{"limit":4102444800}');
+  const [card] = inspectInput('{"limit":4102444800}');
 
   expect(card.children).toEqual([]);
 });

@@ -1,9 +1,9 @@
-import { inspect } from '@/test/engine/support/inspect';
+import { inspectInput } from '@/test/engine/support/inspect';
 
 const PASSWORD = 'tulip-2027';
 
 function listSecrets(text) {
-  return inspect(text).flatMap((card) => card.secrets);
+  return inspectInput(text).flatMap((card) => card.secrets);
 }
 
 test.each([
