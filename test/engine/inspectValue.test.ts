@@ -2,13 +2,10 @@ import { flattenCards, InputTooLargeError, inspectValue } from '@/engine';
 import { ibanDetector } from '@/engine/detectors/commerce/iban';
 import { MAX_MEMBER_COUNT } from '@/engine/limits';
 import { MAX_INPUT_BYTES } from '@/utils/inputSize';
+import { encodeBase64 } from './support/base64';
 import { findCard, getKindChain, getTopLevelKinds, inspectInput, NOW } from './support/inspect';
 
 const IBAN = 'DE89370400440532013000';
-
-function encodeBase64(text: string, layerCount = 1) {
-  return layerCount === 0 ? text : encodeBase64(Buffer.from(text).toString('base64'), layerCount - 1);
-}
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -4,7 +4,7 @@ import { flattenCards } from '@/engine';
 import { scanJson } from '@/engine/shared/json/jsonScanner';
 import { checkCards } from '@/test/fuzz/checkCards';
 import { createMutationArbitrary } from '@/test/fuzz/mutations';
-import { encodeBase64 } from './support/decodedOutput';
+import { encodeBase64 } from './support/base64';
 import { inspectInput } from './support/inspect';
 
 fc.configureGlobal({ seed: 20270115, numRuns: 300 });

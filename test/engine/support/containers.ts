@@ -9,10 +9,6 @@ export function getNoticeMessages(card: Card) {
   return card.notices.map(({ message }) => message);
 }
 
-export function encodeBase64(text: string, encoding: BufferEncoding = 'utf8') {
-  return Buffer.from(text, encoding).toString('base64');
-}
-
 export const UUID = '6a521e68-585d-41f8-8142-f462db5b1855';
 
 export const EXPIRED_JWT = ['{"alg":"HS256"}', '{"sub":"ann","exp":1700000000}', 'x'.repeat(32)]

@@ -1,12 +1,9 @@
+import { getNoticeMessages } from './containers';
 import { findCard, getFieldValues } from './inspect';
 
 export const SENTENCE = 'Deploy finished on the second node, all checks passed';
 
 export const LONG_TEXT = Array.from({ length: 300 }, (_, index) => `row ${index * index}`).join(' ');
-
-export function encodeBase64(data: string | Uint8Array) {
-  return Buffer.from(data).toString('base64');
-}
 
 export function convertHexToBase64(hex: string) {
   return Buffer.from(hex, 'hex').toString('base64');
@@ -18,6 +15,6 @@ export function getDecodedText(input: string, kind: string) {
 }
 
 /** Returns the notice messages of the first card of `kind`. */
-export function getNoticeMessages(input: string, kind: string) {
-  return findCard(input, kind).notices.map((notice) => notice.message);
+export function findNoticeMessages(input: string, kind: string) {
+  return getNoticeMessages(findCard(input, kind));
 }

@@ -1,4 +1,4 @@
-import { getNoticeMessages } from '@/test/engine/support/decodedOutput';
+import { findNoticeMessages } from '@/test/engine/support/decodedOutput';
 import { findCard, getFieldValues, getKindChain } from '@/test/engine/support/inspect';
 
 function parseStructure(hex: string) {
@@ -48,7 +48,7 @@ test.each([
 });
 
 test('names data above 64 KB and says that it is too large', () => {
-  expect(getNoticeMessages(`992710${'a1646e616d656161'.repeat(10_000)}`, 'cbor')).toEqual([
+  expect(findNoticeMessages(`992710${'a1646e616d656161'.repeat(10_000)}`, 'cbor')).toEqual([
     'Too large to decode (64 KB max)',
   ]);
 });

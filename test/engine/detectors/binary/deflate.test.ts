@@ -1,11 +1,6 @@
 import { deflateRawSync } from 'node:zlib';
-import {
-  encodeBase64,
-  getDecodedText,
-  getNoticeMessages,
-  LONG_TEXT,
-  SENTENCE,
-} from '@/test/engine/support/decodedOutput';
+import { encodeBase64 } from '@/test/engine/support/base64';
+import { getDecodedText, findNoticeMessages, LONG_TEXT, SENTENCE } from '@/test/engine/support/decodedOutput';
 import { getKindChain } from '@/test/engine/support/inspect';
 
 test('decompresses text', () => {
@@ -13,7 +8,7 @@ test('decompresses text', () => {
 });
 
 test('warns about a truncated stream', () => {
-  expect(getNoticeMessages(encodeBase64(deflateRawSync(LONG_TEXT).subarray(0, 200)), 'deflate')).toEqual([
+  expect(findNoticeMessages(encodeBase64(deflateRawSync(LONG_TEXT).subarray(0, 200)), 'deflate')).toEqual([
     'Truncated: the end of the data is missing',
   ]);
 });

@@ -1,11 +1,6 @@
 import { gzipSync } from 'node:zlib';
-import {
-  encodeBase64,
-  getDecodedText,
-  getNoticeMessages,
-  LONG_TEXT,
-  SENTENCE,
-} from '@/test/engine/support/decodedOutput';
+import { encodeBase64 } from '@/test/engine/support/base64';
+import { getDecodedText, findNoticeMessages, LONG_TEXT, SENTENCE } from '@/test/engine/support/decodedOutput';
 import { findCard, getFieldValues, getKindChain } from '@/test/engine/support/inspect';
 
 test('decompresses text', () => {
@@ -13,7 +8,7 @@ test('decompresses text', () => {
 });
 
 test('warns about a truncated stream', () => {
-  expect(getNoticeMessages(encodeBase64(gzipSync(LONG_TEXT).subarray(0, 200)), 'gzip')).toEqual([
+  expect(findNoticeMessages(encodeBase64(gzipSync(LONG_TEXT).subarray(0, 200)), 'gzip')).toEqual([
     'Truncated: the end of the data is missing',
   ]);
 });
@@ -38,13 +33,13 @@ test('reports a wrong checksum', () => {
   const bytes = gzipSync(SENTENCE);
   bytes[bytes.length - 8] ^= 1;
 
-  expect(getNoticeMessages(encodeBase64(bytes), 'gzip')).toEqual([
+  expect(findNoticeMessages(encodeBase64(bytes), 'gzip')).toEqual([
     'Checksum is wrong or missing: the data may be corrupt or truncated',
   ]);
 });
 
 test('stops a decompression bomb at the size limit', () => {
-  expect(getNoticeMessages(encodeBase64(gzipSync(Buffer.alloc(20_000_000))), 'gzip')).toEqual([
+  expect(findNoticeMessages(encodeBase64(gzipSync(Buffer.alloc(20_000_000))), 'gzip')).toEqual([
     'Too large: stopped at the size limit',
   ]);
 });

@@ -1,4 +1,4 @@
-import { getNoticeMessages } from '@/test/engine/support/decodedOutput';
+import { findNoticeMessages } from '@/test/engine/support/decodedOutput';
 import { findCard, getFieldValues, getKindChain } from '@/test/engine/support/inspect';
 
 function parseStructure(hex: string) {
@@ -29,7 +29,7 @@ test('rejects an array longer than the input', () => {
 });
 
 test('names data above 64 KB and says that it is too large', () => {
-  expect(getNoticeMessages(`dc2710${'81a46e616d65a161'.repeat(10_000)}`, 'msgpack')).toEqual([
+  expect(findNoticeMessages(`dc2710${'81a46e616d65a161'.repeat(10_000)}`, 'msgpack')).toEqual([
     'Too large to decode (64 KB max)',
   ]);
 });

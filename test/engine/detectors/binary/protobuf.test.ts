@@ -1,4 +1,5 @@
-import { encodeBase64, getNoticeMessages } from '@/test/engine/support/decodedOutput';
+import { encodeBase64 } from '@/test/engine/support/base64';
+import { findNoticeMessages } from '@/test/engine/support/decodedOutput';
 import { findCard, getFieldValues, getKindChain } from '@/test/engine/support/inspect';
 
 function parseStructure(hex: string) {
@@ -33,7 +34,7 @@ test('reads a message whose one string makes all its bytes readable', () => {
 });
 
 test('names data above 64 KB and says that it is too large', () => {
-  expect(getNoticeMessages('0a05416c696365'.repeat(10_000), 'protobuf')).toEqual([
+  expect(findNoticeMessages('0a05416c696365'.repeat(10_000), 'protobuf')).toEqual([
     'Too large to decode (64 KB max)',
   ]);
 });

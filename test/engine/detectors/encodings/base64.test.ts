@@ -1,9 +1,5 @@
-import {
-  encodeBase64,
-  getDecodedText,
-  getNoticeMessages,
-  SENTENCE,
-} from '@/test/engine/support/decodedOutput';
+import { encodeBase64 } from '@/test/engine/support/base64';
+import { getDecodedText, findNoticeMessages, SENTENCE } from '@/test/engine/support/decodedOutput';
 import {
   findCard,
   getFieldValues,
@@ -51,7 +47,7 @@ test('lists the readable strings in binary data', () => {
 });
 
 test('warns when the end is cut off', () => {
-  expect(getNoticeMessages(encodeBase64(SENTENCE).slice(0, 41), 'base64')).toEqual([
+  expect(findNoticeMessages(encodeBase64(SENTENCE).slice(0, 41), 'base64')).toEqual([
     'The end is cut off or damaged',
   ]);
 });

@@ -1,4 +1,4 @@
-import { getDecodedText, getNoticeMessages } from '@/test/engine/support/decodedOutput';
+import { getDecodedText, findNoticeMessages } from '@/test/engine/support/decodedOutput';
 import { findCard, getFieldValues, getKindChain, getTopLevelKinds } from '@/test/engine/support/inspect';
 
 test.each([
@@ -16,7 +16,7 @@ test('expands z to four zero bytes', () => {
 });
 
 test('warns when the closing delimiter is missing', () => {
-  expect(getNoticeMessages('<~87cURD]i,"Ebo80', 'base85')).toEqual(['Cut off: the closing ~> is missing']);
+  expect(findNoticeMessages('<~87cURD]i,"Ebo80', 'base85')).toEqual(['Cut off: the closing ~> is missing']);
 });
 
 test.each(['<~uuuuu~>', '====================', 'Internationalization'])(

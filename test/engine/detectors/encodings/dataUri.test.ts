@@ -1,4 +1,4 @@
-import { getDecodedText, getNoticeMessages } from '@/test/engine/support/decodedOutput';
+import { getDecodedText, findNoticeMessages } from '@/test/engine/support/decodedOutput';
 import { findCard, getTopLevelKinds } from '@/test/engine/support/inspect';
 
 test.each([
@@ -17,19 +17,19 @@ test('previews an image', () => {
 });
 
 test('warns about a script', () => {
-  expect(getNoticeMessages('data:text/html,<script>alert(1)</script>', 'data-uri')).toEqual([
+  expect(findNoticeMessages('data:text/html,<script>alert(1)</script>', 'data-uri')).toEqual([
     'Contains a script that a browser would run',
   ]);
 });
 
 test('warns when the payload is cut off', () => {
-  expect(getNoticeMessages('data:text/plain;base64,SGVsbG8gd', 'data-uri')).toEqual([
+  expect(findNoticeMessages('data:text/plain;base64,SGVsbG8gd', 'data-uri')).toEqual([
     'The end is cut off or damaged',
   ]);
 });
 
 test('names an invalid Base64 payload', () => {
-  expect(getNoticeMessages('data:image/png;base64,!!!!', 'data-uri')).toEqual(['Invalid Base64']);
+  expect(findNoticeMessages('data:image/png;base64,!!!!', 'data-uri')).toEqual(['Invalid Base64']);
 });
 
 test.each(['data: none', 'data:text/plain'])('does not read %j as a data URI', (input) => {

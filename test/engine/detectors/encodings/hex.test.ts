@@ -1,4 +1,4 @@
-import { getDecodedText, getNoticeMessages, SENTENCE } from '@/test/engine/support/decodedOutput';
+import { getDecodedText, findNoticeMessages, SENTENCE } from '@/test/engine/support/decodedOutput';
 import { findCard, getFieldValues, getTopLevelKinds } from '@/test/engine/support/inspect';
 
 test.each([
@@ -27,7 +27,7 @@ test('shows a list of binary bytes', () => {
 });
 
 test('warns about an odd number of digits', () => {
-  expect(getNoticeMessages(`${Buffer.from(SENTENCE).toString('hex')}6`, 'hex')).toEqual([
+  expect(findNoticeMessages(`${Buffer.from(SENTENCE).toString('hex')}6`, 'hex')).toEqual([
     'Odd number of digits: the last one is left out',
   ]);
 });

@@ -1,4 +1,4 @@
-import { getDecodedText, getNoticeMessages } from '@/test/engine/support/decodedOutput';
+import { getDecodedText, findNoticeMessages } from '@/test/engine/support/decodedOutput';
 import { getTopLevelKinds } from '@/test/engine/support/inspect';
 
 const TEXT = 'All checks passed today';
@@ -122,7 +122,7 @@ test('expands repeated rows', () => {
 
 test('stops expanding repeated rows at the size limit', () => {
   expect(
-    getNoticeMessages(
+    findNoticeMessages(
       '00000000  41 41 41 41 41 41 41 41  41 41 41 41 41 41 41 41  |AAAAAAAAAAAAAAAA|\n*\nfffffff0',
       'hexdump',
     ),
@@ -131,7 +131,7 @@ test('stops expanding repeated rows at the size limit', () => {
 
 test('warns about a missing row', () => {
   expect(
-    getNoticeMessages(
+    findNoticeMessages(
       '00000000: 416c 6c20  All \n00000004: 6368 6563  chec\n0000000c: 6173 7365  asse\n00000010: 6420 746f  d to\n00000014: 6461 79    day\n',
       'hexdump',
     ),

@@ -1,4 +1,4 @@
-import { getDecodedText, getNoticeMessages } from '@/test/engine/support/decodedOutput';
+import { getDecodedText, findNoticeMessages } from '@/test/engine/support/decodedOutput';
 import { getTopLevelKinds } from '@/test/engine/support/inspect';
 
 test.each([
@@ -16,7 +16,7 @@ test.each([
 });
 
 test('warns about an unknown character set', () => {
-  expect(getNoticeMessages('=?x-unknown?q?abc?=', 'mime-word')).toEqual([
+  expect(findNoticeMessages('=?x-unknown?q?abc?=', 'mime-word')).toEqual([
     'A word is damaged or uses an unknown character set, and is left encoded',
   ]);
 });
@@ -32,7 +32,7 @@ test('decodes the header of a message above 128 KB', () => {
 });
 
 test('warns about words after the first 128 KB', () => {
-  expect(getNoticeMessages('=?utf-8?q?word?= '.repeat(8000), 'mime-word')).toEqual([
+  expect(findNoticeMessages('=?utf-8?q?word?= '.repeat(8000), 'mime-word')).toEqual([
     'Only the words in the first 128 KB were decoded',
   ]);
 });

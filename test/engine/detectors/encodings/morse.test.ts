@@ -1,4 +1,4 @@
-import { getDecodedText, getNoticeMessages } from '@/test/engine/support/decodedOutput';
+import { getDecodedText, findNoticeMessages } from '@/test/engine/support/decodedOutput';
 import { getTopLevelKinds } from '@/test/engine/support/inspect';
 
 test.each([
@@ -15,7 +15,7 @@ test.each([
 });
 
 test('warns about an unknown code', () => {
-  expect(getNoticeMessages('.... . .-.. .-.. --- ........-', 'morse')).toEqual([
+  expect(findNoticeMessages('.... . .-.. .-.. --- ........-', 'morse')).toEqual([
     '1 unknown code, shown as �',
   ]);
 });
@@ -25,7 +25,7 @@ test.each(['...', '- - -', '-.-', '| --- | --- |', '../../..'])('does not read %
 });
 
 test('warns that only the first 128 KB are decoded', () => {
-  expect(getNoticeMessages('.- -... '.repeat(17_000), 'morse')).toEqual([
+  expect(findNoticeMessages('.- -... '.repeat(17_000), 'morse')).toEqual([
     'Only the first 128 KB were decoded',
   ]);
 });

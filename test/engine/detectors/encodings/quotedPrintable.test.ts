@@ -1,4 +1,5 @@
-import { encodeBase64, getDecodedText, SENTENCE } from '@/test/engine/support/decodedOutput';
+import { encodeBase64 } from '@/test/engine/support/base64';
+import { getDecodedText, SENTENCE } from '@/test/engine/support/decodedOutput';
 import { getKindChain, getTopLevelKinds } from '@/test/engine/support/inspect';
 
 test.each([

@@ -6,40 +6,43 @@ const SESSION = '{"user":"ada"}';
 const SHA1_SIGNATURE = Buffer.alloc(20, 'signature');
 const SHA256_SIGNATURE = Buffer.alloc(32, 'signature');
 
-function encodeBase64(content, encoding = 'base64url') {
+function encodeCookieSegment(content, encoding = 'base64url') {
   return Buffer.from(content).toString(encoding);
 }
 
 function createFlaskCookie(payloadSegment, seconds = 1_799_755_200) {
   const timestamp = Buffer.alloc(4);
   timestamp.writeUInt32BE(seconds);
-  return `${payloadSegment}.${encodeBase64(timestamp)}.${encodeBase64(SHA1_SIGNATURE)}`;
+  return `${payloadSegment}.${encodeCookieSegment(timestamp)}.${encodeCookieSegment(SHA1_SIGNATURE)}`;
 }
 
 function createRailsCookie(message) {
-  return `${encodeURIComponent(encodeBase64(message, 'base64'))}--${SHA1_SIGNATURE.toString('hex')}`;
+  return `${encodeURIComponent(encodeCookieSegment(message, 'base64'))}--${SHA1_SIGNATURE.toString('hex')}`;
 }
 
 test('reads the time and payload of a Flask session', () => {
-  expect(inspectInput(createFlaskCookie(encodeBase64(SESSION)))).toMatchObject([
+  expect(inspectInput(createFlaskCookie(encodeCookieSegment(SESSION)))).toMatchObject([
     { kind: KIND, summary: 'Flask · Signed 3 days ago · unverified', children: [{ kind: 'json' }] },
   ]);
 });
 
 test('inflates a compressed Flask session', () => {
-  const card = findCard(createFlaskCookie(`.${encodeBase64(deflateSync(SESSION))}`), KIND);
+  const card = findCard(createFlaskCookie(`.${encodeCookieSegment(deflateSync(SESSION))}`), KIND);
 
   expect(getFieldValues(card).Payload).toBe(SESSION);
 });
 
 test('counts the time of an old Flask session from 2011', () => {
-  const card = findCard(createFlaskCookie(encodeBase64(SESSION), 220_924_800), KIND);
+  const card = findCard(createFlaskCookie(encodeCookieSegment(SESSION), 220_924_800), KIND);
 
   expect(getFieldValues(card).Signed).toBe('2018-01-01T00:00:00Z');
 });
 
 test('reads the Base62 time of a Django session', () => {
-  const card = findCard(`${encodeBase64(SESSION)}:1r31eq:${encodeBase64(SHA256_SIGNATURE)}`, KIND);
+  const card = findCard(
+    `${encodeCookieSegment(SESSION)}:1r31eq:${encodeCookieSegment(SHA256_SIGNATURE)}`,
+    KIND,
+  );
 
   expect(getFieldValues(card)).toMatchObject({
     Framework: 'Django',
@@ -62,20 +65,22 @@ test('lists the text in a Ruby Marshal payload', () => {
 
 test('identifies an encrypted Rails session', () => {
   const parts = [70, 12, 16].map((size) =>
-    encodeURIComponent(encodeBase64(Buffer.alloc(size, 200), 'base64')),
+    encodeURIComponent(encodeCookieSegment(Buffer.alloc(size, 200), 'base64')),
   );
 
   expect(inspectInput(parts.join('--'))).toMatchObject([{ summary: 'Rails · Encrypted' }]);
 });
 
 test('reads a percent-encoded Express JSON cookie', () => {
-  const input = encodeURIComponent(`s:j:${SESSION}.${encodeBase64(SHA256_SIGNATURE, 'base64').slice(0, -1)}`);
+  const input = encodeURIComponent(
+    `s:j:${SESSION}.${encodeCookieSegment(SHA256_SIGNATURE, 'base64').slice(0, -1)}`,
+  );
 
   expect(inspectInput(input)).toMatchObject([{ headline: 'Express', children: [{ kind: 'json' }] }]);
 });
 
 test.each([
-  ['a payload that is not JSON', createFlaskCookie(encodeBase64('123456789012345678'))],
+  ['a payload that is not JSON', createFlaskCookie(encodeCookieSegment('123456789012345678'))],
   ['a name with a commit ID', `release--${SHA1_SIGNATURE.toString('hex')}`],
 ])('does not read %s as a signed cookie', (_description, input) => {
   expect(getTopLevelKinds(input)).not.toContain(KIND);

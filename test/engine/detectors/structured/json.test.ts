@@ -1,4 +1,5 @@
-import { encodeBase64, EXPIRED_JWT, listChildren, UUID } from '@/test/engine/support/containers';
+import { encodeBase64 } from '@/test/engine/support/base64';
+import { EXPIRED_JWT, listChildren, UUID } from '@/test/engine/support/containers';
 import { getFieldValues, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 test('summarizes a valid object', () => {

@@ -1,5 +1,6 @@
 import { deflateRawSync } from 'node:zlib';
-import { encodeBase64, getNoticeMessages } from '@/test/engine/support/containers';
+import { encodeBase64 } from '@/test/engine/support/base64';
+import { getNoticeMessages } from '@/test/engine/support/containers';
 import {
   findCard,
   getFieldValues,

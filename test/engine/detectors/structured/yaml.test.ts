@@ -1,4 +1,5 @@
-import { encodeBase64, getNoticeMessages, listChildren } from '@/test/engine/support/containers';
+import { encodeBase64 } from '@/test/engine/support/base64';
+import { getNoticeMessages, listChildren } from '@/test/engine/support/containers';
 import { getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 const SECRET = `apiVersion: v1

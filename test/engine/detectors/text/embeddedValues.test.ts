@@ -1,5 +1,6 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { encodeBase64, EXPIRED_JWT, listChildren, UUID } from '@/test/engine/support/containers';
+import { encodeBase64 } from '@/test/engine/support/base64';
+import { EXPIRED_JWT, listChildren, UUID } from '@/test/engine/support/containers';
 import { findCard, getTopLevelKinds, inspectInput } from '@/test/engine/support/inspect';
 
 function findValues(text) {
@@ -135,7 +136,7 @@ test.each([
 });
 
 test.each(['-EncodedCommand', '-enc', '-e', '-ec', '/enc'])('decodes the PowerShell option %s', (option) => {
-  const [card] = inspectInput(`powershell -nop ${option} ${encodeBase64('dir', 'utf16le')}`);
+  const [card] = inspectInput(`powershell -nop ${option} ${encodeBase64(Buffer.from('dir', 'utf16le'))}`);
 
   expect(card.children).toMatchObject([{ origin: option, headline: 'dir' }]);
 });

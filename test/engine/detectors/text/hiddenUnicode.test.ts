@@ -1,4 +1,4 @@
-import { getNoticeMessages } from '@/test/engine/support/decodedOutput';
+import { findNoticeMessages } from '@/test/engine/support/decodedOutput';
 import { findCard, getFieldValues, getTopLevelKinds } from '@/test/engine/support/inspect';
 
 function encodeAsTags(text: string) {
@@ -24,7 +24,7 @@ test('counts the position in code points', () => {
 });
 
 test('reports a direction override', () => {
-  expect(getNoticeMessages('invoice\u202efdp.exe', 'hidden-unicode')).toEqual([
+  expect(findNoticeMessages('invoice\u202efdp.exe', 'hidden-unicode')).toEqual([
     'Text is displayed out of order',
   ]);
 });
